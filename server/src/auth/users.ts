@@ -1,0 +1,31 @@
+import type { User } from '@letterdone/core';
+import type { ServerContext } from '../context';
+import type { UserRow } from '../db/tables/users';
+
+/** ISO 3166 leaves this code unassigned, and CLDR uses it for an unknown region. */
+const UNKNOWN_REGION = 'ZZ';
+
+export function convertUserRow(row: UserRow): User {
+  return {
+    id: row.id,
+    email: row.email,
+    createdAt: row.created_at.toISOString(),
+    region: row.region,
+    aiLanguage: row.ai_language,
+    aiEnabled: row.ai_enabled,
+  };
+}
+
+export async function findOrCreateUser(
+  { db, clock }: ServerContext,
+  email: string,
+  region?: string,
+): Promise<User> {
+  const row = await db
+    .insertInto('users')
+    .values({ email, region: region ?? UNKNOWN_REGION, created_at: clock.now() })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email, region }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return convertUserRow(row);
+}

@@ -1,0 +1,39 @@
+import type pg from 'pg';
+import type { Mailer } from './auth/mailer';
+import type { Database } from './db/database';
+import type { WebApp } from './http/create-http-app';
+import type { Route } from './http/route';
+import type { RecurringJob } from './jobs/job-runner';
+import type { MimeProcessor } from './mime/mime-processor';
+import type { AccountProviders } from './providers/account-providers';
+import type { ProviderAdapters } from './providers/provider-adapters';
+import type { Clock } from './runtime/clock';
+import type { Logger } from './runtime/logger';
+import type { Secrets } from './runtime/secrets';
+import type { Settings } from './runtime/settings';
+
+/** What an entry point hands to `createServer`. */
+export interface ServerParts {
+  settings: Settings;
+  logger: Logger;
+  clock: Clock;
+  pool: pg.Pool;
+  db: Database;
+  secrets: Secrets;
+  mailer: Mailer;
+  providers: ProviderAdapters;
+  mime: MimeProcessor;
+  webApp: WebApp;
+}
+
+export interface ServerContext extends ServerParts {
+  accountProviders: AccountProviders;
+}
+
+/** What a feature folder adds to the server. */
+export interface Feature {
+  routes: Route[];
+  jobs?: RecurringJob[];
+  /** Waits for work that outlives its request. Called after the last request has ended. */
+  close?(): Promise<void>;
+}

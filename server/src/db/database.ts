@@ -1,0 +1,33 @@
+import { userInfo } from 'node:os';
+import { Kysely, PostgresDialect, type Transaction } from 'kysely';
+import pg from 'pg';
+import type { Logger } from '../runtime/logger';
+import type { Tables } from './tables';
+
+export type Database = Kysely<Tables>;
+export type DatabaseTransaction = Transaction<Tables>;
+
+// pg reads its default user from USER, which service managers and containers leave unset.
+pg.defaults.user ??= userInfo().username;
+
+export function createPool(
+  connectionString: string,
+  maxConnections: number,
+  logger: Logger,
+): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString,
+    max: maxConnections,
+    connectionTimeoutMillis: 10_000,
+  });
+  // An error event without a listener ends the process, on idle and on borrowed connections.
+  const logConnectionError = (error: Error) =>
+    logger.warn({ err: error }, 'database connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}

@@ -1,0 +1,20 @@
+import { Migrator, type Migration } from 'kysely';
+import type { Database } from './database';
+import * as users from './migrations/001-users';
+import * as accounts from './migrations/002-accounts';
+import * as mailIndex from './migrations/003-mail-index';
+import * as todos from './migrations/004-todos';
+
+const migrations: Record<string, Migration> = {
+  '001-users': users,
+  '002-accounts': accounts,
+  '003-mail-index': mailIndex,
+  '004-todos': todos,
+};
+
+/** Safe in several processes at once: Kysely's migrator holds an advisory lock. */
+export async function migrateDatabase(db: Database): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(migrations) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw new Error('Database migration failed', { cause: error });
+}

@@ -1,0 +1,8 @@
+interface TodoTable {
+  id: string;
+  user_id: string;
+}
+
+export interface TodoTables {
+  todos: TodoTable;
+}

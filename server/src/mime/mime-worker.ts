@@ -1,0 +1,3 @@
+export default function runMimeTask(): never {
+  throw new Error('The MIME worker is not implemented');
+}

@@ -1,0 +1,92 @@
+import type { Attachment, FolderRole } from '@letterdone/core';
+import type { Readable } from 'node:stream';
+import type { ParsedHeaders } from '../mime/headers';
+
+export interface ProviderCapabilities {
+  /** Whether `listMessages` and `listChanges` cover one folder or, on Gmail, the whole account. */
+  syncScope: 'folder' | 'account';
+  /** Whether a message can be in several folders. */
+  labels: boolean;
+}
+
+export interface ProviderFolder {
+  providerId: string;
+  /** The full path for display, with "/" between levels. */
+  name: string;
+  role: FolderRole | null;
+}
+
+export interface ProviderMessage {
+  /** Unique in the account. On IMAP it changes with every move. */
+  providerId: string;
+  providerThreadId: string | null;
+  folderProviderIds: string[];
+  headers: ParsedHeaders;
+  receivedAt: Date;
+  unread: boolean;
+  hasAttachments: boolean;
+  /** Null where it takes a call to `fetchSnippets`. */
+  snippet: string | null;
+}
+
+export interface MessageListPage {
+  messages: ProviderMessage[];
+  nextPageToken: string | null;
+  /** Where `listChanges` starts. Set on the first page where possible, at the latest on the last. */
+  changeCursor: string | null;
+}
+
+export type ProviderChange =
+  | { type: 'added'; message: ProviderMessage }
+  /** Partial: it never creates a message. */
+  | { type: 'updated'; providerId: string; unread?: boolean; folderProviderIds?: string[] }
+  /** Deleted, or moved out of the sync scope. */
+  | { type: 'removed'; providerId: string }
+  /** Every message now in the sync scope, from a provider that cannot name what changed. */
+  | { type: 'snapshot'; messages: { providerId: string; unread: boolean }[] };
+
+export type ChangePage =
+  | { status: 'ok'; changes: ProviderChange[]; cursor: string; hasMore: boolean }
+  /** A changed UIDVALIDITY, a stale Gmail history id or Graph's 410: list the scope again. */
+  | { status: 'cursorExpired' };
+
+export interface FetchedMessage {
+  /** RFC 5322 source. In a large message it holds only the text parts and inline pictures. */
+  source: Buffer;
+  /** The attachments left out of `source`, which `openAttachment` streams. */
+  detachedAttachments: Attachment[];
+}
+
+export interface AttachmentContent {
+  name: string;
+  contentType: string;
+  content: Readable;
+}
+
+/**
+ * One mailbox at one provider. It connects on first use, and every method rejects with a
+ * ProviderError. `folderProviderId` is null where `syncScope` is `account`.
+ */
+export interface MailProvider {
+  readonly capabilities: ProviderCapabilities;
+  listFolders(): Promise<ProviderFolder[]>;
+  /** Returns the existing folder where the name is taken. */
+  createFolder(name: string, role: FolderRole | null): Promise<ProviderFolder>;
+  /** Newest first. The first page is small and has its snippets, so that a new account shows mail at once. */
+  listMessages(folderProviderId: string | null, pageToken: string | null): Promise<MessageListPage>;
+  listChanges(folderProviderId: string | null, cursor: string): Promise<ChangePage>;
+  /** Snippets by provider id. A message that is gone is left out. */
+  fetchSnippets(providerIds: string[]): Promise<Map<string, string>>;
+  /** Null where the message is gone. Never marks it read. */
+  fetchMessage(providerId: string): Promise<FetchedMessage | null>;
+  openAttachment(providerId: string, attachmentId: string): Promise<AttachmentContent | null>;
+  setUnread(providerIds: string[], unread: boolean): Promise<void>;
+  /** New provider ids by old ones: null where the provider reports none, absent where the message is gone. */
+  moveMessages(
+    providerIds: string[],
+    targetFolderProviderId: string,
+  ): Promise<Map<string, string | null>>;
+  /** Calls `onChange` when the inbox may have changed, until `close`. False where the caller has to poll. */
+  watchInbox(onChange: () => void): Promise<boolean>;
+  close(): Promise<void>;
+}
