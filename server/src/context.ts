@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import type { Mailer } from './auth/mailer';
 import type { Database } from './db/database';
+import type { FlagRule } from './flags/flag-rules';
 import type { WebApp } from './http/create-http-app';
 import type { Route } from './http/route';
 import type { RecurringJob } from './jobs/job-runner';
@@ -20,6 +21,7 @@ export interface ServerParts {
   pool: pg.Pool;
   db: Database;
   secrets: Secrets;
+  flagRules: FlagRule[];
   mailer: Mailer;
   providers: ProviderAdapters;
   mime: MimeProcessor;

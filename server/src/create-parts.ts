@@ -1,6 +1,7 @@
 import { createSmtpMailer } from './auth/mailer';
 import type { ServerParts } from './context';
 import { createDatabase, createPool } from './db/database';
+import { readFlagRules } from './flags/flag-rules';
 import { createMimeProcessor } from './mime/mime-processor';
 import { createProviderAdapters } from './providers/provider-adapters';
 import { systemClock } from './runtime/clock';
@@ -24,6 +25,7 @@ export function createServerParts(settings: Settings, options: PartOptions): Ser
     pool,
     db: createDatabase(pool),
     secrets: createSecrets(settings.SECRET_KEY),
+    flagRules: readFlagRules(settings.FLAGS_FILE),
     mailer: createSmtpMailer(settings),
     providers: createProviderAdapters(settings),
     mime: createMimeProcessor(options.mimeWorkerUrl),

@@ -1,12 +1,60 @@
+import { ApiError } from '@letterdone/core';
 import type { ServerParts } from '../context';
+import type { MailAccountRow } from '../db/tables/accounts';
 import type { AccountProviders } from '../providers/account-providers';
+import type { MailProvider } from '../providers/mail-provider';
+import { ProviderError } from '../providers/provider-error';
+import { notifySyncWorkers } from '../sync/sync-requests';
+import { createAccountNotFoundError } from './account-queries';
+import { decryptCredentials } from './credentials';
+import { createProviderCache } from './provider-cache';
 
-export function createAccountProviders(_parts: ServerParts): AccountProviders {
-  const rejectNotImplemented = () =>
-    Promise.reject(new Error('AccountProviders is not implemented'));
+export function createAccountProviders({
+  db,
+  secrets,
+  providers,
+  logger,
+}: ServerParts): AccountProviders {
+  const cache = createProviderCache(openProvider, logger);
+
+  function openProvider(account: MailAccountRow): MailProvider {
+    return providers.imap.createProvider(decryptCredentials(secrets, account).login);
+  }
+
+  function loadAccount(accountId: string): Promise<MailAccountRow> {
+    return db
+      .selectFrom('mail_accounts')
+      .selectAll()
+      .where('id', '=', accountId)
+      .executeTakeFirstOrThrow(() => createAccountNotFoundError(accountId));
+  }
+
+  async function markNeedsReauth(account: MailAccountRow): Promise<void> {
+    await db
+      .updateTable('mail_accounts')
+      .set({ status: 'needsReauth' })
+      .where('id', '=', account.id)
+      .where('credentials_version', '=', account.credentials_version)
+      .execute();
+    await notifySyncWorkers(db, account.id);
+  }
+
   return {
-    withProvider: rejectNotImplemented,
-    createProvider: rejectNotImplemented,
-    close: () => Promise.resolve(),
+    async withProvider(accountId, operation) {
+      const account = await loadAccount(accountId);
+      // Some hosts lock a mailbox after repeated failed logins.
+      if (account.status === 'needsReauth')
+        throw new ApiError('needs_reauth', `Account ${accountId} has to sign in again`);
+      try {
+        return await cache.runOperation(account, operation);
+      } catch (error) {
+        if (!(error instanceof ProviderError)) throw error;
+        if (error.kind === 'needsSignIn') await markNeedsReauth(account);
+        throw error.toApiError();
+      }
+    },
+    createProvider: async (accountId) => openProvider(await loadAccount(accountId)),
+    releaseProvider: (accountId) => cache.evict(accountId),
+    close: () => cache.evictAll(),
   };
 }

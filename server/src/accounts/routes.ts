@@ -1,5 +1,35 @@
+import { endpoints } from '@letterdone/core';
 import type { Feature, ServerContext } from '../context';
+import { createRateLimiter } from '../http/rate-limiter';
+import { defineRoute } from '../http/route';
+import { convertAccountRow, listAccountRows, updateAccountRow } from './account-queries';
+import { linkImapAccount } from './link-imap-account';
+import { removeAccount } from './remove-account';
 
-export function createAccountsFeature(_context: ServerContext): Feature {
-  return { routes: [] };
+export function createAccountsFeature(context: ServerContext): Feature {
+  const { db, pool } = context;
+  // Without it, the test-connect would let anyone guess passwords from this server's address.
+  const connectionTestsPerUser = createRateLimiter(pool, {
+    name: 'connection-tests',
+    maxCalls: 60,
+    windowSeconds: 3600,
+  });
+
+  return {
+    routes: [
+      defineRoute(endpoints.listAccounts, async ({ user }) => ({
+        accounts: (await listAccountRows(db, user.id)).map(convertAccountRow),
+      })),
+      defineRoute(endpoints.linkAccount, async ({ user, body }) => {
+        await connectionTestsPerUser.countCall(user.id);
+        return convertAccountRow(await linkImapAccount(context, user, body));
+      }),
+      defineRoute(endpoints.updateAccount, async ({ user, params, body }) =>
+        convertAccountRow(await updateAccountRow(db, user.id, params.id, body)),
+      ),
+      defineRoute(endpoints.removeAccount, ({ user, params }) =>
+        removeAccount(context, user.id, params.id),
+      ),
+    ],
+  };
 }

@@ -1,4 +1,6 @@
 import type { User } from '@letterdone/core';
+import { listAccountRows } from '../accounts/account-queries';
+import { removeAccount } from '../accounts/remove-account';
 import type { ServerContext } from '../context';
 import type { UserRow } from '../db/tables/users';
 
@@ -28,4 +30,32 @@ export async function findOrCreateUser(
     .returningAll()
     .executeTakeFirstOrThrow();
   return convertUserRow(row);
+}
+
+export async function updateUser(
+  { db }: ServerContext,
+  userId: string,
+  changes: Partial<Pick<User, 'region' | 'aiLanguage' | 'aiEnabled'>>,
+): Promise<User> {
+  const row = await db
+    .updateTable('users')
+    // `id` keeps the SET list non-empty when `changes` is empty.
+    .set({
+      id: userId,
+      region: changes.region,
+      ai_language: changes.aiLanguage,
+      ai_enabled: changes.aiEnabled,
+    })
+    .where('id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return convertUserRow(row);
+}
+
+/** Every table with user data cascades from `users`. */
+export async function deleteUser(context: ServerContext, userId: string): Promise<void> {
+  for (const account of await listAccountRows(context.db, userId)) {
+    await removeAccount(context, userId, account.id);
+  }
+  await context.db.deleteFrom('users').where('id', '=', userId).execute();
 }

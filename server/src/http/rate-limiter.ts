@@ -11,6 +11,8 @@ export interface RateLimit {
 export interface RateLimiter {
   /** Counts one call for `key`, and throws `rate_limited` above the limit. */
   countCall(key: string): Promise<void>;
+  /** Takes back the count of a call that failed through no fault of its caller. */
+  refundCall(key: string): Promise<void>;
 }
 
 /** The counters live in PostgreSQL, so a limit holds across processes. */
@@ -36,6 +38,9 @@ export function createRateLimiter(pool: pg.Pool, limit: RateLimit): RateLimiter 
           retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000),
         });
       }
+    },
+    async refundCall(key) {
+      await limiter.reward(key);
     },
   };
 }

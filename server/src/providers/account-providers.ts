@@ -12,5 +12,7 @@ export interface AccountProviders {
   ): Promise<Result>;
   /** For sync: a provider with its own connections, which the caller closes. */
   createProvider(accountId: string): Promise<MailProvider>;
+  /** Closes this process's shared provider of a removed account. */
+  releaseProvider(accountId: string): Promise<void>;
   close(): Promise<void>;
 }

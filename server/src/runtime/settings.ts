@@ -30,9 +30,24 @@ const settingsSchema = z.object({
   MAIL_HOST_ALLOWLIST: listSchema,
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
   FLAGS_FILE: z.string().optional(),
+  AI_BASE_URL: z.url({ protocol: /^https?$/ }).optional(),
+  AI_MODEL: z.string().optional(),
+  AI_API_KEY: z.string().optional(),
+  BILLING_WEBHOOK_SECRET: z.string().min(16).optional(),
+  PLAN_ALLOWANCE: z.coerce.number().int().min(0).max(1_000_000_000).default(500),
+  GOOGLE_CLIENT_ID: z.string().optional(),
+  GOOGLE_CLIENT_SECRET: z.string().optional(),
+  MICROSOFT_CLIENT_ID: z.string().optional(),
+  MICROSOFT_CLIENT_SECRET: z.string().optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+
+const PAIRED_VARIABLES: (keyof Settings)[][] = [
+  ['AI_BASE_URL', 'AI_MODEL'],
+  ['GOOGLE_CLIENT_ID', 'GOOGLE_CLIENT_SECRET'],
+  ['MICROSOFT_CLIENT_ID', 'MICROSOFT_CLIENT_SECRET'],
+];
 
 export class SettingsError extends Error {
   override readonly name = 'SettingsError';
@@ -44,7 +59,12 @@ export function parseSettings(environment: Record<string, string | undefined>): 
   const result = settingsSchema.safeParse(variables, {
     error: (issue) => (issue.input === undefined ? 'is required' : undefined),
   });
-  if (result.success) return result.data;
-  const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
-  throw new SettingsError(`Invalid settings:\n${lines.join('\n')}`);
+  const problems = [
+    ...(result.error?.issues ?? []).map((issue) => `${issue.path.join('.')}: ${issue.message}`),
+    ...PAIRED_VARIABLES.filter((pair) => pair.filter((name) => name in variables).length === 1).map(
+      (pair) => `${pair.join(', ')}: set both or neither`,
+    ),
+  ];
+  if (result.success && problems.length === 0) return result.data;
+  throw new SettingsError(['Invalid settings:', ...problems].join('\n  '));
 }

@@ -1,0 +1,8 @@
+/** "Work" for me@work.example; where that name is taken, the local part, and then the address. */
+export function suggestDisplayName(address: string, usedNames: string[]): string {
+  const [localPart = '', domain = ''] = address.split('@');
+  const candidates = [domain.split('.')[0] ?? '', localPart].map(
+    (word) => word.charAt(0).toUpperCase() + word.slice(1),
+  );
+  return candidates.find((name) => !usedNames.includes(name)) ?? address;
+}
