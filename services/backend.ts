@@ -1,4 +1,10 @@
-import type { Endpoint, Endpoints, RequestInput, ResponseBody } from '@letterdone/core';
+import {
+  ApiError,
+  type Endpoint,
+  type Endpoints,
+  type RequestInput,
+  type ResponseBody,
+} from '@letterdone/core';
 
 export interface CallOptions {
   signal?: AbortSignal;
@@ -25,4 +31,10 @@ export interface Backend extends JsonCalls {
 /** No response arrived: the device is offline, the server is down, or no byte moved for 15 s. */
 export class UnreachableError extends Error {
   override readonly name = 'UnreachableError';
+}
+
+/** Whether the server refused the request itself, so that repeating it cannot succeed. */
+export function isPermanentRefusal(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError)) return false;
+  return error.status < 500 && error.code !== 'unauthorized' && error.code !== 'rate_limited';
 }

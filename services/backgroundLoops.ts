@@ -1,0 +1,5 @@
+import type { BackgroundLoop } from './createBackgroundLoop';
+import { connectionProbeLoop } from './network';
+
+/** The loops that run while a user is signed in. */
+export const backgroundLoops: BackgroundLoop[] = [connectionProbeLoop];

@@ -1,0 +1,58 @@
+import { focusManager } from '@tanstack/react-query';
+import { retryUnsavedWrites } from '../store/deviceStorage';
+import { subscribeToExternalChanges } from '../store/externalChanges';
+import { getSessionToken, useSessionStore } from '../store/session';
+import { SESSION_KEY } from '../store/storageKeys';
+import { reloadStorageKey } from '../store/userStores';
+import type { Backend } from './backend';
+import { backgroundLoops } from './backgroundLoops';
+import { trimFileCache } from './fileStore';
+import { startNetworkMonitor } from './network';
+import { startQueryPersistence } from './queryPersistence';
+import { restoreClockOffset } from './serverClock';
+import { restoreSession } from './session';
+
+/** Runs the background loops for the duration of each session, until unsubscribed. */
+function startBackgroundLoops(backend: Backend): () => void {
+  let controller = new AbortController();
+
+  function restartLoops() {
+    controller.abort();
+    if (!getSessionToken()) return;
+    controller = new AbortController();
+    for (const loop of backgroundLoops) loop.start({ backend, signal: controller.signal });
+  }
+
+  restartLoops();
+  const unsubscribe = useSessionStore.subscribe((state, previousState) => {
+    if (state.session?.token !== previousState.session?.token) restartLoops();
+  });
+  return () => {
+    unsubscribe();
+    controller.abort();
+  };
+}
+
+function maintainStorage(isFocused: boolean): void {
+  void retryUnsavedWrites();
+  // Listing files blocks the JavaScript thread on a phone, so it runs in the background.
+  if (!isFocused) void trimFileCache();
+}
+
+function applyExternalChange(key: string): void {
+  void (key === SESSION_KEY ? restoreSession() : reloadStorageKey(key));
+}
+
+/** Restores the session and keeps the device's data current. Returns the function that stops it. */
+export function startDataLayer(backend: Backend): () => void {
+  const stopFunctions = [
+    startNetworkMonitor(),
+    startQueryPersistence(),
+    startBackgroundLoops(backend),
+    subscribeToExternalChanges(applyExternalChange),
+    focusManager.subscribe(maintainStorage),
+  ];
+  void restoreClockOffset();
+  void restoreSession();
+  return () => stopFunctions.forEach((stop) => stop());
+}

@@ -1,0 +1,99 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { CACHE_PREFIX } from './storageKeys';
+
+export type StorageEntry<Value = unknown> = [key: string, value: Value];
+
+/** `hasUnsavedWrites` is true while a value exists only in memory because storage refused it. */
+export const useStorageStatusStore = create(() => ({ hasUnsavedWrites: false }));
+
+/** Serialized values that storage has not accepted yet, by key. Each write retries all of them. */
+const unsavedValues = new Map<string, string>();
+let lastOperation: Promise<unknown> = Promise.resolve();
+
+/** Serializes operations, so that a retried write cannot overtake a later write or removal. */
+function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+  const result = lastOperation.then(operation);
+  lastOperation = result.catch(() => undefined);
+  return result;
+}
+
+function parseJson<Value>(json: string | null): Value | null {
+  try {
+    return json === null ? null : (JSON.parse(json) as Value);
+  } catch {
+    // One corrupt value must not block the start of the app.
+    return null;
+  }
+}
+
+async function listKeys(prefix: string): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix));
+}
+
+async function deleteKeys(keys: string[]): Promise<void> {
+  if (keys.length === 0) return;
+  for (const key of keys) unsavedValues.delete(key);
+  await AsyncStorage.multiRemove(keys);
+}
+
+async function flushUnsavedValues(): Promise<void> {
+  if (unsavedValues.size === 0) return;
+  try {
+    await AsyncStorage.multiSet([...unsavedValues]);
+  } catch {
+    await deleteKeys(await listKeys(CACHE_PREFIX));
+    await AsyncStorage.multiSet([...unsavedValues]);
+  }
+  unsavedValues.clear();
+}
+
+export function readValue<Value>(key: string): Promise<Value | null> {
+  return enqueueOperation(async () => parseJson<Value>(await AsyncStorage.getItem(key)));
+}
+
+/** Reads the values of all keys that start with `prefix`. */
+export function readValues<Value>(prefix: string): Promise<Value[]> {
+  return enqueueOperation(async () => {
+    const keys = await listKeys(prefix);
+    const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
+    return entries.map(([, json]) => parseJson<Value>(json)).filter((value) => value !== null);
+  });
+}
+
+/**
+ * Writes values that must not be lost, and evicts the cache if storage is full.
+ * Resolves to false, and sets `hasUnsavedWrites`, if storage still refuses them.
+ */
+export function writeValues(entries: StorageEntry[]): Promise<boolean> {
+  return enqueueOperation(async () => {
+    for (const [key, value] of entries) unsavedValues.set(key, JSON.stringify(value));
+    const isSaved = await flushUnsavedValues().then(
+      () => true,
+      () => false,
+    );
+    useStorageStatusStore.setState({ hasUnsavedWrites: !isSaved });
+    return isSaved;
+  });
+}
+
+export function retryUnsavedWrites(): Promise<boolean> {
+  return writeValues([]);
+}
+
+/** Writes a value that the server can supply again, so a full storage is not an error. */
+export function writeEvictableJson(key: string, json: string): Promise<void> {
+  return enqueueOperation(() => AsyncStorage.setItem(key, json).catch(() => undefined));
+}
+
+export function removeValues(keys: string[]): Promise<void> {
+  return enqueueOperation(() => deleteKeys(keys));
+}
+
+export function removeValuesByPrefix(prefix: string): Promise<void> {
+  return enqueueOperation(async () => {
+    const unsavedKeys = [...unsavedValues.keys()].filter((key) => key.startsWith(prefix));
+    await deleteKeys([...unsavedKeys, ...(await listKeys(prefix))]);
+  });
+}
