@@ -1,0 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
+import { useServices } from './useServices';
+
+export const FLAGS_QUERY_KEY = ['flags'] as const;
+
+export function useFlags() {
+  const { backend } = useServices();
+  return useQuery({
+    queryKey: FLAGS_QUERY_KEY,
+    queryFn: ({ signal }) => backend.getFlags({ signal }),
+  });
+}

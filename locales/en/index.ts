@@ -1,0 +1,17 @@
+import accounts from './accounts.json';
+import common from './common.json';
+import errors from './errors.json';
+import mail from './mail.json';
+import settings from './settings.json';
+import todos from './todos.json';
+import welcome from './welcome.json';
+
+export const en = {
+  accounts,
+  common,
+  errors,
+  mail,
+  settings,
+  todos,
+  welcome,
+};

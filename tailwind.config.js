@@ -1,0 +1,31 @@
+const path = require('node:path');
+const { colours, fontFamilies, fontSizes, sizes } = require('./components/ui/theme');
+
+function mapTokens(tokens, convertValue = (value) => value) {
+  return Object.fromEntries(
+    Object.entries(tokens).map(([name, value]) => [
+      name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`),
+      convertValue(value),
+    ]),
+  );
+}
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  // Absolute, because dev/app uses this configuration from its own directory.
+  content: [path.join(__dirname, '{app,components}/**/*.{ts,tsx}')],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: { transparent: 'transparent', ...mapTokens(colours) },
+    // `font-bold` and the like select a family. Phones use only the first family of the list.
+    fontWeight: {},
+    fontFamily: mapTokens(fontFamilies, (family) => [family, 'system-ui', 'sans-serif']),
+    fontSize: mapTokens(fontSizes, (metrics) => metrics.map((pixels) => `${pixels}px`)),
+    extend: {
+      borderRadius: { pill: '30px' },
+      minHeight: { pill: `${sizes.pillHeight}px` },
+      maxWidth: { content: '760px' },
+    },
+  },
+};
