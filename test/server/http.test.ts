@@ -1,9 +1,10 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { getClientNetwork } from '../../server/src/http/client-network';
 import { startTestServer } from '../support/test-server';
 
 let server;
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ environment: { ROLE: 'api', RATE_LIMIT_PER_MINUTE: '3' } });
 });
 afterAll(() => server.stop());
 
@@ -19,4 +20,45 @@ test('an unknown path answers 404 in the error shape', async () => {
     status: 404,
     body: { error: { code: 'not_found', message: expect.any(String) } },
   });
+});
+
+test('malformed JSON answers 400', async () => {
+  const response = await server.anonymous.fetchRaw('/auth/email-link', {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: '{"email":',
+  });
+  expect([response.status, (await response.json()).error.code]).toEqual([400, 'invalid_request']);
+});
+
+test('a JSON body over 2 MiB answers 413', async () => {
+  const response = await server.anonymous.post('/auth/email-link', {
+    email: 'a'.repeat(2 * 1024 * 1024),
+  });
+  expect(response).toMatchObject({ status: 413, body: { error: { code: 'too_large' } } });
+});
+
+test('a user above RATE_LIMIT_PER_MINUTE gets 429 with Retry-After', async () => {
+  const client = await server.signIn();
+  for (let count = 0; count < 3; count++) expect((await client.get('/me')).status).toBe(200);
+  const response = await client.get('/me');
+  expect(response.status).toBe(429);
+  expect(Number(response.headers.get('Retry-After'))).toBeGreaterThan(0);
+});
+
+test('only the origin of the app is allowed by CORS', async () => {
+  const getAllowedOrigin = async (Origin) =>
+    (await server.anonymous.fetchRaw('/health', { headers: { Origin } })).headers.get(
+      'Access-Control-Allow-Origin',
+    );
+  expect(await getAllowedOrigin(server.url)).toBe(server.url);
+  expect(await getAllowedOrigin('https://other.example')).toBeNull();
+});
+
+test.each([
+  ['203.0.113.7', '203.0.113.7'],
+  ['::ffff:203.0.113.7', '203.0.113.7'],
+  ['2001:db8:1:2:3:4:5:6', '2001:db8:1:2::'],
+])('the client at %s is rate-limited as %s', (ip, expected) => {
+  expect(getClientNetwork({ ip })).toBe(expected);
 });

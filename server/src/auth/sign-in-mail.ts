@@ -1,4 +1,5 @@
 import type { AppLanguage } from '@letterdone/core';
+import { MESSAGE_KIND_HEADER_NAME, SIGN_IN_HEADER_VALUE } from '../mime/headers';
 import type { SystemMail } from './mailer';
 import { SIGN_IN_MAIL_TEXTS } from './sign-in-mail-texts';
 
@@ -28,7 +29,10 @@ export function composeSignInMail(
   return {
     to: email,
     subject: texts.subject,
-    headers: { 'X-Letterdone-Kind': 'sign-in', 'Auto-Submitted': 'auto-generated' },
+    headers: {
+      [MESSAGE_KIND_HEADER_NAME]: SIGN_IN_HEADER_VALUE,
+      'Auto-Submitted': 'auto-generated',
+    },
     text: [
       `${texts.openInBrowser}\n${browserLink}`,
       `${texts.openInApp}\n${appLink}`,
