@@ -18,11 +18,15 @@ export const messageBodySchema = z.object({
   names: z.record(z.string(), z.string()),
   /** Sanitized HTML, or null for plain mail. */
   html: z.string().nullable(),
+  /** The plain body, or the visible text of `html`. */
   text: z.string(),
+  /** The number of distinct remote image URLs left out of `html`. */
   blockedImages: z.int(),
   attachments: z.array(attachmentSchema),
   /** From List-Unsubscribe (RFC 2369). */
   unsubscribe: z.object({ url: z.string().nullable(), mailto: z.string().nullable() }).nullable(),
+  /** True where the message was too malformed or complex to show in full, and `text` stands in. */
+  simplified: z.boolean().optional(),
 });
 export type MessageBody = z.infer<typeof messageBodySchema>;
 

@@ -2,6 +2,9 @@ import { truncateText } from '@letterdone/core';
 import libmime from 'libmime';
 import { extname } from 'node:path/posix';
 
+/** Sets the attachments inside a source apart from those that a provider streams by its own ids. */
+export const SOURCE_ATTACHMENT_PREFIX = 'source-';
+
 const DEFAULT_CONTENT_TYPE = 'application/octet-stream';
 /** The limit of the file systems on iOS and Android. */
 const MAX_FILE_NAME_BYTES = 255;
@@ -21,7 +24,7 @@ const DEFAULT_NAMES = new Map([
 /** Versions of the body for other clients (AMP, Apple Watch), which are not attachments. */
 export const ALTERNATIVE_BODY_TYPES = new Set(['text/x-amp-html', 'text/watch-html']);
 
-export function normalizeContentType(contentType: string): string {
+function normalizeContentType(contentType: string): string {
   return CONTENT_TYPE.test(contentType) ? contentType.toLowerCase() : DEFAULT_CONTENT_TYPE;
 }
 
@@ -33,13 +36,24 @@ function truncateFileName(name: string): string {
   return name.slice(0, stemLength) + extension;
 }
 
-/** Returns a name that is safe as one path segment. A part without a name gets one from its type. */
-export function createAttachmentName(fileName: string | undefined, contentType: string): string {
-  const name = (fileName ?? '')
+function createFileName(fileName: string, contentType: string): string {
+  const name = fileName
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/^[\s./\\]+/, '')
     .replace(RESERVED_CHARACTERS, '_')
     .trim();
   if (name !== '') return truncateFileName(name);
   return DEFAULT_NAMES.get(contentType) ?? `attachment.${libmime.detectExtension(contentType)}`;
+}
+
+/** Makes `name` safe as one path segment, and derives it from the type where it is empty. */
+export function normalizeAttachmentMetadata<Metadata extends { name: string; contentType: string }>(
+  metadata: Metadata,
+): Metadata {
+  const contentType = normalizeContentType(metadata.contentType);
+  return { ...metadata, contentType, name: createFileName(metadata.name, contentType) };
+}
+
+export function isSourceAttachmentId(attachmentId: string): boolean {
+  return attachmentId.startsWith(SOURCE_ATTACHMENT_PREFIX);
 }

@@ -1,0 +1,67 @@
+import type { Tag } from 'sanitize-html';
+import type { Attributes } from './extract-text';
+import type { ImageResolver } from './image-resolver';
+import { EMPTY_IMAGE_URL, ROOT_CLASS_NAMES, sanitizeInlineStyle } from './sanitize-css';
+import { parseAbsoluteUrl, WEB_PROTOCOLS } from './urls';
+
+export const LINK_PROTOCOLS = [...WEB_PROTOCOLS, 'mailto:', 'tel:', 'sms:'];
+
+/** A comma inside a URL is followed by no space, and follows no descriptor. */
+const SRCSET_SEPARATOR = /,\s|(?<=\s[\d.]{1,6}[wx]),/;
+const SRCSET_CANDIDATE = /^(\S+)(\s+[\d.]+[wx])?$/;
+
+/** HTML attributes, unlike CSS, accept a hexadecimal colour without its `#`. */
+export function convertAttributeColour(colour: string): string {
+  return colour.trim().replace(/^(?=[\da-f]{6}$)/i, '#');
+}
+
+/** A `div` ignores the presentational attributes of `body`, so they become CSS. */
+function convertRootAttributes(attributes: Attributes, className: string): Attributes {
+  const { bgcolor, text, background, style, ...otherAttributes } = attributes;
+  const declarations = [
+    bgcolor && `background-color:${convertAttributeColour(bgcolor)}`,
+    text && `color:${convertAttributeColour(text)}`,
+    background && `background-image:url(${JSON.stringify(background)})`,
+    style,
+  ];
+  return {
+    ...otherAttributes,
+    class: `${className} ${attributes.class ?? ''}`.trim(),
+    style: declarations.filter(Boolean).join(';'),
+  };
+}
+
+function resolveSrcset(srcset: string, images: ImageResolver): string {
+  const candidates = srcset.split(SRCSET_SEPARATOR).flatMap((candidate) => {
+    const [, url = '', descriptor = ''] = SRCSET_CANDIDATE.exec(candidate.trim()) ?? [];
+    const resolvedUrl = images.resolveUrl(url);
+    return resolvedUrl === null ? [] : [resolvedUrl + descriptor];
+  });
+  return candidates.join(', ');
+}
+
+function createLinkAttributes(href: string): Attributes {
+  const url = parseAbsoluteUrl(href, LINK_PROTOCOLS);
+  return url === null ? {} : { href: url, target: '_blank', rel: 'noopener noreferrer' };
+}
+
+/** sanitize-html drops the attributes that are left empty. */
+function resolveAttributes(attributes: Attributes, tagName: string, images: ImageResolver) {
+  const { style, background, href, target, rel, src, srcset, ...resolved } = attributes;
+  if (style) resolved.style = sanitizeInlineStyle(style, images);
+  if (background) resolved.background = images.resolveUrl(background) ?? EMPTY_IMAGE_URL;
+  if (tagName === 'img' && src) resolved.src = images.resolveUrl(src) ?? '';
+  if (tagName === 'img' && srcset) resolved.srcset = resolveSrcset(srcset, images);
+  return href ? { ...resolved, ...createLinkAttributes(href) } : resolved;
+}
+
+/** Rewrites every attribute that can hold a URL, and turns `html` and `body` into `div`. */
+export function transformElement(
+  tagName: string,
+  attributes: Attributes,
+  images: ImageResolver,
+): Tag {
+  const rootClassName = ROOT_CLASS_NAMES.get(tagName);
+  if (!rootClassName) return { tagName, attribs: resolveAttributes(attributes, tagName, images) };
+  return transformElement('div', convertRootAttributes(attributes, rootClassName), images);
+}
