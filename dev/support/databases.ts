@@ -3,7 +3,7 @@ import { createDatabase, createPool, type Database } from '../../server/src/db/d
 import { createLogger } from '../../server/src/runtime/logger';
 
 /** Without a port or user, pg takes PGPORT and PGUSER, then 5432 and the OS user. */
-const serverUrl = process.env.DATABASE_URL || 'postgres://127.0.0.1/postgres';
+export const serverUrl = process.env.DATABASE_URL || 'postgres://127.0.0.1/postgres';
 
 export function getDatabaseUrl(databaseName: string): string {
   const url = new URL(serverUrl);
@@ -39,4 +39,11 @@ export async function dropDatabase(databaseName: string): Promise<void> {
   await withDatabase(serverUrl, (db) =>
     sql`drop database if exists ${sql.id(databaseName)} with (force)`.execute(db),
   );
+}
+
+export async function listDatabaseNames(): Promise<string[]> {
+  const { rows } = await withDatabase(serverUrl, (db) =>
+    sql<{ datname: string }>`select datname from pg_database`.execute(db),
+  );
+  return rows.map((row) => row.datname);
 }

@@ -8,3 +8,14 @@ export async function findFreePort(): Promise<number> {
   await once(listener.close(), 'close');
   return port;
 }
+
+export async function isPortFree(port: number, host: string): Promise<boolean> {
+  const listener = createServer();
+  try {
+    await once(listener.listen(port, host), 'listening');
+  } catch {
+    return false;
+  }
+  await once(listener.close(), 'close');
+  return true;
+}

@@ -1,0 +1,28 @@
+function encodeString(text: string): string {
+  return `(${text.replace(/[\\()]/g, '\\$&')})`;
+}
+
+/** One A4 page. `title` and `lines` must be Latin-1, since the page uses a built-in font. */
+export function encodePdf(title: string, lines: string[]): Buffer {
+  const content = [
+    `BT /F1 22 Tf 64 760 Td ${encodeString(title)} Tj /F1 12 Tf 22 TL T*`,
+    ...lines.map((line) => `T* ${encodeString(line)} Tj`),
+    'ET',
+  ].join('\n');
+  const objects = [
+    '<< /Type /Catalog /Pages 2 0 R >>',
+    '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
+    '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Contents 4 0 R /Resources << /Font << /F1 5 0 R >> >> >>',
+    `<< /Length ${content.length} >>\nstream\n${content}\nendstream`,
+    '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica /Encoding /WinAnsiEncoding >>',
+  ];
+
+  let body = '%PDF-1.4\n';
+  let crossReferences = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
+  for (const [index, object] of objects.entries()) {
+    crossReferences += `${String(body.length).padStart(10, '0')} 00000 n \n`;
+    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
+  }
+  const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`;
+  return Buffer.from(body + crossReferences + trailer, 'latin1');
+}

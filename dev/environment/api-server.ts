@@ -1,0 +1,38 @@
+import type { ServerContext } from '../../server/src/context';
+import { closeServerParts, createServerParts } from '../../server/src/create-parts';
+import { createServer } from '../../server/src/create-server';
+import { migrateDatabase } from '../../server/src/db/migrate';
+import { parseSettings } from '../../server/src/runtime/settings';
+import type { DevDatabase } from './database';
+import type { DevOptions } from './options';
+import type { ServiceGroup } from './service-group';
+import type { StandIns } from './stand-ins';
+
+/** Runs the production server in this process, with settings that name the stand-ins. */
+export async function startApiServer(
+  { listenHost, ports, urls }: DevOptions,
+  database: DevDatabase,
+  standIns: StandIns,
+  services: ServiceGroup,
+): Promise<ServerContext> {
+  const settings = parseSettings({
+    LOG_LEVEL: 'warn',
+    ...process.env,
+    ...standIns.settings,
+    DATABASE_URL: database.url,
+    SECRET_KEY: database.secretKey,
+    PUBLIC_URL: urls.api,
+    HOST: listenHost,
+    PORT: String(ports.api),
+    ROLE: 'all',
+  });
+  const parts = createServerParts(settings, {
+    mimeWorkerUrl: new URL('../support/mime-worker.mjs', import.meta.url),
+    webApp: { url: `${urls.app}/`, directory: null },
+  });
+  services.add({ stop: () => closeServerParts(parts) });
+  await migrateDatabase(parts.db);
+  const server = services.add(createServer(parts));
+  await server.start();
+  return server.context;
+}
