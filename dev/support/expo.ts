@@ -2,7 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { resolveProjectPath } from './project-files';
 
 /** Runs the Expo CLI on the dev entry point. `environment` overrides variables of this process. */
-export function spawnExpo(args: string[], environment: Record<string, string>): ChildProcess {
+export function spawnExpo(args: string[], environment: NodeJS.ProcessEnv): ChildProcess {
   return spawn(resolveProjectPath('node_modules/.bin/expo'), args, {
     // NativeWind resolves its paths against the working directory.
     cwd: resolveProjectPath('dev/app'),

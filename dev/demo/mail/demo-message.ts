@@ -56,6 +56,7 @@ export function createThread(
 export function composeDemoMessage(message: DemoMessage, owner: string): Promise<Buffer> {
   const { folder, unread, ...fields } = message;
   return new MailComposer({
+    newline: 'windows',
     to: owner,
     ...fields,
     messageId: getMessageId(message),

@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './dev/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/journeys',
+  globalSetup: './test/support/template-database.ts',
+  forbidOnly: Boolean(process.env.CI),
+  retries: 0,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'web-export', testMatch: 'web-export.setup.ts', timeout: 600_000 },
+    { name: 'journeys', testIgnore: 'production.spec.ts', dependencies: ['web-export'] },
+    { name: 'production', testMatch: 'production.spec.ts' },
+  ],
+});
