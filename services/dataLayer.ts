@@ -11,6 +11,7 @@ import { startNetworkMonitor } from './network';
 import { startQueryPersistence } from './queryPersistence';
 import { restoreClockOffset } from './serverClock';
 import { restoreSession } from './session';
+import { startStorageFailureReports } from './storageFailure';
 
 /** Runs the background loops for the duration of each session, until unsubscribed. */
 function startBackgroundLoops(backend: Backend): () => void {
@@ -48,6 +49,7 @@ export function startDataLayer(backend: Backend): () => void {
   const stopFunctions = [
     startNetworkMonitor(),
     startQueryPersistence(),
+    startStorageFailureReports(),
     startBackgroundLoops(backend),
     subscribeToExternalChanges(applyExternalChange),
     focusManager.subscribe(maintainStorage),

@@ -1,4 +1,4 @@
-import type { InfiniteData, QueryKey } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import { readCaches, removeCache, writeCache } from '../store/deviceCache';
 import { queryClient } from './queryClient';
 
@@ -16,15 +16,16 @@ interface PersistedQuery {
 /** The JSON length of each persisted query by its hash, least recently written first. */
 const jsonLengths = new Map<string, number>();
 
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+function isPagedData(data: unknown): data is { pages: unknown[]; pageParams?: unknown[] } {
+  return typeof data === 'object' && data !== null && 'pages' in data && Array.isArray(data.pages);
 }
 
 function limitPages(data: unknown): unknown {
-  if (!isInfiniteData(data)) return data;
+  if (!isPagedData(data)) return data;
   return {
+    ...data,
     pages: data.pages.slice(0, MAX_PAGE_COUNT),
-    pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+    pageParams: data.pageParams?.slice(0, MAX_PAGE_COUNT),
   };
 }
 

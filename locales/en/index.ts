@@ -3,6 +3,7 @@ import common from './common.json';
 import errors from './errors.json';
 import mail from './mail.json';
 import settings from './settings.json';
+import storage from './storage.json';
 import todos from './todos.json';
 import welcome from './welcome.json';
 
@@ -12,6 +13,7 @@ export const en = {
   errors,
   mail,
   settings,
+  storage,
   todos,
   welcome,
 };

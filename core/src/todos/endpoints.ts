@@ -1,13 +1,16 @@
 import { z } from 'zod';
-import { idParamsSchema, textSchema, type Endpoint } from '../api';
-import { todoInputSchema, todoSchema } from './schemas';
+import { idParamsSchema, type Endpoint } from '../api';
+import { todoInputSchema, todoSchema, todoTimestampSchema } from './schemas';
+
+const cursorSchema = z.string().regex(/^\d{0,15}$/, 'Invalid cursor');
+const deletionSchema = z.object({ updatedAt: todoTimestampSchema.optional() });
 
 export const todoEndpoints = {
   listTodos: {
     method: 'GET',
     path: '/todos',
     summary: 'List the to-dos that are not deleted or, with since, all changes',
-    query: z.object({ since: textSchema.max(100).optional() }),
+    query: z.object({ since: cursorSchema.optional() }),
     response: z.object({ todos: z.array(todoSchema), cursor: z.string() }),
   },
   saveTodo: {
@@ -16,6 +19,15 @@ export const todoEndpoints = {
     summary: 'Write a to-do, and get back the version with the latest updatedAt',
     params: idParamsSchema,
     body: todoInputSchema,
+    response: todoSchema,
+  },
+  deleteTodo: {
+    method: 'DELETE',
+    path: '/todos/:id',
+    summary: 'Soft-delete a to-do, unless it changed after updatedAt',
+    params: idParamsSchema,
+    query: deletionSchema,
+    body: deletionSchema,
     response: todoSchema,
   },
 } as const satisfies Record<string, Endpoint>;

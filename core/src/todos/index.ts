@@ -1,2 +1,5 @@
 export * from './endpoints';
+export * from './from-message';
+export * from './order';
 export * from './schemas';
+export * from './versions';

@@ -1,0 +1,53 @@
+import { getDueSection, isBareDate } from '@letterdone/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
+import type { DeviceTodo } from '../../../store/todos';
+import { formatDateTime, formatRelativeDay, formatTime } from '../../../utils/dates';
+import { colours, Tag, type TagProps } from '../../ui';
+
+const DUE_COLOURS = {
+  overdue: colours.danger,
+  today: colours.accent,
+  upcoming: colours.secondary,
+  noDate: colours.secondary,
+};
+
+const PRIORITY_STYLES = {
+  low: { icon: 'flag-outline', colour: colours.secondary },
+  high: { icon: 'flag', colour: colours.warning },
+} as const;
+
+function getDueTag(dueAt: string, isDone: boolean, now: number): TagProps {
+  const section = getDueSection(dueAt, now);
+  const colour = isDone ? colours.secondary : DUE_COLOURS[section];
+  if (isBareDate(dueAt))
+    return { icon: 'calendar-outline', label: formatRelativeDay(dueAt, now), colour };
+  const label = section === 'today' ? formatTime(dueAt) : formatDateTime(dueAt, now);
+  return { icon: 'alarm-outline', label, colour };
+}
+
+interface TodoTagsProps {
+  todo: DeviceTodo;
+}
+
+export function TodoTags({ todo }: TodoTagsProps) {
+  const { t } = useTranslation('todos');
+  const now = useCurrentMinute();
+
+  const tags: TagProps[] = [];
+  if (todo.dueAt) tags.push(getDueTag(todo.dueAt, todo.done, now));
+  if (todo.priority !== 'none')
+    tags.push({ ...PRIORITY_STYLES[todo.priority], label: t(`priority.${todo.priority}`) });
+  if (todo.refusalCode)
+    tags.push({ icon: 'cloud-offline-outline', label: t('notSynced'), colour: colours.danger });
+  if (tags.length === 0) return null;
+
+  return (
+    <View className="flex-row flex-wrap gap-1.5 pt-1">
+      {tags.map((tag) => (
+        <Tag key={tag.icon} {...tag} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import { getNextUpdatedAt } from '@letterdone/core';
+import { cursorStore, todoStore, type DeviceTodo } from '../store/todos';
+import { createId } from '../utils/ids';
+import { createBackgroundLoop } from './createBackgroundLoop';
+import { getServerTime } from './serverClock';
+import { syncTodos } from './todoSync';
+
+const SYNC_INTERVAL_MS = 10_000;
+
+type EditableFields = Pick<
+  DeviceTodo,
+  'title' | 'notes' | 'dueAt' | 'priority' | 'link' | 'waiting'
+>;
+export type NewTodo = Pick<DeviceTodo, 'title' | 'source'> & Partial<EditableFields>;
+export type TodoChanges = Partial<EditableFields & Pick<DeviceTodo, 'done'>>;
+
+export const todoSyncLoop = createBackgroundLoop(async (context) => {
+  await syncTodos({ ...context, todoStore, cursorStore });
+  return SYNC_INTERVAL_MS;
+});
+
+function saveUnsentTodo({ refusalCode, ...todo }: DeviceTodo): DeviceTodo {
+  const unsentTodo = { ...todo, isUnsent: true };
+  void todoStore.saveRecords([unsentTodo]).then(todoSyncLoop.requestRun);
+  return unsentTodo;
+}
+
+function saveNextVersion(previous: DeviceTodo, changes: Partial<DeviceTodo>): DeviceTodo {
+  const updatedAt = getNextUpdatedAt(previous.updatedAt, getServerTime());
+  const todo = { ...previous, ...changes, updatedAt };
+  return saveUnsentTodo({ ...todo, doneAt: todo.done ? (previous.doneAt ?? updatedAt) : null });
+}
+
+export function createTodo(fields: NewTodo): DeviceTodo {
+  const createdAt = new Date(getServerTime()).toISOString();
+  return saveUnsentTodo({
+    id: createId(),
+    notes: null,
+    dueAt: null,
+    priority: 'none',
+    done: false,
+    doneAt: null,
+    link: null,
+    waiting: false,
+    createdAt,
+    updatedAt: createdAt,
+    deleted: false,
+    ...fields,
+  });
+}
+
+/**
+ * Applies `changes` to the current version of `todo`. If it has been deleted meanwhile,
+ * this later write brings it back.
+ */
+export function updateTodo(todo: DeviceTodo, changes: TodoChanges): DeviceTodo {
+  return saveNextVersion(todoStore.getRecord(todo.id) ?? todo, { ...changes, deleted: false });
+}
+
+/** Returns the deleted version, which `restoreTodo` takes. */
+export function deleteTodo(todo: DeviceTodo): DeviceTodo {
+  return saveNextVersion(todoStore.getRecord(todo.id) ?? todo, { deleted: true });
+}
+
+export function restoreTodo(deletedTodo: DeviceTodo): DeviceTodo {
+  return updateTodo(deletedTodo, {});
+}
