@@ -8,5 +8,6 @@ export function useFlags() {
   return useQuery({
     queryKey: FLAGS_QUERY_KEY,
     queryFn: ({ signal }) => backend.getFlags({ signal }),
+    meta: { persist: true },
   });
 }

@@ -11,6 +11,7 @@ export type StackParamList = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddAccount: undefined;
+  Account: { accountId: string };
   Message: { messageId: string };
 };
 

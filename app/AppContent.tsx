@@ -1,0 +1,35 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { RootNavigator } from '../components/navigation/RootNavigator';
+import { SwitchUserDialog } from '../components/settings/SwitchUserDialog';
+import { Backdrop, colours, ToastHost } from '../components/ui';
+import { useSignInLinkListener } from '../hooks/useSignIn';
+import { useSessionStore } from '../store/session';
+import { documentTitle, linking } from './linking';
+import { useAppFonts } from './useAppFonts';
+
+const navigationTheme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: colours.accent, background: colours.background },
+};
+
+/** Keeps the splash screen up until the fonts and the stored session are ready. */
+export function AppContent() {
+  const areFontsReady = useAppFonts();
+  const isSessionRestored = useSessionStore((state) => state.isRestored);
+  useSignInLinkListener();
+
+  if (!areFontsReady || !isSessionRestored) return <Backdrop />;
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={documentTitle}
+      onReady={hideSplashScreen}
+    >
+      <RootNavigator />
+      <SwitchUserDialog />
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import '../global.css';
+
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DataProvider } from '../components/DataProvider';
+import type { Services } from '../hooks/useServices';
+import '../locales';
+import { AppContent } from './AppContent';
+
+/** Creates the root component around the services that an entry point provides. */
+export function createApp(services: Services) {
+  void preventAutoHideAsync();
+
+  return function App() {
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar style="light" />
+          <DataProvider services={services}>
+            <AppContent />
+          </DataProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

@@ -1,0 +1,39 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
+import { useSessionStore } from '../../store/session';
+import { AddAccountScreen } from '../screens/addAccount/AddAccountScreen';
+import { MessageScreen } from '../screens/message/MessageScreen';
+import { AccountScreen } from '../screens/settings/AccountScreen';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import type { StackParamList } from './routes';
+import { renderScreenLayer } from './ScreenLayer';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const screenOptions: NativeStackNavigationOptions = {
+  headerShown: false,
+  // In the browser, `card` sets `display: none` on the covered screen. ScreenLayer hides it instead.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+};
+
+export function RootNavigator() {
+  const userId = useSessionStore((state) => state.session?.user.id);
+  return (
+    <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayer}>
+      {userId ? (
+        <Stack.Group navigationKey={userId}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="AddAccount" component={AddAccountScreen} />
+          <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="Message" component={MessageScreen} />
+        </Stack.Group>
+      ) : (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ImapForm } from '../../../hooks/useImapForm';
+import { colours, Icon, SwitchRow, TextField } from '../../ui';
+
+interface ServerFieldsProps {
+  form: ImapForm;
+}
+
+export function ServerFields({ form }: ServerFieldsProps) {
+  const { t } = useTranslation('accounts');
+  const { tls } = form.values;
+  return (
+    <View className="mt-2 gap-3 border-t border-border pt-4">
+      <View className="flex-row gap-2">
+        <TextField
+          {...form.getFieldProps('imapHost', 'imapPort')}
+          className="flex-[5]"
+          placeholder={t('fields.imapHost.placeholder')}
+          inputMode="url"
+        />
+        <TextField
+          {...form.getFieldProps('imapPort', 'smtpHost')}
+          className="flex-[2]"
+          inputMode="numeric"
+        />
+      </View>
+      <View className="flex-row gap-2">
+        <TextField
+          {...form.getFieldProps('smtpHost', 'smtpPort')}
+          className="flex-[5]"
+          placeholder={t('fields.smtpHost.placeholder')}
+          inputMode="url"
+        />
+        <TextField
+          {...form.getFieldProps('smtpPort', 'username')}
+          className="flex-[2]"
+          inputMode="numeric"
+        />
+      </View>
+      <TextField
+        {...form.getFieldProps('username')}
+        placeholder={t('fields.username.placeholder')}
+        autoComplete="off"
+      />
+      <SwitchRow
+        title={t('fields.tls.label')}
+        subtitle={tls ? t('fields.tls.on') : t('fields.tls.off')}
+        leading={
+          <Icon
+            name={tls ? 'lock-closed-outline' : 'warning-outline'}
+            size={20}
+            colour={tls ? colours.accent : colours.warning}
+          />
+        }
+        value={tls}
+        onChange={(value) => form.updateValues({ tls: value })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { AccountKind, MailAccount } from '@letterdone/core';
+import { useTranslation } from 'react-i18next';
+import { SettingsRow } from '../../settings/SettingsRow';
+import { colours, Tag, type IconName } from '../../ui';
+
+const ACCOUNT_KIND_ICONS: Record<AccountKind, IconName> = {
+  google: 'logo-google',
+  microsoft: 'logo-microsoft',
+  imap: 'mail-outline',
+};
+
+interface AccountRowProps {
+  account: MailAccount;
+  onPress: () => void;
+}
+
+export function AccountRow({ account, onPress }: AccountRowProps) {
+  const { t } = useTranslation('accounts');
+  return (
+    <SettingsRow
+      icon={ACCOUNT_KIND_ICONS[account.kind]}
+      iconColour={account.colour}
+      title={account.displayName}
+      subtitle={account.address}
+      onPress={onPress}
+    >
+      {account.status !== 'active' && (
+        <Tag
+          className="mt-1 self-start"
+          icon="warning-outline"
+          colour={colours.warning}
+          label={t(`status.${account.status}`)}
+        />
+      )}
+    </SettingsRow>
+  );
+}

@@ -1,0 +1,46 @@
+import type { MailAccount } from '@letterdone/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRemoveAccount } from '../../../hooks/useAccounts';
+import { useErrorText } from '../../../hooks/useErrorText';
+import { Banner, ConfirmDialog, TextButton } from '../../ui';
+
+interface RemoveAccountButtonProps {
+  account: MailAccount;
+}
+
+export function RemoveAccountButton({ account }: RemoveAccountButtonProps) {
+  const { t } = useTranslation('accounts');
+  const getErrorText = useErrorText();
+  const removal = useRemoveAccount();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function openDialog() {
+    removal.reset();
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <TextButton
+        variant="plainDanger"
+        icon="trash-outline"
+        className="mt-2 border border-border bg-surface"
+        label={t('remove.open')}
+        onPress={openDialog}
+      />
+      <ConfirmDialog
+        visible={isConfirming}
+        destructive
+        title={t('remove.title')}
+        message={t('remove.message', { address: account.address })}
+        confirmLabel={t('remove.confirm')}
+        busy={removal.isPending}
+        onConfirm={() => removal.mutate(account.id)}
+        onCancel={() => setIsConfirming(false)}
+      >
+        {removal.error && <Banner tone="danger" {...getErrorText(removal.error)} />}
+      </ConfirmDialog>
+    </>
+  );
+}
