@@ -40,10 +40,8 @@ export type ProviderChange =
   | { type: 'added'; message: ProviderMessage }
   /** Partial: it never creates a message. */
   | { type: 'updated'; providerId: string; unread?: boolean; folderProviderIds?: string[] }
-  /** Deleted, or moved out of the sync scope. */
-  | { type: 'removed'; providerId: string }
-  /** Every message now in the sync scope, from a provider that cannot name what changed. */
-  | { type: 'snapshot'; messages: { providerId: string; unread: boolean }[] };
+  /** Deleted, or moved out of the sync scope. It can name a message that was never reported. */
+  | { type: 'removed'; providerId: string };
 
 export type ChangePage =
   | { status: 'ok'; changes: ProviderChange[]; cursor: string; hasMore: boolean }
@@ -74,13 +72,20 @@ export interface MailProvider {
   createFolder(name: string, role: FolderRole | null): Promise<ProviderFolder>;
   /** Newest first. The first page is small and has its snippets, so that a new account shows mail at once. */
   listMessages(folderProviderId: string | null, pageToken: string | null): Promise<MessageListPage>;
+  /** Additions come oldest first and can repeat a known message. A missing folder is `refused`. */
   listChanges(folderProviderId: string | null, cursor: string): Promise<ChangePage>;
+  /** With snippets. A message that is gone is left out. */
+  fetchHeaders(providerIds: string[]): Promise<ProviderMessage[]>;
   /** Snippets by provider id. A message that is gone is left out. */
   fetchSnippets(providerIds: string[]): Promise<Map<string, string>>;
   /** Null where the message is gone. Never marks it read. */
   fetchMessage(providerId: string): Promise<FetchedMessage | null>;
+  /** For an id in `detachedAttachments`. Null where the message or the attachment does not exist. */
   openAttachment(providerId: string, attachmentId: string): Promise<AttachmentContent | null>;
-  setUnread(providerIds: string[], unread: boolean): Promise<void>;
+  /** Resolves with those of `providerIds` that still exist. */
+  setUnread(providerIds: string[], unread: boolean): Promise<string[]>;
+  /** Only where `capabilities.labels` is set. Resolves like `setUnread`. */
+  setLabel?(providerIds: string[], folderProviderId: string, applied: boolean): Promise<string[]>;
   /** New provider ids by old ones: null where the provider reports none, absent where the message is gone. */
   moveMessages(
     providerIds: string[],
@@ -88,5 +93,6 @@ export interface MailProvider {
   ): Promise<Map<string, string | null>>;
   /** Calls `onChange` when the inbox may have changed, until `close`. False where the caller has to poll. */
   watchInbox(onChange: () => void): Promise<boolean>;
+  /** Calls in flight reject at once. */
   close(): Promise<void>;
 }

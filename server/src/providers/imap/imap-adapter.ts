@@ -1,32 +1,25 @@
 import type { ImapAccountInput } from '@letterdone/core';
 import type { MailProvider } from '../mail-provider';
+import type { ImapLogin } from './imap-login';
+import { createImapProvider } from './imap-provider';
+import { createHostResolver, type MailHostOptions } from './mail-hosts';
+import { testConnection, type ConnectionTestResult } from './test-connection';
 
-export interface MailServerAddress {
-  host: string;
-  port: number;
-  security: 'implicitTls' | 'startTls' | 'none';
-}
-
-/** All that a connection needs. The accounts feature stores it encrypted. */
-export interface ImapLogin {
-  address: string;
-  username: string;
-  password: string;
-  imap: MailServerAddress;
-  smtp: MailServerAddress;
-}
+export type { ImapLogin, MailServerAddress } from './imap-login';
 
 export interface ImapAdapter {
-  /** Logs in to IMAP and SMTP. Throws the ApiError `sign_in_failed`, `server_unreachable` or `host_not_allowed`. */
-  testConnection(
-    input: ImapAccountInput,
-  ): Promise<{ login: ImapLogin; maxMessageBytes: number | null }>;
+  /**
+   * Logs in to IMAP and SMTP. Throws the ApiError `sign_in_failed`, `server_unreachable` or
+   * `host_not_allowed`, with `details.protocol` set to `imap` or `smtp`.
+   */
+  testConnection(input: ImapAccountInput): Promise<ConnectionTestResult>;
   createProvider(login: ImapLogin): MailProvider;
 }
 
-export function createImapAdapter(_options: { hostAllowlist: string[] }): ImapAdapter {
-  const throwNotImplemented = () => {
-    throw new Error('The IMAP adapter is not implemented');
+export function createImapAdapter(options: MailHostOptions): ImapAdapter {
+  const resolveHost = createHostResolver(options);
+  return {
+    testConnection: (input) => testConnection(input, resolveHost),
+    createProvider: (login) => createImapProvider(login, resolveHost),
   };
-  return { testConnection: throwNotImplemented, createProvider: throwNotImplemented };
 }

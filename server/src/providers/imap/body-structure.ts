@@ -1,0 +1,66 @@
+import type { Attachment } from '@letterdone/core';
+import type { MessageStructureObject } from 'imapflow';
+import { ALTERNATIVE_BODY_TYPES } from '../../mime/attachment-metadata';
+
+type PartRole = 'text' | 'inlineImage' | 'attachment' | 'alternativeBody';
+
+/** A leaf of BODYSTRUCTURE. An attached message counts as one leaf. */
+export interface BodyPart {
+  /** The name of the part's content in `BODY[section]`, which is also its attachment id. */
+  section: string;
+  role: PartRole;
+  node: MessageStructureObject;
+}
+
+const TEXT_TYPES = new Set(['text/plain', 'text/html', 'message/delivery-status']);
+const SIGNATURE_TYPE_PATTERN = /^application\/(x-)?(pkcs7|pgp)-signature$/;
+
+/** A full base64 line has 76 characters and a line break, and encodes 57 bytes. */
+const BASE64_DECODED_RATIO = 57 / 78;
+
+export function isMultipart(node: MessageStructureObject): boolean {
+  return node.type.startsWith('multipart/');
+}
+
+/** The root has no part number. */
+export function getContentSection(partNumber: string | undefined): string {
+  return partNumber ?? 'text';
+}
+
+export function getHeaderSection(partNumber: string | undefined): string {
+  return partNumber ? `${partNumber}.mime` : 'header';
+}
+
+function getRole(node: MessageStructureObject, parentType: string | undefined): PartRole {
+  const isInline = node.disposition !== 'attachment';
+  if (ALTERNATIVE_BODY_TYPES.has(node.type)) return 'alternativeBody';
+  if (TEXT_TYPES.has(node.type) && isInline) return 'text';
+  const isReferableImage = node.type.startsWith('image/') && Boolean(node.id ?? node.location);
+  if (isReferableImage && (isInline || parentType === 'multipart/related')) return 'inlineImage';
+  return 'attachment';
+}
+
+export function listBodyParts(node?: MessageStructureObject, parentType?: string): BodyPart[] {
+  if (!node) return [];
+  if (isMultipart(node)) {
+    return (node.childNodes ?? []).flatMap((child) => listBodyParts(child, node.type));
+  }
+  return [{ section: getContentSection(node.part), role: getRole(node, parentType), node }];
+}
+
+export function hasAttachments(structure: MessageStructureObject | undefined): boolean {
+  return listBodyParts(structure).some(
+    ({ role, node }) => role === 'attachment' && !SIGNATURE_TYPE_PATTERN.test(node.type),
+  );
+}
+
+/** BODYSTRUCTURE has only the encoded size, so the size of a base64 part is an estimate. */
+export function describeAttachment({ section, node }: BodyPart): Attachment {
+  const ratio = node.encoding === 'base64' ? BASE64_DECODED_RATIO : 1;
+  return {
+    id: section,
+    name: node.dispositionParameters?.filename ?? node.parameters?.name ?? '',
+    size: Math.round((node.size ?? 0) * ratio),
+    contentType: node.type,
+  };
+}

@@ -1,0 +1,74 @@
+import { constants, deflateRawSync, inflateRawSync } from 'node:zlib';
+import type { FolderState } from './folder-state';
+
+/** IMAP has no change log, so a cursor carries the state that the next check is compared with. */
+export interface ChangeCursor {
+  uidValidity: string;
+  uidNext: number | null;
+  highestModseq: string | null;
+  messageCount: number;
+  packedState: Record<keyof FolderState, string>;
+}
+
+export interface PageToken {
+  uidValidity: string;
+  pageIndex: number;
+  /** Highest UID first. */
+  remainingUids: number[];
+}
+
+/** The differences between neighbouring UIDs are small and repetitive, so they compress well. */
+export function packUids(uids: Iterable<number>): string {
+  const sortedUids = Uint32Array.from(uids).sort();
+  const deltas = sortedUids.map((uid, index) => uid - (sortedUids[index - 1] ?? 0));
+  const json = `[${deltas.join(',')}]`;
+  return deflateRawSync(json, { level: constants.Z_BEST_SPEED }).toString('base64');
+}
+
+/** Lowest UID first. */
+export function unpackUids(packedUids: string): number[] {
+  const json = inflateRawSync(Buffer.from(packedUids, 'base64')).toString();
+  let uid = 0;
+  return (JSON.parse(json) as number[]).map((delta) => (uid += delta));
+}
+
+export function formatChangeCursor(
+  { uidValidity, uidNext, highestModseq }: Omit<ChangeCursor, 'messageCount' | 'packedState'>,
+  { uids, unreadUids, deletedUids }: FolderState,
+): string {
+  const packSubset = (subset: Set<number>) => packUids([...subset].filter((uid) => uids.has(uid)));
+  const cursor: ChangeCursor = {
+    uidValidity,
+    uidNext,
+    highestModseq,
+    messageCount: uids.size,
+    packedState: {
+      uids: packUids(uids),
+      unreadUids: packSubset(unreadUids),
+      deletedUids: packSubset(deletedUids),
+    },
+  };
+  return JSON.stringify(cursor);
+}
+
+export function parseChangeCursor(cursor: string): ChangeCursor {
+  return JSON.parse(cursor) as ChangeCursor;
+}
+
+export function unpackState({ packedState }: ChangeCursor): FolderState {
+  return {
+    uids: new Set(unpackUids(packedState.uids)),
+    unreadUids: new Set(unpackUids(packedState.unreadUids)),
+    deletedUids: new Set(unpackUids(packedState.deletedUids)),
+  };
+}
+
+export function formatPageToken({ uidValidity, pageIndex, remainingUids }: PageToken): string {
+  return `${uidValidity}:${pageIndex}:${packUids(remainingUids)}`;
+}
+
+export function parsePageToken(pageToken: string): PageToken {
+  const [uidValidity = '', pageIndex, packedUids = ''] = pageToken.split(':');
+  const remainingUids = unpackUids(packedUids).reverse();
+  return { uidValidity, pageIndex: Number(pageIndex), remainingUids };
+}

@@ -1,0 +1,62 @@
+import { ImapFlow, type ImapFlowOptions } from 'imapflow';
+import type { Credentials, MailServerAddress } from './imap-login';
+import type { ResolvedHost } from './mail-hosts';
+
+const MEBIBYTE = 1024 * 1024;
+
+const BASE_OPTIONS: ImapFlowOptions = {
+  clientInfo: { name: 'Letterdone', version: false, vendor: false, 'support-url': false },
+  logger: false,
+  disableAutoIdle: true,
+  // A zlib context for each connection costs more memory than the connection itself.
+  disableCompression: true,
+  // Yahoo shows more than a folder's newest 10,000 messages only in UIDONLY mode (RFC 9586).
+  uidOnly: 'auto',
+  connectionTimeout: 10_000,
+  greetingTimeout: 10_000,
+  // Fails a stalled command, and also closes a connection that has been unused this long.
+  socketTimeout: 120_000,
+  // The defaults are gigabytes, and the user chooses the server.
+  maxLineLength: 16 * MEBIBYTE,
+  maxLiteralSize: 48 * MEBIBYTE,
+  maxResponseSize: 64 * MEBIBYTE,
+};
+
+/** Creates a client that is not connected yet. A client cannot reconnect. */
+export type ImapClientFactory = (options?: ImapFlowOptions) => Promise<ImapFlow>;
+
+export function createImapClient(
+  resolvedHost: ResolvedHost,
+  { port, security }: MailServerAddress,
+  { username, password }: Credentials,
+  options: ImapFlowOptions = {},
+): ImapFlow {
+  const client = new ImapFlow({
+    ...BASE_OPTIONS,
+    ...options,
+    ...resolvedHost,
+    port,
+    secure: security === 'implicitTls',
+    // Left undefined, imapflow logs in over plaintext where STARTTLS is not offered.
+    doSTARTTLS: security === 'startTls',
+    auth: { user: username, pass: password },
+  });
+  // Pending commands reject and 'close' follows. Without a listener the event ends the process.
+  client.on('error', () => undefined);
+  return client;
+}
+
+/** Connects and logs in. The connection closes when `signal` aborts, also after this resolves. */
+export async function connectImapClient(client: ImapFlow, signal: AbortSignal): Promise<ImapFlow> {
+  signal.throwIfAborted();
+  const closeClient = () => client.close();
+  signal.addEventListener('abort', closeClient);
+  client.once('close', () => signal.removeEventListener('abort', closeClient));
+  try {
+    await client.connect();
+    return client;
+  } catch (error) {
+    client.close();
+    throw error;
+  }
+}

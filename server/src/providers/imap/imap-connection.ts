@@ -1,0 +1,62 @@
+import type { ImapFlow } from 'imapflow';
+import pLimit from 'p-limit';
+import { connectImapClient, type ImapClientFactory } from './imap-client';
+import { toProviderError } from './imap-errors';
+
+type Operation<Result> = (client: ImapFlow) => Promise<Result>;
+
+/** One connection that opens on demand, runs one operation at a time and closes when idle. */
+export class ImapConnection {
+  private readonly createClient: ImapClientFactory;
+  private readonly runExclusively = pLimit(1);
+  private readonly closeController = new AbortController();
+  private client: ImapFlow | undefined;
+  private pendingClient: Promise<ImapFlow> | undefined;
+
+  constructor(createClient: ImapClientFactory) {
+    this.createClient = createClient;
+  }
+
+  /** Rejects with a ProviderError. `operation` runs again if a reused connection turns out dead. */
+  async run<Result>(operation: Operation<Result>): Promise<Result> {
+    try {
+      return await this.runWithReconnect(operation);
+    } catch (error) {
+      throw toProviderError(error);
+    }
+  }
+
+  /** The next operation logs in again. This sends no CLOSE command, which would expunge. */
+  disconnect(): void {
+    this.client?.close();
+    this.client = undefined;
+  }
+
+  close(): void {
+    this.closeController.abort();
+  }
+
+  private async runWithReconnect<Result>(operation: Operation<Result>): Promise<Result> {
+    const reusedClient = this.client;
+    if (reusedClient?.usable) {
+      try {
+        return await this.runExclusively(operation, reusedClient);
+      } catch (error) {
+        if (reusedClient.usable) throw error;
+      }
+    }
+    return this.runExclusively(operation, await this.getClient());
+  }
+
+  /** Concurrent operations share one login attempt, since repeated failures can lock a mailbox. */
+  private async getClient(): Promise<ImapFlow> {
+    if (this.client?.usable) return this.client;
+    this.pendingClient ??= this.connect().finally(() => (this.pendingClient = undefined));
+    return this.pendingClient;
+  }
+
+  private async connect(): Promise<ImapFlow> {
+    this.client = await connectImapClient(await this.createClient(), this.closeController.signal);
+    return this.client;
+  }
+}

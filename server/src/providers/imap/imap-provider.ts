@@ -1,0 +1,71 @@
+import type { MailProvider } from '../mail-provider';
+import { openAttachment } from './attachments';
+import { fetchMessage } from './fetch-message';
+import { createFolder, listFolders } from './folders';
+import { createImapClient, type ImapClientFactory } from './imap-client';
+import { ImapConnection } from './imap-connection';
+import type { ImapLogin } from './imap-login';
+import { startInboxWatcher } from './inbox-watcher';
+import { listChanges } from './list-changes';
+import { listMessages } from './list-messages';
+import type { HostResolver } from './mail-hosts';
+import { moveMessages, setUnread } from './message-actions';
+import { fetchHeaders } from './message-summaries';
+import { fetchSnippets } from './snippets';
+
+function requirePath(folderProviderId: string | null): string {
+  if (folderProviderId === null) throw new TypeError('folderProviderId must not be null on IMAP');
+  return folderProviderId;
+}
+
+/** Uses one connection for commands and, after `watchInbox`, a second one for IDLE. */
+export function createImapProvider(login: ImapLogin, resolveHost: HostResolver): MailProvider {
+  const createClient: ImapClientFactory = async (options) =>
+    createImapClient(await resolveHost(login.imap.host), login.imap, login, options);
+  const connection = new ImapConnection(createClient);
+  let watchController: AbortController | undefined;
+
+  return {
+    capabilities: { syncScope: 'folder', labels: false },
+    listFolders: () => connection.run(listFolders),
+    createFolder: (name, role) => connection.run((client) => createFolder(client, name, role)),
+    listMessages: (path, pageToken) =>
+      connection.run((client) => listMessages(client, requirePath(path), pageToken)),
+    listChanges: (path, cursor) =>
+      connection.run((client) => listChanges(client, requirePath(path), cursor)),
+    fetchHeaders: (providerIds) => connection.run((client) => fetchHeaders(client, providerIds)),
+    fetchSnippets: (providerIds) => connection.run((client) => fetchSnippets(client, providerIds)),
+    fetchMessage: (providerId) => connection.run((client) => fetchMessage(client, providerId)),
+    openAttachment: (providerId, attachmentId) =>
+      openAttachment(connection, providerId, attachmentId),
+    setUnread: (providerIds, unread) =>
+      connection.run((client) => setUnread(client, providerIds, unread)),
+    moveMessages: (providerIds, targetPath) =>
+      connection.run((client) => moveMessages(client, providerIds, targetPath)),
+
+    async watchInbox(onChange) {
+      watchController?.abort();
+      watchController = new AbortController();
+      const { signal } = watchController;
+      const capabilities = await connection.run((client) => Promise.resolve(client.capabilities));
+      if (!capabilities.has('IDLE')) return false;
+      await startInboxWatcher({
+        createClient,
+        signal,
+        onChange,
+        onLoginRefused() {
+          // The caller's next request then logs in, and rejects with `needsSignIn`.
+          connection.disconnect();
+          onChange();
+        },
+      });
+      return true;
+    },
+
+    close() {
+      watchController?.abort();
+      connection.close();
+      return Promise.resolve();
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import type { FetchMessageObject, ImapFlow } from 'imapflow';
+import { createSnippet, SNIPPET_HTML_BYTES, SNIPPET_TEXT_BYTES } from '../../mime/snippet';
+import { listBodyParts, type BodyPart } from './body-structure';
+import { fetchRows } from './fetch-rows';
+import { selectKnownFolder } from './folders';
+import { formatProviderId, groupByFolder } from './message-ids';
+
+/** In order of preference. */
+const SNIPPET_SOURCES = [
+  { contentType: 'text/plain', maxLength: SNIPPET_TEXT_BYTES },
+  { contentType: 'text/html', maxLength: SNIPPET_HTML_BYTES },
+];
+
+/** One FETCH names one section for all its messages, and the text's section varies with nesting. */
+function groupPartsBySection(rows: FetchMessageObject[], contentType: string) {
+  const groups = new Map<string, Map<number, BodyPart>>();
+  for (const { uid, bodyStructure } of rows) {
+    const part = listBodyParts(bodyStructure).find(
+      ({ role, node }) => role === 'text' && node.type === contentType,
+    );
+    if (!part) continue;
+    const partsByUid = groups.get(part.section) ?? new Map<number, BodyPart>();
+    groups.set(part.section, partsByUid.set(uid, part));
+  }
+  return groups;
+}
+
+/** Snippets by UID for `rows` of the selected folder, which need their `bodyStructure`. */
+export async function fetchRowSnippets(
+  client: ImapFlow,
+  rows: FetchMessageObject[],
+): Promise<Map<number, string>> {
+  const snippetsByUid = new Map(rows.map((row) => [row.uid, '']));
+  for (const { contentType, maxLength } of SNIPPET_SOURCES) {
+    const pendingRows = rows.filter((row) => snippetsByUid.get(row.uid) === '');
+    for (const [section, partsByUid] of groupPartsBySection(pendingRows, contentType)) {
+      const query = { bodyParts: [{ key: section, maxLength }] };
+      for (const { uid, bodyParts } of await fetchRows(client, [...partsByUid.keys()], query)) {
+        const content = bodyParts?.get(section);
+        const node = partsByUid.get(uid)?.node;
+        if (!content || !node) continue;
+        const encodings = { transferEncoding: node.encoding, charset: node.parameters?.charset };
+        snippetsByUid.set(uid, createSnippet({ content, contentType, ...encodings }));
+      }
+    }
+  }
+  return snippetsByUid;
+}
+
+export async function fetchSnippets(
+  client: ImapFlow,
+  providerIds: string[],
+): Promise<Map<string, string>> {
+  const snippetsById = new Map<string, string>();
+  for (const group of groupByFolder(providerIds)) {
+    if (!(await selectKnownFolder(client, group))) continue;
+    const rows = await fetchRows(client, group.uids, { bodyStructure: true });
+    for (const [uid, snippet] of await fetchRowSnippets(client, rows)) {
+      snippetsById.set(formatProviderId(group, uid), snippet);
+    }
+  }
+  return snippetsById;
+}
