@@ -32,19 +32,26 @@ async function startEnvironment(): Promise<void> {
 
   const standIns = await startStandIns(options, services);
   const dates = createDemoDates(database.createdAt);
-  const accountInputs = await addDemoMailboxes(standIns.imapServer, dates, `${urls.control}/images`);
+  const accountInputs = await addDemoMailboxes(
+    standIns.imapServer,
+    dates,
+    `${urls.control}/images`,
+  );
   const context = await startApiServer(options, database, standIns, services);
   if (!database.isSeeded) {
     await seedDemoUser(context, accountInputs, dates, shutdown.signal);
     database.markSeeded();
   }
-  services.add(await startControlServer(ports.control, options.listenHost, [createDemoRouter(context)]));
+  services.add(
+    await startControlServer(ports.control, options.listenHost, [createDemoRouter(context)]),
+  );
 
   await preloadWebBundle(urls.app, shutdown.signal);
   printInstructions(options, database);
 }
 
-for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signalName, () => shutdown.abort());
+for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+  process.on(signalName, () => shutdown.abort());
 
 try {
   await startEnvironment();

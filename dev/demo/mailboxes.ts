@@ -4,7 +4,10 @@ import type { DemoDates } from './dates';
 import { composeDemoMessage, type DemoMessage } from './mail/demo-message';
 import { createHomeMessages } from './mail/home-messages';
 import { createHomeThreads } from './mail/home-threads';
-import { createInternationalHomeMessages, createInternationalWorkMessages } from './mail/international-messages';
+import {
+  createInternationalHomeMessages,
+  createInternationalWorkMessages,
+} from './mail/international-messages';
 import { createHomeNewsletters, createWorkNewsletters } from './mail/newsletters';
 import { HOME_ADDRESS, OWNER_NAME, STUDIO_ADDRESS, WORK_ADDRESS } from './mail/people';
 import { createStudioMessages } from './mail/studio-messages';
@@ -36,7 +39,9 @@ async function addMailbox(imapServer: ImapServer, mailbox: DemoMailbox): Promise
   const uidvalidity = Math.floor(Date.now() / 1000);
   for (const { path } of control.listMailboxes()) control.resetUidValidity(path, { uidvalidity });
 
-  for (const message of messages.toSorted((left, right) => left.date.getTime() - right.date.getTime())) {
+  for (const message of messages.toSorted(
+    (left, right) => left.date.getTime() - right.date.getTime(),
+  )) {
     const source = await composeDemoMessage(message, `${OWNER_NAME} <${address}>`);
     const options = { date: message.date, flags: getFlags(message) };
     imapServer.appendMessage(address, message.folder ?? 'INBOX', source, options);

@@ -38,7 +38,8 @@ function createDemoTodos({ getDate, formatDay }: DemoDates): DemoTodo[] {
 
 function createLink(messages: MessageHeader[], subjectPrefix: string) {
   const message = messages.find(({ subject }) => subject.startsWith(subjectPrefix));
-  if (!message) throw new Error(`No demo message has a subject that starts with "${subjectPrefix}"`);
+  if (!message)
+    throw new Error(`No demo message has a subject that starts with "${subjectPrefix}"`);
   const { accountId, id, subject, fromName, date } = message;
   return { accountId, messageId: id, subject, from: fromName, date };
 }

@@ -18,7 +18,10 @@ export async function seedDemoUser(
   signal: AbortSignal,
 ): Promise<void> {
   const user = await findOrCreateUser(context, DEMO_USER_EMAIL, 'GB');
-  const callApi = createApiCaller(context.settings.PUBLIC_URL, await createSession(context, user.id));
+  const callApi = createApiCaller(
+    context.settings.PUBLIC_URL,
+    await createSession(context, user.id),
+  );
 
   for (const body of accountInputs) {
     const { id } = await callApi(endpoints.linkAccount, { body });

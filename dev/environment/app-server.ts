@@ -3,7 +3,10 @@ import { spawnExpo } from '../support/expo';
 import { waitUntilListening } from '../support/wait-until';
 import type { DevOptions } from './options';
 
-export function startAppServer({ isLan, ports, urls }: DevOptions, onExit: (exitCode: number | null) => void) {
+export function startAppServer(
+  { isLan, ports, urls }: DevOptions,
+  onExit: (exitCode: number | null) => void,
+) {
   const expo = spawnExpo(['start', '--port', String(ports.app), isLan ? '--lan' : '--localhost'], {
     EXPO_PUBLIC_API_URL: urls.api,
     EXPO_UNSTABLE_HEADLESS: isLan ? '0' : '1',

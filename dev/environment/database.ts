@@ -1,7 +1,13 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { addDatabase, dropDatabase, getDatabaseUrl, listDatabaseNames, serverUrl } from '../support/databases';
+import {
+  addDatabase,
+  dropDatabase,
+  getDatabaseUrl,
+  listDatabaseNames,
+  serverUrl,
+} from '../support/databases';
 import { hashFiles, listFiles, resolveProjectPath } from '../support/project-files';
 import { StartupError } from './startup-error';
 
@@ -27,12 +33,16 @@ export interface DevDatabase {
 }
 
 function getStatePath(apiPort: number): string {
-  const serverHash = createHash('sha256').update(`${serverUrl} ${process.env.PGPORT}`).digest('hex');
+  const serverHash = createHash('sha256')
+    .update(`${serverUrl} ${process.env.PGPORT}`)
+    .digest('hex');
   return resolveProjectPath('.cache/dev', `${apiPort}-${serverHash.slice(0, 8)}.json`);
 }
 
 function readState(statePath: string): DatabaseState | null {
-  return existsSync(statePath) ? (JSON.parse(readFileSync(statePath, 'utf8')) as DatabaseState) : null;
+  return existsSync(statePath)
+    ? (JSON.parse(readFileSync(statePath, 'utf8')) as DatabaseState)
+    : null;
 }
 
 function writeState(statePath: string, state: DatabaseState): void {
@@ -70,9 +80,13 @@ export async function openDevDatabase(apiPort: number, shouldReset: boolean): Pr
   const seedHash = hashFiles(SEED_INPUT_PATHS.flatMap(listFiles));
   const databaseNames = await listDatabaseNames().catch(rethrowPostgresError);
   const isReusable =
-    !shouldReset && previousState?.seedHash === seedHash && databaseNames.includes(previousState.name);
+    !shouldReset &&
+    previousState?.seedHash === seedHash &&
+    databaseNames.includes(previousState.name);
 
-  const state = isReusable ? previousState : await replaceDatabase(previousState).catch(rethrowPostgresError);
+  const state = isReusable
+    ? previousState
+    : await replaceDatabase(previousState).catch(rethrowPostgresError);
   writeState(statePath, state);
   return {
     name: state.name,

@@ -18,7 +18,8 @@ export interface DevOptions {
 function readPort(variableName: string, defaultPort: number): number {
   const value = process.env[variableName] || defaultPort;
   const result = z.coerce.number().int().min(1).max(65_500).safeParse(value);
-  if (!result.success) throw new StartupError(`${variableName} must be from 1 to 65500, not "${value}".`);
+  if (!result.success)
+    throw new StartupError(`${variableName} must be from 1 to 65500, not "${value}".`);
   return result.data;
 }
 
@@ -26,13 +27,17 @@ function findLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
     .flat()
     .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
-  if (!lanInterface) throw new StartupError('--lan needs a network interface with an IPv4 address.');
+  if (!lanInterface)
+    throw new StartupError('--lan needs a network interface with an IPv4 address.');
   return lanInterface.address;
 }
 
 export function readDevOptions(): DevOptions {
   const { values } = parseArgs({
-    options: { lan: { type: 'boolean', default: false }, reset: { type: 'boolean', default: false } },
+    options: {
+      lan: { type: 'boolean', default: false },
+      reset: { type: 'boolean', default: false },
+    },
   });
   const apiPort = readPort('PORT', 3000);
   // Linked accounts store the mail ports, so these must be the same after a restart.

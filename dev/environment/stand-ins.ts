@@ -10,9 +10,14 @@ export interface StandIns {
   settings: Record<string, string>;
 }
 
-export async function startStandIns({ ports }: DevOptions, services: ServiceGroup): Promise<StandIns> {
+export async function startStandIns(
+  { ports }: DevOptions,
+  services: ServiceGroup,
+): Promise<StandIns> {
   const mailCatcher = services.add(await startMailCatcher(printSignInMail));
-  const imapServer = services.add(await startImapServer({ imapPort: ports.imap, smtpPort: ports.smtp }));
+  const imapServer = services.add(
+    await startImapServer({ imapPort: ports.imap, smtpPort: ports.smtp }),
+  );
   return {
     imapServer,
     settings: {

@@ -15,14 +15,18 @@ interface RequestParts {
 export function createApiCaller(apiUrl: string, token: string): ApiCaller {
   return async <E extends Endpoint>({ method, path, response }: E, request: RequestInput<E>) => {
     const { params = {}, query, body } = request as RequestParts;
-    const url = new URL(path.replace(/:(\w+)/g, (_match, name: string) => params[name] ?? ''), apiUrl);
+    const url = new URL(
+      path.replace(/:(\w+)/g, (_match, name: string) => params[name] ?? ''),
+      apiUrl,
+    );
     url.search = new URLSearchParams(query).toString();
     const reply = await fetch(url, {
       method,
       headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
       body: JSON.stringify(body),
     });
-    if (!reply.ok) throw new Error(`${method} ${path} returned ${reply.status}: ${await reply.text()}`);
+    if (!reply.ok)
+      throw new Error(`${method} ${path} returned ${reply.status}: ${await reply.text()}`);
     return (response && (await reply.json())) as ResponseBody<E>;
   };
 }

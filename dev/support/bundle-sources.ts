@@ -21,12 +21,15 @@ function readBundleSources(bundlePath: string): string[] {
  * `entrySource` must be among the sources, which proves that their paths were read correctly.
  */
 export function assertProductionSources(outputDirectory: string, entrySource: string): void {
-  if (!existsSync(outputDirectory)) throw new Error(`${outputDirectory} is missing. Build it first.`);
+  if (!existsSync(outputDirectory))
+    throw new Error(`${outputDirectory} is missing. Build it first.`);
   const sources = listFiles(outputDirectory)
     .filter((filePath) => /\.(m?js|hbc)$/.test(filePath))
     .flatMap(readBundleSources);
 
   const toolingSources = sources.filter((source) => TOOLING_SOURCE.test(source));
-  if (toolingSources.length > 0) throw new Error(`${outputDirectory} contains ${toolingSources.join(', ')}`);
-  if (!sources.includes(entrySource)) throw new Error(`No bundle in ${outputDirectory} contains ${entrySource}`);
+  if (toolingSources.length > 0)
+    throw new Error(`${outputDirectory} contains ${toolingSources.join(', ')}`);
+  if (!sources.includes(entrySource))
+    throw new Error(`No bundle in ${outputDirectory} contains ${entrySource}`);
 }

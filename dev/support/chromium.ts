@@ -10,7 +10,9 @@ export function findChromium(): string {
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find(existsSync);
   if (!executablePath) {
-    throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install one, or set CHROMIUM_PATH.`);
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install one, or set CHROMIUM_PATH.`,
+    );
   }
   return executablePath;
 }

@@ -22,7 +22,10 @@ export interface DemoMessage {
 }
 
 function hashMessage({ from, subject, date }: DemoMessage): string {
-  return createHash('sha256').update(`${from}${subject}${date.getTime()}`).digest('hex').slice(0, 24);
+  return createHash('sha256')
+    .update(`${from}${subject}${date.getTime()}`)
+    .digest('hex')
+    .slice(0, 24);
 }
 
 function getMessageId(message: DemoMessage): string {

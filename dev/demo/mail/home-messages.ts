@@ -1,9 +1,17 @@
 import type { DemoDates } from '../dates';
-import { createEventAttachment, createImageAttachment, createPdfAttachment } from '../files/attachments';
+import {
+  createEventAttachment,
+  createImageAttachment,
+  createPdfAttachment,
+} from '../files/attachments';
 import type { DemoMessage } from './demo-message';
 import { people } from './people';
 
-export function createHomeMessages({ getMinutesAgo, getDate, formatDay }: DemoDates): DemoMessage[] {
+export function createHomeMessages({
+  getMinutesAgo,
+  getDate,
+  formatDay,
+}: DemoDates): DemoMessage[] {
   return [
     {
       from: 'Northside Dental <reception@northsidedental.example>',

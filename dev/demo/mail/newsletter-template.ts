@@ -1,6 +1,9 @@
 import type { DemoMessage } from './demo-message';
 
-interface Newsletter extends Pick<DemoMessage, 'folder' | 'subject' | 'date' | 'unread' | 'attachments'> {
+interface Newsletter extends Pick<
+  DemoMessage,
+  'folder' | 'subject' | 'date' | 'unread' | 'attachments'
+> {
   publisher: Publisher;
   /** A `cid:` URL for an inline image, or an `http:` URL for a remote one. */
   image: { url: string; description: string };
@@ -18,7 +21,14 @@ export interface Publisher {
 }
 
 /** A 600 px table with inline styles and a media query, as bulk mail tools produce. */
-function renderHtml({ publisher, subject, image, introduction, sections, linkLabel }: Newsletter): string {
+function renderHtml({
+  publisher,
+  subject,
+  image,
+  introduction,
+  sections,
+  linkLabel,
+}: Newsletter): string {
   const { name, domain, accentColour, backgroundColour, fontFamily } = publisher;
   const sectionsHtml = sections.map(
     ({ heading, text }) =>
@@ -47,7 +57,9 @@ export function createNewsletter(newsletter: Newsletter): DemoMessage {
   return {
     ...fields,
     from: `${name} <news@${domain}>`,
-    text: [introduction, ...sections.map(({ heading, text }) => `${heading}\n${text}`)].join('\n\n'),
+    text: [introduction, ...sections.map(({ heading, text }) => `${heading}\n${text}`)].join(
+      '\n\n',
+    ),
     html: renderHtml(newsletter),
     headers: {
       'List-Id': `${name} <news.${domain}>`,

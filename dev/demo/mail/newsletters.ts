@@ -28,7 +28,10 @@ const slowMiles: Publisher = {
   fontFamily: SANS_SERIF,
 };
 
-export function createWorkNewsletters({ getDate, formatDay }: DemoDates, imageBaseUrl: string): DemoMessage[] {
+export function createWorkNewsletters(
+  { getDate, formatDay }: DemoDates,
+  imageBaseUrl: string,
+): DemoMessage[] {
   return [
     createNewsletter({
       publisher: pottersGuild,
@@ -66,14 +69,18 @@ export function createWorkNewsletters({ getDate, formatDay }: DemoDates, imageBa
   ];
 }
 
-export function createHomeNewsletters({ getMinutesAgo, getDate }: DemoDates, imageBaseUrl: string): DemoMessage[] {
+export function createHomeNewsletters(
+  { getMinutesAgo, getDate }: DemoDates,
+  imageBaseUrl: string,
+): DemoMessage[] {
   return [
     createNewsletter({
       publisher: fieldNotes,
       subject: 'Issue 212: paper that lasts',
       date: getMinutesAgo(155),
       image: { url: `${imageBaseUrl}/valley.png`, description: 'Green hills under a pale sun' },
-      introduction: 'This week, a visit to a small mill that has made paper the same way for two centuries, and sees no reason to stop.',
+      introduction:
+        'This week, a visit to a small mill that has made paper the same way for two centuries, and sees no reason to stop.',
       sections: [
         {
           heading: 'Rags, water and time',

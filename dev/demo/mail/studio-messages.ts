@@ -1,7 +1,11 @@
 import type { DemoDates } from '../dates';
 import type { DemoMessage } from './demo-message';
 
-export function createStudioMessages({ getMinutesAgo, getDate, formatDay }: DemoDates): DemoMessage[] {
+export function createStudioMessages({
+  getMinutesAgo,
+  getDate,
+  formatDay,
+}: DemoDates): DemoMessage[] {
   return [
     {
       from: 'Hannah Brooks <hannah.brooks@postbox.example>',

@@ -1,5 +1,9 @@
 import type { DemoDates } from '../dates';
-import { createEventAttachment, createImageAttachment, createPdfAttachment } from '../files/attachments';
+import {
+  createEventAttachment,
+  createImageAttachment,
+  createPdfAttachment,
+} from '../files/attachments';
 import type { DemoMessage } from './demo-message';
 import { people } from './people';
 
@@ -109,7 +113,9 @@ export function createWorkMessages({ getDate, formatDay }: DemoDates): DemoMessa
       attachments: [
         {
           filename: 'Stock count.csv',
-          content: Buffer.from('Product,Count\r\nEveryday mug,184\r\nSide plate,12\r\nEgg cup,311\r\n'),
+          content: Buffer.from(
+            'Product,Count\r\nEveryday mug,184\r\nSide plate,12\r\nEgg cup,311\r\n',
+          ),
         },
       ],
     },
@@ -133,7 +139,9 @@ export function createWorkMessages({ getDate, formatDay }: DemoDates): DemoMessa
       subject: 'Invoice 48102',
       date: getDate(-31, '10:15'),
       text: 'Your invoice is attached. Payment is due within 30 days.',
-      attachments: [createPdfAttachment('Invoice 48102', ['40 bags of white stoneware', 'Total: £548.00'])],
+      attachments: [
+        createPdfAttachment('Invoice 48102', ['40 bags of white stoneware', 'Total: £548.00']),
+      ],
     },
     {
       folder: 'Stockists',

@@ -1,11 +1,14 @@
 import { test as base, expect } from '@playwright/test';
+import { createRequire } from 'node:module';
 import { startImapkit } from '../../support/mail-servers';
 import { startTestServer } from '../../support/test-server';
 import { createBrowserErrorLog } from './browser-errors';
 import { WEB_EXPORT_DIRECTORY } from './web-export';
-import { SESSION_KEY } from '../../../store/storageKeys';
 
 export { expect };
+
+// Playwright loads the app's modules as CommonJS, whose named exports an import cannot see.
+const { SESSION_KEY } = createRequire(import.meta.url)('../../../store/storageKeys');
 
 function createStorageState(origin: string, { token, user }) {
   const localStorage = [{ name: SESSION_KEY, value: JSON.stringify({ token, user }) }];
@@ -29,7 +32,10 @@ export const test = base.extend({
   server: [
     // The dependency on mailServer makes this server stop first.
     async ({ serverOptions, mailServer: _mailServer }, provide) => {
-      const server = await startTestServer({ webDirectory: WEB_EXPORT_DIRECTORY, ...serverOptions });
+      const server = await startTestServer({
+        webDirectory: WEB_EXPORT_DIRECTORY,
+        ...serverOptions,
+      });
       await provide(server);
       await server.stop();
     },
@@ -72,7 +78,10 @@ export const test = base.extend({
     provide(async ({ displayName = 'Work', messages = [] } = {}) => {
       const mailbox = await mailServer.createMailbox();
       await mailbox.appendMany('INBOX', messages);
-      const { status, body: account } = await user.post('/accounts', { ...mailbox.accountInput, displayName });
+      const { status, body: account } = await user.post('/accounts', {
+        ...mailbox.accountInput,
+        displayName,
+      });
       expect(status).toBe(201);
       await expect
         .poll(async () => (await user.get('/accounts')).body.accounts)

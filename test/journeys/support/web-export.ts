@@ -23,10 +23,13 @@ export async function updateWebExport(): Promise<void> {
 
   rmSync(INPUT_HASH_PATH, { force: true });
   // Metro caches inlined EXPO_PUBLIC_ values. With no API address, the app calls its own origin.
-  const expo = spawnExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', WEB_EXPORT_DIRECTORY], {
-    EXPO_PUBLIC_API_URL: undefined,
-    EXPO_NO_DOTENV: '1',
-  });
+  const expo = spawnExpo(
+    ['export', '--platform', 'web', '--no-minify', '--output-dir', WEB_EXPORT_DIRECTORY],
+    {
+      EXPO_PUBLIC_API_URL: undefined,
+      EXPO_NO_DOTENV: '1',
+    },
+  );
   const [exitCode] = await once(expo, 'exit');
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
   writeFileSync(INPUT_HASH_PATH, inputHash);
