@@ -38,13 +38,13 @@ async function startEnvironment(): Promise<void> {
     `${urls.control}/images`,
   );
   const context = await startApiServer(options, database, standIns, services);
+  services.add(
+    await startControlServer(ports.control, options.listenHost, [createDemoRouter(context)]),
+  );
   if (!database.isSeeded) {
     await seedDemoUser(context, accountInputs, dates, shutdown.signal);
     database.markSeeded();
   }
-  services.add(
-    await startControlServer(ports.control, options.listenHost, [createDemoRouter(context)]),
-  );
 
   await preloadWebBundle(urls.app, shutdown.signal);
   printInstructions(options, database);

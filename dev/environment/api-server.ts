@@ -28,7 +28,7 @@ export async function startApiServer(
   });
   const parts = createServerParts(settings, {
     mimeWorkerUrl: new URL('../support/mime-worker.mjs', import.meta.url),
-    webApp: { url: `${urls.app}/`, directory: null },
+    webApp: { url: urls.app, directory: null },
   });
   services.add({ stop: () => closeServerParts(parts) });
   await migrateDatabase(parts.db);

@@ -11,7 +11,6 @@ export interface DevOptions {
   shouldReset: boolean;
   listenHost: string;
   ports: Record<'api' | 'app' | 'control' | 'imap' | 'smtp', number>;
-  /** Without a trailing slash. */
   urls: Record<'api' | 'app' | 'control', string>;
 }
 
@@ -55,7 +54,11 @@ export function readDevOptions(): DevOptions {
     shouldReset: values.reset,
     listenHost: values.lan ? '0.0.0.0' : LOOPBACK_ADDRESS,
     ports,
-    urls: { api: getUrl(ports.api), app: getUrl(ports.app), control: getUrl(ports.control) },
+    urls: {
+      api: getUrl(ports.api),
+      app: `${getUrl(ports.app)}/app/`,
+      control: getUrl(ports.control),
+    },
   };
 }
 

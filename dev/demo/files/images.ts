@@ -12,8 +12,11 @@ interface Palette {
 /** `ratio` is clamped to 0..1, so a signed distance in pixels gives an antialiased edge. */
 function blendColours(from: Rgb, to: Rgb, ratio: number): Rgb {
   const weight = Math.min(1, Math.max(0, ratio));
-  const blendChannel = (index: 0 | 1 | 2) => from[index] + (to[index] - from[index]) * weight;
-  return [blendChannel(0), blendChannel(1), blendChannel(2)];
+  return [
+    from[0] + (to[0] - from[0]) * weight,
+    from[1] + (to[1] - from[1]) * weight,
+    from[2] + (to[2] - from[2]) * weight,
+  ];
 }
 
 function drawLandscape({ top, bottom, foreground }: Palette): Buffer {
