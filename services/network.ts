@@ -17,6 +17,7 @@ export const connectionProbeLoop = createBackgroundLoop(async ({ backend, signal
 export function startNetworkMonitor(): () => void {
   // Replaces react-query's own listeners, so that the store is the only source of the state.
   onlineManager.setEventListener(() => undefined);
+  onlineManager.setOnline(useConnectionStore.getState().isOnline);
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
   const unsubscribeFromStore = useConnectionStore.subscribe(({ isOnline }) => {
     onlineManager.setOnline(isOnline);

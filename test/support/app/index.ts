@@ -1,0 +1,2 @@
+export { createMemoryServer } from './backend';
+export { renderApp, restartApp, setAirplaneMode } from './render-app';

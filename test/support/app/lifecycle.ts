@@ -1,0 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setNetworkConnected } from './device';
+import { clearAppMemory } from './app-memory';
+
+beforeEach(async () => {
+  setNetworkConnected(true);
+  await clearAppMemory();
+  await AsyncStorage.clear();
+  const { Paths } = require('expo-file-system');
+  for (const entry of [...Paths.cache.list(), ...Paths.document.list()]) entry.delete();
+});
+
+// The query client's garbage-collection timers would keep the process alive.
+afterAll(() => clearAppMemory());
