@@ -18,11 +18,15 @@ export interface Mailer {
   sendMail(mail: SystemMail): Promise<void>;
 }
 
+/** A sign-in code is a password, and by default nodemailer falls back to plaintext. */
+function isTlsRequired({ hostname, searchParams }: URL): boolean {
+  return !LOOPBACK_HOSTS.includes(hostname) && searchParams.get('requireTLS') !== 'false';
+}
+
 export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
   const transport = nodemailer.createTransport({
     url: settings.SMTP_URL,
-    // A sign-in code is a password, and nodemailer would fall back to plaintext.
-    requireTLS: !LOOPBACK_HOSTS.includes(new URL(settings.SMTP_URL).hostname),
+    requireTLS: isTlsRequired(new URL(settings.SMTP_URL)),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
