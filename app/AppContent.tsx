@@ -17,6 +17,7 @@ const navigationTheme = {
 export function AppContent() {
   const areFontsReady = useAppFonts();
   const isSessionRestored = useSessionStore((state) => state.isRestored);
+  const email = useSessionStore((state) => state.session?.user.email);
   useSignInLinkListener();
 
   if (!areFontsReady || !isSessionRestored) return <Backdrop />;
@@ -28,7 +29,7 @@ export function AppContent() {
       onReady={hideSplashScreen}
     >
       <RootNavigator />
-      <SwitchUserDialog />
+      {email ? <SwitchUserDialog key={email} currentEmail={email} /> : null}
       <ToastHost />
     </NavigationContainer>
   );

@@ -1,10 +1,12 @@
 import { appLanguageSchema, regionSchema } from '@letterdone/core';
 import { useMutation } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { i18n } from '../locales';
 import { subscribeToIncomingLinks } from '../services/incomingLinks';
+import { queryClient } from '../services/queryClient';
 import { signOut, startSession } from '../services/session';
+import { useSessionStore } from '../store/session';
 import { useSignInLinkStore } from '../store/signInLink';
 import { parseSignInLink, type SignInLink } from '../utils/signInLink';
 import { useServices } from './useServices';
@@ -24,7 +26,7 @@ export function useRequestSignInMail() {
   });
 }
 
-/** Exchanges a code for a session. A signed-in user is signed out only after the code is accepted. */
+/** Exchanges a code for a session. Another user is signed out only after the code is accepted. */
 export function useVerifySignInCode() {
   const { backend } = useServices();
   return useMutation({
@@ -32,8 +34,11 @@ export function useVerifySignInCode() {
       const session = await backend.verifyEmailLink({
         body: { email, code, region: getDeviceRegion() },
       });
-      await signOut(backend);
+      const isSameUser = session.user.id === useSessionStore.getState().session?.user.id;
+      if (!isSameUser) await signOut(backend);
       await startSession(session);
+      // Queries that ran with the previous token may have been refused.
+      if (isSameUser) void queryClient.invalidateQueries();
     },
   });
 }
@@ -48,4 +53,15 @@ export function useSignInLinkListener(): void {
       }),
     [],
   );
+}
+
+/** Takes each link out of the store, so that exactly one component handles it. */
+export function useSignInLinkHandler(onLink: (link: SignInLink) => void): void {
+  const link = useSignInLinkStore((state) => state.link);
+  const handleLink = useEffectEvent(onLink);
+  useEffect(() => {
+    if (!link) return;
+    useSignInLinkStore.setState({ link: null });
+    handleLink(link);
+  }, [link]);
 }

@@ -1,9 +1,5 @@
 import { create } from 'zustand';
 import type { SignInLink } from '../utils/signInLink';
 
-/** The sign-in link that opened the app, until it is used or dismissed. It is never stored. */
+/** The sign-in link that opened the app, until a component takes it. It is never persisted. */
 export const useSignInLinkStore = create<{ link: SignInLink | null }>(() => ({ link: null }));
-
-export function clearSignInLink(): void {
-  useSignInLinkStore.setState({ link: null });
-}

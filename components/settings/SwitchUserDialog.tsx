@@ -1,39 +1,40 @@
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../hooks/useErrorText';
-import { useVerifySignInCode } from '../../hooks/useSignIn';
-import { useSessionStore } from '../../store/session';
-import { clearSignInLink, useSignInLinkStore } from '../../store/signInLink';
+import { useSignInLinkHandler, useVerifySignInCode } from '../../hooks/useSignIn';
+import type { SignInLink } from '../../utils/signInLink';
 import { Banner, ConfirmDialog } from '../ui';
 import { UnsentWorkWarning } from './UnsentWorkWarning';
 
-/** Asks before a sign-in link for another user replaces the current session. */
-export function SwitchUserDialog() {
+interface SwitchUserDialogProps {
+  currentEmail: string;
+}
+
+/** Handles sign-in links during a session, and asks before one replaces the current user. */
+export function SwitchUserDialog({ currentEmail }: SwitchUserDialogProps) {
   const { t } = useTranslation('welcome');
   const getErrorText = useErrorText();
-  const link = useSignInLinkStore((state) => state.link);
-  const currentEmail = useSessionStore((state) => state.session?.user.email);
   const verification = useVerifySignInCode();
-  const isForCurrentUser = link !== null && link.email === currentEmail;
+  const [otherUserLink, setOtherUserLink] = useState<SignInLink | null>(null);
 
-  useEffect(() => {
-    if (isForCurrentUser) clearSignInLink();
-  }, [isForCurrentUser]);
+  useSignInLinkHandler((link) => {
+    verification.reset();
+    // The user's own link is redeemed too, because the stored token may have been revoked.
+    if (link.email === currentEmail) verification.mutate(link);
+    else setOtherUserLink(link);
+  });
 
-  if (!link || !currentEmail || isForCurrentUser) return null;
+  if (!otherUserLink) return null;
   return (
     <ConfirmDialog
       visible
       title={t('switchUser.title')}
-      message={t('switchUser.message', { linkEmail: link.email, currentEmail })}
+      message={t('switchUser.message', { linkEmail: otherUserLink.email, currentEmail })}
       confirmLabel={t('switchUser.confirm')}
       cancelLabel={t('switchUser.cancel')}
       busy={verification.isPending}
-      onConfirm={() => verification.mutate(link)}
-      onCancel={() => {
-        verification.reset();
-        clearSignInLink();
-      }}
+      onConfirm={() => verification.mutate(otherUserLink)}
+      onCancel={() => setOtherUserLink(null)}
     >
       <UnsentWorkWarning />
       {verification.error && <Banner tone="danger" {...getErrorText(verification.error)} />}

@@ -2,12 +2,12 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 import { useLinkAccount } from '../../../hooks/useAccounts';
-import { useErrorText } from '../../../hooks/useErrorText';
 import { useImapForm } from '../../../hooks/useImapForm';
 import { DiscardGuard } from '../../navigation/DiscardGuard';
+import { ConnectionErrorBanner } from '../../settings/ConnectionErrorBanner';
 import { PasswordField } from '../../settings/PasswordField';
 import { ProviderHint } from '../../settings/ProviderHint';
-import { Banner, ScreenScroll, TextButton, TextField } from '../../ui';
+import { ScreenScroll, TextButton, TextField } from '../../ui';
 import { ServerFields } from './ServerFields';
 
 interface ImapAccountFormProps {
@@ -16,7 +16,6 @@ interface ImapAccountFormProps {
 
 export function ImapAccountForm({ onLinked }: ImapAccountFormProps) {
   const { t } = useTranslation('accounts');
-  const getErrorText = useErrorText();
   const scrollRef = useRef<ScrollView>(null);
   const form = useImapForm();
   const { mutate: linkAccount, error, isPending, isSuccess } = useLinkAccount();
@@ -50,7 +49,7 @@ export function ImapAccountForm({ onLinked }: ImapAccountFormProps) {
         onSubmitEditing={submitForm}
       />
       <ServerFields form={form} />
-      {error && <Banner tone="danger" {...getErrorText(error)} />}
+      {error && <ConnectionErrorBanner error={error} />}
       <TextButton
         label={isPending ? t('add.connecting') : t('add.connect')}
         busy={isPending}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { clearSignInLink, useSignInLinkStore } from '../../../store/signInLink';
+import { useSignInLinkHandler } from '../../../hooks/useSignIn';
 import { AppText, Backdrop } from '../../ui';
 import { AppLogo } from './AppLogo';
 import { CodeForm } from './CodeForm';
@@ -11,15 +11,9 @@ import { EmailForm } from './EmailForm';
 export function WelcomeScreen() {
   const { t } = useTranslation(['welcome', 'common']);
   const { top, bottom } = useSafeAreaInsets();
-  const link = useSignInLinkStore((state) => state.link);
   const [emailText, setEmailText] = useState('');
-  const [mailedAddress, setMailedAddress] = useState<string | null>(null);
-  const codeAddress = link?.email ?? mailedAddress;
-
-  function returnToEmailForm() {
-    clearSignInLink();
-    setMailedAddress(null);
-  }
+  const [pendingSignIn, setPendingSignIn] = useState<{ email: string; code?: string } | null>(null);
+  useSignInLinkHandler(setPendingSignIn);
 
   return (
     <Backdrop>
@@ -34,14 +28,14 @@ export function WelcomeScreen() {
           >
             <AppLogo />
             <AppText role="heading" className="pt-3 text-center font-bold text-3xl">
-              {codeAddress ? t('code.title') : t('common:appName')}
+              {pendingSignIn ? t('code.title') : t('common:appName')}
             </AppText>
-            {codeAddress ? (
+            {pendingSignIn ? (
               <CodeForm
-                key={link?.code}
-                email={codeAddress}
-                linkCode={link?.code}
-                onChangeAddress={returnToEmailForm}
+                key={pendingSignIn.code}
+                email={pendingSignIn.email}
+                linkCode={pendingSignIn.code}
+                onChangeAddress={() => setPendingSignIn(null)}
               />
             ) : (
               <>
@@ -51,7 +45,7 @@ export function WelcomeScreen() {
                 <EmailForm
                   value={emailText}
                   onChangeText={setEmailText}
-                  onMailSent={setMailedAddress}
+                  onMailSent={(email) => setPendingSignIn({ email })}
                 />
               </>
             )}
