@@ -33,7 +33,11 @@ export const messageEndpoints = {
     method: 'POST',
     path: '/sync',
     summary: 'Run queued actions and check every folder: 200 when done, 202 after 10 s',
-    response: z.object({ done: z.boolean() }),
+    response: z.object({
+      done: z.boolean(),
+      /** Ids of the accounts that are out of reach or need sign-in. Their actions stay queued. */
+      failedAccounts: z.array(idSchema).optional(),
+    }),
   },
   getMailStatus: {
     method: 'GET',

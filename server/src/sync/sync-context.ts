@@ -1,13 +1,32 @@
-import type pg from 'pg';
-import type { Database } from '../db/database';
+import type { Database, DatabaseTransaction } from '../db/database';
 import type { AccountProviders } from '../providers/account-providers';
+import type { MailProvider } from '../providers/mail-provider';
 import type { Clock } from '../runtime/clock';
 import type { Logger } from '../runtime/logger';
+import type { Settings } from '../runtime/settings';
 
 export interface SyncContext {
+  settings: Pick<Settings, 'DATABASE_URL'>;
   db: Database;
-  pool: pg.Pool;
   clock: Clock;
   logger: Logger;
   accountProviders: AccountProviders;
+}
+
+export interface SyncedAccount {
+  id: string;
+  user_id: string;
+  credentials_version: number;
+}
+
+/** What every sync step of one account works with. */
+export interface AccountSync extends Pick<SyncContext, 'db' | 'clock' | 'logger'> {
+  account: SyncedAccount;
+  provider: MailProvider;
+  /** Scopes that the provider refused to open since the last check of all folders. */
+  refusedScopeIds: Set<string>;
+  /** Holds the account's row lock, so `operation` never calls the provider. */
+  runTransaction<Result>(
+    operation: (transaction: DatabaseTransaction) => Promise<Result>,
+  ): Promise<Result>;
 }

@@ -67,7 +67,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index messages_not_present on messages (account_id, presence) where presence <> 'present';
     create index messages_without_snippet on messages (account_id, received_at)
       where snippet is null and presence = 'present';
-    create index messages_snoozed on messages (user_id) where snoozed_until is not null;
+    create index messages_snoozed on messages (snoozed_until) where snoozed_until is not null;
 
     create table folder_entries (
       message_id uuid not null,
@@ -76,14 +76,15 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       sorted_at timestamptz(3) not null,
       unread boolean not null,
       has_attachments boolean not null,
+      snoozed boolean not null,
       primary key (message_id, folder_id)
     );
-    create index folder_entries_page on folder_entries (folder_id, sorted_at, message_id);
-    create index folder_entries_unread_page on folder_entries (folder_id, sorted_at, message_id)
+    create index folder_entries_page on folder_entries (folder_id, snoozed, sorted_at, message_id);
+    create index folder_entries_unread_page on folder_entries (folder_id, snoozed, sorted_at, message_id)
       where unread;
-    create index folder_entries_attachment_page on folder_entries (folder_id, sorted_at, message_id)
+    create index folder_entries_attachment_page on folder_entries (folder_id, snoozed, sorted_at, message_id)
       where has_attachments;
-    create index folder_entries_thread on folder_entries (thread_id, folder_id, sorted_at, message_id);
+    create index folder_entries_thread on folder_entries (thread_id, folder_id, snoozed, sorted_at, message_id);
 
     create table thread_keys (
       account_id uuid not null references mail_accounts on delete cascade,

@@ -91,6 +91,8 @@ interface FolderEntryTable {
   sorted_at: Date;
   unread: boolean;
   has_attachments: boolean;
+  /** An inbox entry that is listed under Snoozed instead. */
+  snoozed: boolean;
 }
 
 /** Maps a Message-ID, or a provider's thread id, to our thread. */

@@ -1,0 +1,101 @@
+import { ApiError, type MessageAction } from '@letterdone/core';
+import type { Database, DatabaseTransaction } from '../db/database';
+import type { MessageActionRow } from '../db/tables/mail-index';
+import { lockAccounts } from '../sync/account-state';
+import { findMessageStates, saveMessageStates } from '../sync/store/message-states';
+import { toAnyOf } from '../sync/store/sql-values';
+import { notifyQueuedWork } from '../sync/sync-requests';
+import { getUserFolder, isFolderRole } from './folders';
+import { planOperation } from './plan-operation';
+
+type NewAction = Pick<
+  MessageActionRow,
+  'id' | 'account_id' | 'action' | 'operation' | 'message_ids'
+>;
+
+/** Queues `action` and shows its effect in the index. The caller holds the account's lock. */
+export async function queueAction(
+  transaction: DatabaseTransaction,
+  action: NewAction,
+): Promise<void> {
+  const accountId = action.account_id;
+  await transaction.insertInto('message_actions').values(action).execute();
+  const states = await findMessageStates(transaction, accountId, 'id', action.message_ids);
+  await saveMessageStates(transaction, accountId, states);
+  await notifyQueuedWork(transaction, accountId);
+}
+
+async function isActionStored(db: Database, userId: string, actionId: string): Promise<boolean> {
+  const action = await db
+    .selectFrom('message_actions')
+    .innerJoin('mail_accounts', 'mail_accounts.id', 'message_actions.account_id')
+    .select('message_actions.id')
+    .where('message_actions.id', '=', actionId)
+    .where('mail_accounts.user_id', '=', userId)
+    .executeTakeFirst();
+  return action !== undefined;
+}
+
+async function applyInAccount(
+  transaction: DatabaseTransaction,
+  accountId: string,
+  messageIds: string[],
+  request: MessageAction,
+): Promise<void> {
+  const operation = await planOperation(transaction, accountId, request);
+  if (operation.type === 'move' || request.action === 'snooze' || request.action === 'unsnooze') {
+    await transaction
+      .updateTable('messages')
+      .set({ snoozed_until: request.action === 'snooze' ? new Date(request.until) : null })
+      .where('id', '=', toAnyOf(messageIds))
+      .$if(request.action !== 'snooze', (query) => query.where('snoozed_until', 'is not', null))
+      .execute();
+  }
+  const { id, action } = request;
+  await queueAction(transaction, {
+    id,
+    action,
+    operation,
+    account_id: accountId,
+    message_ids: messageIds,
+  });
+}
+
+/** Commits the index change with its queue entries. Messages that are gone by now are skipped. */
+export function applyMessageAction(
+  db: Database,
+  userId: string,
+  request: MessageAction,
+): Promise<void> {
+  const messageIds = [...new Set(request.messageIds)];
+  return db.transaction().execute(async (transaction) => {
+    const rows = await transaction
+      .selectFrom('messages')
+      .select(['id', 'account_id', 'presence'])
+      .where('id', '=', toAnyOf(messageIds))
+      .where('user_id', '=', userId)
+      .execute();
+    const availableRows = rows.filter((row) => row.presence !== 'gone');
+    const accountIds = await lockAccounts(
+      transaction,
+      availableRows.map((row) => row.account_id),
+    );
+    if (await isActionStored(transaction, userId, request.id)) return;
+
+    if (rows.length < messageIds.length || accountIds.length === 0) {
+      throw new ApiError('not_found', 'messageIds names a message that does not exist');
+    }
+    if ('folder' in request && !isFolderRole(request.folder)) {
+      await getUserFolder(transaction, userId, request.folder);
+    }
+    for (const accountId of accountIds) {
+      const accountRows = availableRows.filter((row) => row.account_id === accountId);
+      await applyInAccount(
+        transaction,
+        accountId,
+        accountRows.map((row) => row.id),
+        request,
+      );
+    }
+  });
+}

@@ -1,0 +1,92 @@
+import type { endpoints, Folder, MessagePage, ParsedRequest } from '@letterdone/core';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../db/database';
+import type { MessageRow } from '../db/tables/mail-index';
+import { assertUserAccount, getUserFolder, isFolderRole, selectUserFolders } from './folders';
+import { toMessageHeaders } from './message-headers';
+import { decodePageCursor, encodePageCursor } from './page-cursor';
+import { addThreadSummaries } from './threads';
+
+type ListQuery = ParsedRequest<typeof endpoints.listMessages>['query'];
+
+async function findListedFolders(
+  db: Database,
+  userId: string,
+  { folder, accountId }: ListQuery,
+): Promise<Folder[]> {
+  if (accountId) await assertUserAccount(db, userId, accountId);
+  const role = folder === 'snoozed' ? 'inbox' : folder;
+  if (!isFolderRole(role)) {
+    const userFolder = await getUserFolder(db, userId, folder);
+    return !accountId || userFolder.accountId === accountId ? [userFolder] : [];
+  }
+  const query = selectUserFolders(db, userId).where('folders.role', '=', role);
+  if (accountId) return query.where('folders.account_id', '=', accountId).execute();
+  return query.where('mail_accounts.status', '<>', 'needsReauth').execute();
+}
+
+/** SQL condition on the `folder_entries` row named `alias`. */
+function matchesFilters(alias: string, query: ListQuery): RawBuilder<unknown> {
+  const entry = sql.table(alias);
+  const conditions = [sql`${entry}.snoozed = ${query.folder === 'snoozed'}`];
+  if (query.unread !== undefined) conditions.push(sql`${entry}.unread = ${query.unread}`);
+  if (query.hasAttachment !== undefined) {
+    conditions.push(sql`${entry}.has_attachments = ${query.hasAttachment}`);
+  }
+  return sql.join(conditions, sql` and `);
+}
+
+/** Reads at most `rowCount` index entries of each folder and merges them, at any depth. */
+async function loadPageRows(
+  db: Database,
+  folderIds: string[],
+  query: ListQuery,
+  rowCount: number,
+): Promise<MessageRow[]> {
+  const conditions = [sql`entry.folder_id = listed.id`, matchesFilters('entry', query)];
+  if (query.cursor) {
+    const { sortedAt, messageId } = decodePageCursor(query.cursor);
+    conditions.push(sql`(entry.sorted_at, entry.message_id) < (${sortedAt}, ${messageId})`);
+  }
+  if (query.group === 'thread') {
+    conditions.push(sql`entry.message_id = (
+      select newest.message_id from folder_entries as newest
+      where newest.thread_id = entry.thread_id and newest.folder_id = entry.folder_id
+        and ${matchesFilters('newest', query)}
+      order by newest.sorted_at desc, newest.message_id desc limit 1
+    )`);
+  }
+  const { rows } = await sql<MessageRow>`
+    select messages.* from (
+      select folder_page.* from unnest(${folderIds}::uuid[]) as listed (id)
+      cross join lateral (
+        select entry.sorted_at, entry.message_id from folder_entries as entry
+        where ${sql.join(conditions, sql` and `)}
+        order by entry.sorted_at desc, entry.message_id desc limit ${rowCount}
+      ) as folder_page
+      order by sorted_at desc, message_id desc limit ${rowCount}
+    ) as page
+    join messages on messages.id = page.message_id
+    order by page.sorted_at desc, page.message_id desc
+  `.execute(db);
+  return rows;
+}
+
+export async function listMessages(
+  db: Database,
+  userId: string,
+  query: ListQuery,
+): Promise<MessagePage> {
+  const folderIds = (await findListedFolders(db, userId, query)).map((folder) => folder.id);
+  const rows = await loadPageRows(db, folderIds, query, query.limit + 1);
+  const pageRows = rows.slice(0, query.limit);
+  const lastRow = rows.length > query.limit ? pageRows.at(-1) : undefined;
+  const headers = await toMessageHeaders(db, pageRows);
+  const view = { folderIds, snoozed: query.folder === 'snoozed' };
+  return {
+    messages: query.group === 'thread' ? await addThreadSummaries(db, headers, view) : headers,
+    nextCursor: lastRow
+      ? encodePageCursor({ sortedAt: lastRow.sorted_at, messageId: lastRow.id })
+      : null,
+  };
+}

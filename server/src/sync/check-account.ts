@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import { findScopeToList } from './backfill';
+import { checkScope } from './check-scope';
+import { storeFolders } from './store/folders';
+import { hasUnlocatedMessages, markUnlocatedMessagesGone } from './store/presence';
+import { includesInbox, listScopes } from './store/scopes';
+import type { AccountSync } from './sync-context';
+
+export async function syncFolders(sync: AccountSync): Promise<void> {
+  const { provider, account } = sync;
+  const folders = await provider.listFolders();
+  await sync.runTransaction((transaction) =>
+    storeFolders(transaction, account.id, folders, provider.capabilities),
+  );
+}
+
+export async function checkInbox(sync: AccountSync): Promise<void> {
+  const scope = (await listScopes(sync.db, sync.account.id)).find(includesInbox);
+  if (scope) await checkScope(sync, scope.id);
+}
+
+/** `afterEachFolder` lets urgent work run while an account with many folders is checked. */
+export async function checkAllFolders(
+  sync: AccountSync,
+  afterEachFolder: () => Promise<void>,
+): Promise<void> {
+  const { db, account } = sync;
+  const { startedAt } = await db
+    .selectNoFrom(sql<Date>`now()`.as('startedAt'))
+    .executeTakeFirstOrThrow();
+
+  sync.refusedScopeIds.clear();
+  await syncFolders(sync);
+  for (const scope of await listScopes(db, account.id)) {
+    if (scope.change_cursor === null) continue;
+    await checkScope(sync, scope.id);
+    await afterEachFolder();
+  }
+
+  // A folder that is not completely listed may still hold a missing message.
+  if (!(await hasUnlocatedMessages(db, account.id)) || (await findScopeToList(sync))) return;
+  await sync.runTransaction((transaction) =>
+    markUnlocatedMessagesGone(transaction, account.id, startedAt),
+  );
+}

@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import { getErrorKind } from './retry-policy';
+import { incrementRevision } from './store/folder-entries';
+import { toStorableText } from './store/message-rows';
+import { toRecordset } from './store/sql-values';
+import type { AccountSync } from './sync-context';
+
+const BATCH_SIZE = 200;
+const MAX_BATCH_COUNT = 5;
+
+/** Returns the number of messages. One without a result gets an empty snippet, and no retry. */
+async function fillSnippetBatch(sync: AccountSync): Promise<number> {
+  const rows = await sync.db
+    .selectFrom('messages')
+    .select(['id', 'provider_id'])
+    .where('account_id', '=', sync.account.id)
+    .where('snippet', 'is', null)
+    .where('presence', '=', 'present')
+    .orderBy('received_at', 'desc')
+    .limit(BATCH_SIZE)
+    .$narrowType<{ provider_id: string }>()
+    .execute();
+  if (rows.length === 0) return 0;
+
+  const providerIds = rows.map((row) => row.provider_id);
+  const snippets = await sync.provider.fetchSnippets(providerIds).catch((error: unknown) => {
+    if (getErrorKind(error) !== 'refused') throw error;
+    return new Map<string, string>();
+  });
+  const fetchedRows = rows.map(({ id, provider_id }) => ({
+    id,
+    snippet: toStorableText(snippets.get(provider_id) ?? ''),
+  }));
+  await sync.runTransaction(async (transaction) => {
+    await sql`
+      update messages set snippet = fetched.snippet
+      from ${toRecordset('messages', fetchedRows)} as fetched
+      where messages.id = fetched.id
+    `.execute(transaction);
+    await incrementRevision(transaction, sync.account.id);
+  });
+  return rows.length;
+}
+
+/** Fetches the newest snippets that listings left out. Returns whether more may remain. */
+export async function fillSnippets(
+  sync: AccountSync,
+  shouldPause: () => boolean,
+): Promise<boolean> {
+  for (let batchIndex = 0; batchIndex < MAX_BATCH_COUNT; batchIndex++) {
+    if ((await fillSnippetBatch(sync)) < BATCH_SIZE) return false;
+    if (shouldPause()) break;
+  }
+  return true;
+}

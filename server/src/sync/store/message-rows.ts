@@ -1,0 +1,66 @@
+import { removeUnstorableCharacters, truncateText } from '@letterdone/core';
+import type { MessageRow } from '../../db/tables/mail-index';
+import type { ProviderMessage } from '../../providers/mail-provider';
+import type { SyncedAccount } from '../sync-context';
+import { createFingerprint, createMessageId, type DiscoveryOrder } from './message-identity';
+
+const MAX_TEXT_LENGTH = 1000;
+/** At three UTF-8 bytes a code unit, this stays within PostgreSQL's limit on an index row. */
+const MAX_INDEXED_TEXT_LENGTH = 800;
+export const MAX_STORED_TIME_MS = Date.UTC(9999, 0);
+
+/** A message from the provider, and the row that it gets unless the index already has one. */
+export interface FoundMessage {
+  source: ProviderMessage;
+  row: Omit<MessageRow, 'thread_id'>;
+}
+
+export function toStorableText(text: string, maxLength = MAX_TEXT_LENGTH): string {
+  return truncateText(removeUnstorableCharacters(text), maxLength);
+}
+
+function toStorableDate(date: Date | null): Date | null {
+  return date && date.getTime() >= 0 && date.getTime() <= MAX_STORED_TIME_MS ? date : null;
+}
+
+/** Accepts any header values: a row that PostgreSQL rejects would fail its whole page. */
+export function createFoundMessage(
+  account: SyncedAccount,
+  source: ProviderMessage,
+  folderIds: string[],
+  order: DiscoveryOrder,
+): FoundMessage {
+  const { headers, snippet } = source;
+  const sentAt = toStorableDate(headers.sentAt);
+  const receivedAt = toStorableDate(source.receivedAt) ?? sentAt ?? new Date(0);
+  const row: FoundMessage['row'] = {
+    id: createMessageId(order),
+    user_id: account.user_id,
+    account_id: account.id,
+    provider_id: source.providerId,
+    provider_folder_ids: folderIds,
+    provider_unread: source.unread,
+    presence: 'present',
+    presence_changed_at: null,
+    copied_at: null,
+    folder_ids: folderIds,
+    unread: source.unread,
+    sorted_at: receivedAt,
+    snoozed_until: null,
+    fingerprint: createFingerprint(source),
+    internet_message_id:
+      headers.internetMessageId &&
+      toStorableText(headers.internetMessageId, MAX_INDEXED_TEXT_LENGTH),
+    kind: headers.kind,
+    from_address: toStorableText(headers.from.address),
+    from_name: toStorableText(headers.from.name),
+    to_addresses: headers.to.map((recipient) => toStorableText(recipient.address)),
+    subject: toStorableText(headers.subject),
+    // The snippet of our own sign-in mail would hold its code.
+    snippet: headers.kind === 'signIn' ? '' : snippet && toStorableText(snippet),
+    sent_at: sentAt,
+    received_at: receivedAt,
+    has_attachments: source.hasAttachments,
+  };
+  return { source, row };
+}

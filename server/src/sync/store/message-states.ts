@@ -1,0 +1,101 @@
+import { sql } from 'kysely';
+import type { Database, DatabaseTransaction } from '../../db/database';
+import type { MessageActionRow, MessageRow } from '../../db/tables/mail-index';
+import { applyOperation, listPendingActions, type MailboxState } from './action-queue';
+import { rebuildFolderEntries } from './folder-entries';
+import { toAnyOf, toRecordset } from './sql-values';
+
+const STATE_COLUMNS = [
+  'id',
+  'provider_id',
+  'provider_folder_ids',
+  'provider_unread',
+  'presence',
+  'fingerprint',
+  'received_at',
+] as const;
+
+/** Which message a row is, and where the provider has it. */
+export type MessageState = Pick<MessageRow, (typeof STATE_COLUMNS)[number]>;
+
+export function selectMessageStates(db: Database, accountId: string) {
+  return db.selectFrom('messages').select(STATE_COLUMNS).where('account_id', '=', accountId);
+}
+
+export async function findMessageStates(
+  db: Database,
+  accountId: string,
+  column: 'id' | 'provider_id' | 'fingerprint',
+  values: string[],
+): Promise<MessageState[]> {
+  if (values.length === 0) return [];
+  return selectMessageStates(db, accountId).where(column, '=', toAnyOf(values)).execute();
+}
+
+export function getProviderState(state: MessageState): MailboxState {
+  return { folderIds: state.provider_folder_ids, unread: state.provider_unread };
+}
+
+function computeVisibleStates(
+  states: MessageState[],
+  pendingActions: MessageActionRow[],
+): Map<string, MailboxState> {
+  const visibleStates = new Map(states.map((state) => [state.id, getProviderState(state)]));
+  for (const action of pendingActions) {
+    for (const messageId of action.message_ids) {
+      const visibleState = visibleStates.get(messageId);
+      if (visibleState)
+        visibleStates.set(messageId, applyOperation(visibleState, action.operation));
+    }
+  }
+  return visibleStates;
+}
+
+/**
+ * Stores the provider's state, and shows it with the pending actions applied. Queueing an action,
+ * rolling one back and syncing all end here, so none of them can undo another.
+ */
+export async function saveMessageStates(
+  transaction: DatabaseTransaction,
+  accountId: string,
+  states: MessageState[],
+): Promise<void> {
+  if (states.length === 0) return;
+  const pendingActions = await listPendingActions(transaction, accountId);
+  const visibleStates = computeVisibleStates(states, pendingActions);
+  const rows = states.map((state) => {
+    const visibleState = visibleStates.get(state.id);
+    return { ...state, folder_ids: visibleState?.folderIds, unread: visibleState?.unread };
+  });
+  await sql`
+    update messages set
+      provider_id = saved.provider_id,
+      provider_folder_ids = saved.provider_folder_ids,
+      provider_unread = saved.provider_unread,
+      folder_ids = saved.folder_ids,
+      unread = saved.unread,
+      presence = saved.presence,
+      presence_changed_at = case saved.presence
+        when 'present' then null
+        when messages.presence then messages.presence_changed_at
+        else now()
+      end
+    from ${toRecordset('messages', rows)} as saved
+    where messages.id = saved.id
+  `.execute(transaction);
+  await rebuildFolderEntries(transaction, accountId, [...visibleStates.keys()]);
+}
+
+/** For rows whose provider id now belongs to another message, as in a recreated folder. */
+export function releaseProviderIds(
+  transaction: DatabaseTransaction,
+  accountId: string,
+  states: MessageState[],
+): Promise<void> {
+  const releasedStates = states.map((state): MessageState => ({
+    ...state,
+    provider_id: null,
+    presence: state.presence === 'present' ? 'missing' : state.presence,
+  }));
+  return saveMessageStates(transaction, accountId, releasedStates);
+}

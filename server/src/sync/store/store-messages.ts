@@ -1,0 +1,132 @@
+import { sql } from 'kysely';
+import type { DatabaseTransaction } from '../../db/database';
+import { rebuildFolderEntries } from './folder-entries';
+import { findMovedMessage } from './message-identity';
+import type { FoundMessage } from './message-rows';
+import {
+  findMessageStates,
+  releaseProviderIds,
+  saveMessageStates,
+  type MessageState,
+} from './message-states';
+import { toRecordset } from './sql-values';
+import { storeThreads } from './threads';
+
+interface Matches {
+  /** What was found, under the ids of the rows that it matches. */
+  matchedRows: FoundMessage['row'][];
+  unmatched: FoundMessage[];
+}
+
+function partitionMatches(
+  messages: FoundMessage[],
+  findMatch: (row: FoundMessage['row']) => MessageState | undefined,
+): Matches {
+  const matches: Matches = { matchedRows: [], unmatched: [] };
+  for (const message of messages) {
+    const state = findMatch(message.row);
+    if (state) matches.matchedRows.push({ ...message.row, id: state.id });
+    else matches.unmatched.push(message);
+  }
+  return matches;
+}
+
+async function matchByProviderId(
+  transaction: DatabaseTransaction,
+  accountId: string,
+  messages: FoundMessage[],
+): Promise<Matches> {
+  const providerIds = messages.map(({ source }) => source.providerId);
+  const states = await findMessageStates(transaction, accountId, 'provider_id', providerIds);
+  const unmatchedStates = new Map(states.map((state) => [state.provider_id, state]));
+  const matches = partitionMatches(messages, (row) => {
+    const state = unmatchedStates.get(row.provider_id);
+    if (state?.fingerprint !== row.fingerprint) return undefined;
+    unmatchedStates.delete(row.provider_id);
+    return state;
+  });
+  await releaseProviderIds(transaction, accountId, [...unmatchedStates.values()]);
+  return matches;
+}
+
+function matchByFingerprint(messages: FoundMessage[], states: MessageState[]): Matches {
+  const candidatesByFingerprint = new Map<string, Set<MessageState>>();
+  for (const state of states) {
+    const candidates = candidatesByFingerprint.get(state.fingerprint) ?? new Set();
+    candidatesByFingerprint.set(state.fingerprint, candidates.add(state));
+  }
+  return partitionMatches(messages, (row) => {
+    const candidates = candidatesByFingerprint.get(row.fingerprint);
+    const state = findMovedMessage(row, candidates ?? []);
+    if (state) candidates?.delete(state);
+    return state;
+  });
+}
+
+/** An empty snippet is fetched again: the message may have moved during the last attempt. */
+async function updatePreviews(
+  transaction: DatabaseTransaction,
+  rows: FoundMessage['row'][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const previews = rows.map(({ id, snippet, has_attachments }) => ({
+    id,
+    snippet,
+    has_attachments,
+  }));
+  await sql`
+    update messages set
+      snippet = coalesce(found.snippet, nullif(messages.snippet, '')),
+      has_attachments = found.has_attachments
+    from ${toRecordset('messages', previews)} as found
+    where messages.id = found.id and (found.snippet is not null or messages.snippet = '')
+  `.execute(transaction);
+}
+
+async function insertMessages(
+  transaction: DatabaseTransaction,
+  accountId: string,
+  messages: FoundMessage[],
+): Promise<void> {
+  if (messages.length === 0) return;
+  const sources = messages.map(({ source }) => source);
+  const threadIds = await storeThreads(transaction, accountId, sources);
+  const rows = messages.map(({ row }, index) => ({ ...row, thread_id: threadIds[index] }));
+  await sql`insert into messages select * from ${toRecordset('messages', rows)}`.execute(
+    transaction,
+  );
+  const messageIds = rows.map((row) => row.id);
+  await rebuildFolderEntries(transaction, accountId, messageIds);
+}
+
+/** Duplicates that the first sync finds are old, and not the first half of a move. */
+async function markCopies(transaction: DatabaseTransaction, copies: FoundMessage[]): Promise<void> {
+  if (copies.length === 0) return;
+  await sql`
+    update messages set copied_at = now()
+    from mail_accounts
+    where messages.id = any(${copies.map(({ row }) => row.id)})
+      and mail_accounts.id = messages.account_id and first_sync_done
+  `.execute(transaction);
+}
+
+/** Adds `messages` to the index. One that is known, here or from an earlier location, keeps its id. */
+export async function storeMessages(
+  transaction: DatabaseTransaction,
+  accountId: string,
+  messages: FoundMessage[],
+): Promise<void> {
+  const known = await matchByProviderId(transaction, accountId, messages);
+  const fingerprints = known.unmatched.map(({ row }) => row.fingerprint);
+  const candidates = await findMessageStates(transaction, accountId, 'fingerprint', fingerprints);
+  const moved = matchByFingerprint(known.unmatched, candidates);
+
+  const matchedRows = [...known.matchedRows, ...moved.matchedRows];
+  await updatePreviews(transaction, matchedRows);
+  await saveMessageStates(transaction, accountId, matchedRows);
+  await insertMessages(transaction, accountId, moved.unmatched);
+
+  const indexedFingerprints = new Set(candidates.map((state) => state.fingerprint));
+  const copies = moved.unmatched.filter(({ row }) => indexedFingerprints.has(row.fingerprint));
+  await markCopies(transaction, copies);
+}

@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+import type { DatabaseTransaction } from '../../db/database';
+import type { ProviderMessage } from '../../providers/mail-provider';
+import { assignThreads, getMessageKeys } from './assign-threads';
+import { toAnyOf, toRecordset } from './sql-values';
+
+async function mergeThreads(
+  transaction: DatabaseTransaction,
+  accountId: string,
+  mergedThreadIds: Map<string, string>,
+): Promise<void> {
+  if (mergedThreadIds.size === 0) return;
+  await sql`
+    with merges (replaced_id, surviving_id) as (
+      select * from unnest(${[...mergedThreadIds.keys()]}::uuid[], ${[...mergedThreadIds.values()]}::uuid[])
+    ), merged_messages as (
+      update messages set thread_id = surviving_id from merges where thread_id = replaced_id
+    ), merged_entries as (
+      update folder_entries set thread_id = surviving_id from merges where thread_id = replaced_id
+    )
+    update thread_keys set thread_id = surviving_id from merges
+    where thread_id = replaced_id and account_id = ${accountId}
+  `.execute(transaction);
+}
+
+/** Returns the thread id of each of the new `messages`, and merges the threads that they join. */
+export async function storeThreads(
+  transaction: DatabaseTransaction,
+  accountId: string,
+  messages: ProviderMessage[],
+): Promise<string[]> {
+  const keysByMessage = messages.map(getMessageKeys);
+  const storedKeys = await transaction
+    .selectFrom('thread_keys')
+    .select(['key_hash', 'thread_id', 'subject_hash'])
+    .where('account_id', '=', accountId)
+    .where('key_hash', '=', toAnyOf(keysByMessage.flat().map((key) => key.key_hash)))
+    .execute();
+  const { threadIds, changedKeys, mergedThreadIds } = assignThreads(keysByMessage, storedKeys);
+
+  await mergeThreads(transaction, accountId, mergedThreadIds);
+  await sql`
+    insert into thread_keys (account_id, key_hash, thread_id, subject_hash)
+    select ${accountId}, key_hash, thread_id, subject_hash from ${toRecordset('thread_keys', changedKeys)}
+    on conflict (account_id, key_hash) do update set subject_hash = excluded.subject_hash
+  `.execute(transaction);
+  return threadIds;
+}

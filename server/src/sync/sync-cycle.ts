@@ -1,0 +1,140 @@
+import { getLastRequestNumber, recordSyncSuccess } from './account-state';
+import { findScopeToList, listScopePages } from './backfill';
+import { checkAllFolders, checkInbox } from './check-account';
+import { addJitter, getErrorKind } from './retry-policy';
+import { runPendingActions } from './run-actions';
+import { fillSnippets } from './snippets';
+import { hasUnlocatedMessages } from './store/presence';
+import type { AccountSync } from './sync-context';
+
+const FULL_CHECK_INTERVAL_MS = 60_000;
+const INBOX_POLL_INTERVAL_MS = 15_000;
+/** How long an action may keep failing while the rest of the account works. */
+const ACTION_TIMEOUT_MS = 15 * 60_000;
+
+/** Decides what one account does next: actions, then new mail, then older mail, then snippets. */
+export class SyncCycle {
+  /** The last sync request that a cycle has started on. */
+  requestNumber = 0;
+
+  private readonly sync: AccountSync;
+  private readonly onInboxChange: () => void;
+  /** Both on the `performance.now()` clock. */
+  private fullCheckTime = 0;
+  private inboxCheckTime = Infinity;
+  private isWorkQueued = true;
+  private isQueueEmpty = false;
+  private isSuccessRecorded = false;
+  private isInboxWatched: boolean | null = null;
+  private actionFailingSince: Date | null = null;
+
+  constructor(sync: AccountSync, onInboxChange: () => void) {
+    this.sync = sync;
+    this.onInboxChange = onInboxChange;
+  }
+
+  /** An action or a sync request was stored. */
+  markWorkQueued(): void {
+    this.isWorkQueued = true;
+  }
+
+  /** Zero or less where the next cycle is due. */
+  getIdleTimeMs(): number {
+    if (this.isWorkQueued) return 0;
+    return Math.min(this.fullCheckTime, this.inboxCheckTime) - performance.now();
+  }
+
+  /** Returns whether work remains. A failed cycle is followed by a check of all folders. */
+  async run(): Promise<boolean> {
+    try {
+      await this.runActionsAndChecks();
+      return await this.runBackgroundWork();
+    } catch (error) {
+      this.fullCheckTime = 0;
+      throw error;
+    }
+  }
+
+  private async runActionsAndChecks(): Promise<void> {
+    this.isWorkQueued = false;
+    const requestNumber = await getLastRequestNumber(this.sync);
+    if (requestNumber !== this.requestNumber) this.fullCheckTime = 0;
+    this.requestNumber = requestNumber;
+
+    const failingSince = this.actionFailingSince;
+    this.actionFailingSince = null;
+    try {
+      await this.runActions(failingSince);
+    } catch (error) {
+      const kind = getErrorKind(error);
+      if (kind === 'unavailable' || kind === 'internal') {
+        // One failing action must not stop new mail. In an outage this throws too.
+        await this.checkInbox();
+        this.actionFailingSince = failingSince ?? this.sync.clock.now();
+      }
+      throw error;
+    }
+    if (performance.now() >= this.fullCheckTime) await this.checkAllFolders();
+    await this.checkInboxIfDue();
+  }
+
+  private async runActions(failingSince: Date | null): Promise<void> {
+    const now = this.sync.clock.now();
+    const isTimedOut = now.getTime() - (failingSince ?? now).getTime() > ACTION_TIMEOUT_MS;
+    this.isQueueEmpty = await runPendingActions(
+      this.sync,
+      (error) => isTimedOut || getErrorKind(error) === 'refused',
+    );
+  }
+
+  private async checkAllFolders(): Promise<void> {
+    this.isSuccessRecorded = false;
+    await checkAllFolders(this.sync, async () => {
+      if (this.isWorkQueued) await this.runActions(null);
+      await this.checkInboxIfDue();
+    });
+    this.fullCheckTime = performance.now() + addJitter(FULL_CHECK_INTERVAL_MS);
+  }
+
+  private async checkInbox(): Promise<void> {
+    const pollTime = performance.now() + addJitter(INBOX_POLL_INTERVAL_MS);
+    this.inboxCheckTime = this.isInboxWatched ? Infinity : pollTime;
+    await checkInbox(this.sync);
+  }
+
+  private async checkInboxIfDue(): Promise<void> {
+    if (performance.now() >= this.inboxCheckTime) await this.checkInbox();
+  }
+
+  private async watchInbox(): Promise<void> {
+    if (this.isInboxWatched !== null) return;
+    this.isInboxWatched = await this.sync.provider.watchInbox(() => {
+      this.inboxCheckTime = 0;
+      this.onInboxChange();
+    });
+    // Mail may have arrived before the watch began.
+    this.inboxCheckTime = 0;
+  }
+
+  private async runBackgroundWork(): Promise<boolean> {
+    const { sync } = this;
+    const shouldPause = () => this.getIdleTimeMs() <= 0;
+
+    const scope = await findScopeToList(sync);
+    if (scope) await listScopePages(sync, scope, shouldPause);
+    // After the first page, so that a second login does not delay a new account's first rows.
+    await this.watchInbox();
+    if (scope) return true;
+
+    if (await hasUnlocatedMessages(sync.db, sync.account.id)) {
+      this.fullCheckTime = 0;
+      return true;
+    }
+    if (!this.isQueueEmpty) return true;
+
+    const hasMoreSnippets = await fillSnippets(sync, shouldPause);
+    if (!this.isSuccessRecorded) await recordSyncSuccess(sync, this.requestNumber);
+    this.isSuccessRecorded = true;
+    return hasMoreSnippets;
+  }
+}

@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+
+/** Runs the user's queued actions and waits until the index has every folder's current state. */
+export async function syncMail(client) {
+  let response;
+  do response = await client.post('/sync');
+  while (response.status === 202);
+  expect(response.body).toEqual({ done: true, failedAccounts: [] });
+}
+
+/** Links `mailbox` through the API, waits for its first sync and returns the MailAccount. */
+export async function linkMailbox(client, mailbox) {
+  const response = await client.post('/accounts', mailbox.accountInput);
+  expect(response).toMatchObject({ status: 201 });
+  const getAccount = async () =>
+    (await client.get('/accounts')).body.accounts.find(({ id }) => id === response.body.id);
+  await expect.poll(getAccount).toMatchObject({ syncing: false });
+  return getAccount();
+}
+
+/** The first page of `GET /messages`. `query` is an object such as `{ folder: 'archive' }`. */
+export async function listMessages(client, query = {}) {
+  const response = await client.get(`/messages?${new URLSearchParams({ limit: '200', ...query })}`);
+  expect(response).toMatchObject({ status: 200 });
+  return response.body.messages;
+}
+
+/** Posts an action under a new id. `fields` adds to the body, such as `{ folder }`. */
+export function postAction(client, action: string, messageIds: string[], fields = {}) {
+  return client.post('/messages/actions', { id: randomUUID(), action, messageIds, ...fields });
+}
