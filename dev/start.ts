@@ -9,9 +9,9 @@ import { preloadWebBundle, startAppServer } from './environment/app-server';
 import { openDevDatabase } from './environment/database';
 import { assertPortsFree, readDevOptions } from './environment/options';
 import { printInstructions } from './environment/output';
-import { createServiceGroup } from './environment/service-group';
 import { startStandIns } from './environment/stand-ins';
 import { StartupError } from './environment/startup-error';
+import { createServiceGroup } from './support/service-group';
 
 const services = createServiceGroup();
 const shutdown = new AbortController();

@@ -5,7 +5,7 @@ import { migrateDatabase } from '../../server/src/db/migrate';
 import { parseSettings } from '../../server/src/runtime/settings';
 import type { DevDatabase } from './database';
 import type { DevOptions } from './options';
-import type { ServiceGroup } from './service-group';
+import type { ServiceGroup } from '../support/service-group';
 import type { StandIns } from './stand-ins';
 
 /** Runs the production server in this process, with settings that name the stand-ins. */

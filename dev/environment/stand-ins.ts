@@ -2,7 +2,7 @@ import { startImapServer, type ImapServer } from '../stand-ins/imap-server';
 import { startMailCatcher } from '../stand-ins/mail-catcher';
 import type { DevOptions } from './options';
 import { printSignInMail } from './output';
-import type { ServiceGroup } from './service-group';
+import type { ServiceGroup } from '../support/service-group';
 
 export interface StandIns {
   imapServer: ImapServer;

@@ -1,0 +1,44 @@
+import { expect, type Page } from '@playwright/test';
+import type { MailCatcher } from '../../../dev/stand-ins/mail-catcher';
+
+/** Signs in from Welcome. The server allows one client 60 sign-in mails an hour. */
+export async function signInWithCode(page: Page, mailCatcher: MailCatcher, email: string) {
+  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
+  await page.getByRole('button', { name: 'Email me a sign-in link' }).click();
+  const findCode = () => mailCatcher.mails.findLast((mail) => mail.to === email)?.code;
+  await expect.poll(findCode).toBeDefined();
+  await page.getByRole('textbox', { name: 'Six-digit code' }).fill(findCode());
+}
+
+/** Fills in Add Account for a test mail server, which has no TLS. */
+export async function submitImapForm(page: Page, accountInput) {
+  await page.getByLabel('Email address').fill(accountInput.address);
+  await page.getByLabel('Password or app password').fill(accountInput.password);
+  await page.getByRole('switch', { name: 'Use TLS' }).click();
+  await page.getByLabel('IMAP host').fill(accountInput.imapHost);
+  await page.getByLabel('IMAP port').fill(String(accountInput.imapPort));
+  await page.getByLabel('SMTP host').fill(accountInput.smtpHost);
+  await page.getByLabel('SMTP port').fill(String(accountInput.smtpPort));
+  await page.getByRole('button', { name: 'Connect', exact: true }).click();
+}
+
+export function openTab(page: Page, name: 'Inbox' | 'To-Dos' | 'Settings') {
+  return page.getByRole('tab', { name }).click();
+}
+
+export function getMessageRow(page: Page, subject: string) {
+  return page.getByTestId('message-row').filter({ hasText: subject });
+}
+
+/** The rows' texts from top to bottom. The list recycles rows, so their DOM order is arbitrary. */
+export function getMessageRowTexts(page: Page): Promise<string[]> {
+  return page.getByTestId('message-row').evaluateAll((rows) =>
+    rows
+      .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
+      .map((row) => row.textContent),
+  );
+}
+
+export function getTodoLink(page: Page, subject: string) {
+  return page.getByRole('link', { name: 'Open email from' }).filter({ hasText: subject });
+}
