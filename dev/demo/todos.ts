@@ -1,4 +1,4 @@
-import { endpoints, type MessageHeader, type Todo } from '@letterdone/core';
+import { createTodoLink, endpoints, type MessageHeader, type Todo } from '@letterdone/core';
 import { randomUUID } from 'node:crypto';
 import type { ApiCaller } from '../support/api-caller';
 import type { DemoDates } from './dates';
@@ -36,12 +36,11 @@ function createDemoTodos({ getDate, formatDay }: DemoDates): DemoTodo[] {
   ];
 }
 
-function createLink(messages: MessageHeader[], subjectPrefix: string) {
+function findMessage(messages: MessageHeader[], subjectPrefix: string): MessageHeader {
   const message = messages.find(({ subject }) => subject.startsWith(subjectPrefix));
   if (!message)
     throw new Error(`No demo message has a subject that starts with "${subjectPrefix}"`);
-  const { accountId, id, subject, fromName, date } = message;
-  return { accountId, messageId: id, subject, from: fromName, date };
+  return message;
 }
 
 export async function addDemoTodos(callApi: ApiCaller, dates: DemoDates): Promise<void> {
@@ -55,7 +54,7 @@ export async function addDemoTodos(callApi: ApiCaller, dates: DemoDates): Promis
         ...fields,
         done: Boolean(fields.doneAt),
         source: subjectPrefix ? 'fromEmail' : 'manual',
-        link: subjectPrefix ? createLink(messages, subjectPrefix) : null,
+        link: subjectPrefix ? createTodoLink(findMessage(messages, subjectPrefix)) : null,
         createdAt,
         updatedAt: fields.doneAt ?? createdAt,
         deleted: false,

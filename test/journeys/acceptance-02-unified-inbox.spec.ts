@@ -8,7 +8,10 @@ function getChipColour(page: Page, subject: string, accountName: string) {
     .evaluate((chip) => getComputedStyle(chip).color);
 }
 
-test('Acceptance 2, Unified inbox: two accounts are sorted by date, with distinct chips', async ({ page, linkMailbox }) => {
+test('Acceptance 2, Unified inbox: two accounts are sorted by date, with distinct chips', async ({
+  page,
+  linkMailbox,
+}) => {
   await linkMailbox({
     displayName: 'Work',
     messages: [

@@ -1,9 +1,15 @@
 import { expect, test } from './support/fixtures';
 import { getMessageRow, getTodoLink, openTab } from './support/steps';
 
-test('Acceptance 3, To-do from email: it has the subject as title and opens the email', async ({ page, user, linkMailbox }) => {
+test('Acceptance 3, To-do from email: it has the subject as title and opens the email', async ({
+  page,
+  user,
+  linkMailbox,
+}) => {
   const subject = 'Lease renewal';
-  await linkMailbox({ messages: [{ subject, html: '<p>Please sign the form.</p>' }, { subject: 'Stock count' }] });
+  await linkMailbox({
+    messages: [{ subject, html: '<p>Please sign the form.</p>' }, { subject: 'Stock count' }],
+  });
   await page.goto('inbox');
 
   await getMessageRow(page, subject).click();

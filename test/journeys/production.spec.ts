@@ -5,7 +5,13 @@ import { isDovecotAvailable, startDovecot } from '../support/mail-servers';
 import { createTestDatabase } from '../support/test-server';
 import { createBrowserErrorLog } from './support/browser-errors';
 import { startProductionServer } from './support/production-server';
-import { getMessageRow, getTodoLink, openTab, signInWithCode, submitImapForm } from './support/steps';
+import {
+  getMessageRow,
+  getTodoLink,
+  openTab,
+  signInWithCode,
+  submitImapForm,
+} from './support/steps';
 
 const services = createServiceGroup();
 

@@ -32,11 +32,13 @@ export function getMessageRow(page: Page, subject: string) {
 
 /** The rows' texts from top to bottom. The list recycles rows, so their DOM order is arbitrary. */
 export function getMessageRowTexts(page: Page): Promise<string[]> {
-  return page.getByTestId('message-row').evaluateAll((rows) =>
-    rows
-      .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
-      .map((row) => row.textContent),
-  );
+  return page
+    .getByTestId('message-row')
+    .evaluateAll((rows) =>
+      rows
+        .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
+        .map((row) => row.textContent),
+    );
 }
 
 export function getTodoLink(page: Page, subject: string) {

@@ -1,0 +1,38 @@
+import { beforeAll, expect, test } from 'vitest';
+import { createDemoDates } from '../../dev/demo/dates';
+import { addDemoMailboxes } from '../../dev/demo/mailboxes';
+import { DEMO_USER_EMAIL, seedDemoUser } from '../../dev/demo/user';
+import { startImapServer } from '../../dev/stand-ins/imap-server';
+import { createServiceGroup } from '../../dev/support/service-group';
+import { listMessages } from '../support/mail-account';
+import { startTestServer } from '../support/test-server';
+
+let client;
+
+beforeAll(async () => {
+  const services = createServiceGroup();
+  const imapServer = services.add(await startImapServer());
+  const server = services.add(await startTestServer());
+  const dates = createDemoDates(new Date());
+  const accountInputs = await addDemoMailboxes(imapServer, dates, 'https://images.example');
+  await seedDemoUser(server.context, accountInputs, dates, new AbortController().signal);
+  client = await server.signIn(DEMO_USER_EMAIL);
+  return () => services.stop();
+});
+
+test('the demo inbox has at least 60 messages', async () => {
+  expect((await listMessages(client)).length).toBeGreaterThanOrEqual(60);
+});
+
+test('a demo thread includes the replies in Sent', async () => {
+  const messages = await listMessages(client);
+  const { threadId } = messages.find(({ subject }) => subject.includes('spring catalogue'));
+  const { body } = await client.get(`/threads/${threadId}`);
+  expect(body.messages.map(({ folder }) => folder)).toEqual(['sent', 'inbox', 'sent', 'inbox']);
+});
+
+test('the demo to-dos link to available messages', async () => {
+  const { body } = await client.get('/todos');
+  const links = body.todos.flatMap(({ link }) => link ?? []);
+  expect(new Set(links.map(({ available }) => available))).toEqual(new Set([true]));
+});
