@@ -53,6 +53,7 @@ export async function parseMessageParts(source: Buffer): Promise<MessageParts> {
   const mail = await simpleParser(source, {
     keepCidLinks: true,
     skipHtmlToText: true,
+    skipTextLinks: true,
     checksumAlgo: false,
   });
   return {

@@ -49,18 +49,28 @@ function getSurroundingNodes(node: HtmlNode | null, direction: 'prev' | 'next'):
   return getSiblings(node, direction).concat(getSurroundingNodes(node.parent, direction));
 }
 
-/** Outlook wraps its divider in elements that the quoted body is outside of. */
-function collectFromDivider(divider: HtmlNode): HtmlNode[] {
-  const isFirstInParent = !getSiblings(divider, 'prev').some(hasContent);
-  if (isFirstInParent && divider.parent) return collectFromDivider(divider.parent);
-  return [divider, ...getSiblings(divider, 'next')];
+/** Outlook and Mail on iOS wrap the start of a quotation in elements that its rest is outside of. */
+function collectToEnd(start: HtmlNode): HtmlNode[] {
+  const isFirstInParent = !getSiblings(start, 'prev').some(hasContent);
+  if (isFirstInParent && start.parent) return collectToEnd(start.parent);
+  return [start, ...getSiblings(start, 'next')];
 }
 
-/** Empty where the author wrote below or between quoted parts, which Gmail keeps in its container. */
-function collectFromContainer(container: HtmlElement): HtmlNode[] {
-  const [innerQuote] = container.name === 'blockquote' ? [] : findElements(container, 'blockquote');
-  const followingNodes = getSurroundingNodes(innerQuote ?? container, 'next');
-  return followingNodes.some((node) => !isSignature(node) && hasContent(node)) ? [] : [container];
+/** Whether `node` holds content outside of quotations and signatures. */
+function hasAuthoredContent(node: HtmlNode): boolean {
+  if (!hasContent(node) || isSignature(node)) return false;
+  if (!isElement(node) || node.name === 'img') return true;
+  return node.attribs.type !== 'cite' && node.children.some(hasAuthoredContent);
+}
+
+/**
+ * False where the author wrote below or between quoted parts. Gmail keeps such text inside its
+ * container, and its container without a `blockquote` holds a forwarded message.
+ */
+function isTrailingContainer(container: HtmlElement): boolean {
+  const isGmailContainer = container.name === 'div' && container.attribs.class?.includes('gmail');
+  const [quote] = isGmailContainer ? findElements(container, 'blockquote') : [container];
+  return quote !== undefined && !getSurroundingNodes(quote, 'next').some(hasAuthoredContent);
 }
 
 /** Outlook's rule or Thunderbird's attribution line, directly before the quotation. */
@@ -82,8 +92,9 @@ export function foldTrailingQuotation(document: HtmlDocument): void {
     document.children,
   );
   if (!marker || !getSurroundingNodes(marker, 'prev').some(hasContent)) return;
+  if (!isQuoteDivider(marker) && !isTrailingContainer(marker)) return;
 
-  const nodes = isQuoteDivider(marker) ? collectFromDivider(marker) : collectFromContainer(marker);
+  const nodes = collectToEnd(marker);
   const [firstNode] = nodes;
   const [details] = findElements(parseDocument(FOLD_MARKUP), 'details');
   if (!firstNode || !details) return;
@@ -91,5 +102,7 @@ export function foldTrailingQuotation(document: HtmlDocument): void {
   const introduction = findIntroduction(firstNode);
   DomUtils.prepend(firstNode, details);
   if (introduction) DomUtils.appendChild(details, introduction);
+  // domutils searches for a child from the end, so removal in document order is quadratic.
+  for (const node of nodes.toReversed()) DomUtils.removeElement(node);
   for (const node of nodes) DomUtils.appendChild(details, node);
 }

@@ -85,9 +85,18 @@ function sanitizeRules(parent: CssNode | null, images: ImageResolver): string {
   return rules.join('');
 }
 
-export function sanitizeInlineStyle(style: string, images: ImageResolver): string {
-  const block = parse(style, { context: 'declarationList', parseCustomProperty: true });
-  return sanitizeDeclarations(block, images);
+/** Designed mail repeats a few `style` attributes many times, so the sanitizer caches them. */
+export function createInlineStyleSanitizer(images: ImageResolver): (style: string) => string {
+  const cache = new Map<string, string>();
+  return (style) => {
+    const cachedStyle = cache.get(style);
+    if (cachedStyle !== undefined) return cachedStyle;
+    const block = parse(style, { context: 'declarationList', parseCustomProperty: true });
+    const sanitizedStyle = sanitizeDeclarations(block, images);
+    // Every use of an inlined picture has to count towards the resolver's size limit.
+    if (!sanitizedStyle.includes('url(')) cache.set(style, sanitizedStyle);
+    return sanitizedStyle;
+  };
 }
 
 /** The result is safe inside a `style` element: a CSS string in it cannot hold an end tag. */

@@ -5,7 +5,7 @@ import { NON_TEXT_TAGS } from './extract-text';
 import { foldTrailingQuotation } from './fold-quotation';
 import type { ImageResolver } from './image-resolver';
 import { sanitizeStyleSheet } from './sanitize-css';
-import { LINK_PROTOCOLS, transformElement } from './transform-element';
+import { createElementTransformer, LINK_PROTOCOLS } from './transform-element';
 
 const MAX_HTML_LENGTH = 32 * 1024 * 1024;
 /** Chromium and WebKit flatten deeper nesting too. */
@@ -33,7 +33,7 @@ const ALLOWLIST_OPTIONS: applyAllowlist.IOptions = {
     map: ['name'],
   },
   nonBooleanAttributes: ['class', 'src', 'srcset', 'style'],
-  // transformElement has already narrowed these for each attribute.
+  // The element transformer has already narrowed these for each attribute.
   allowedSchemes: ['data', ...LINK_PROTOCOLS.map((protocol) => protocol.replace(':', ''))],
   parseStyleAttributes: false,
 };
@@ -82,7 +82,7 @@ export function sanitizeHtml(
   const needsBody = styleSheet !== '' && findElements(document, 'body').length === 0;
   const markup = applyAllowlist(needsBody ? `<body>${serialized}</body>` : serialized, {
     ...ALLOWLIST_OPTIONS,
-    transformTags: { '*': (tagName, attributes) => transformElement(tagName, attributes, images) },
+    transformTags: { '*': createElementTransformer(images) },
   });
   return { styleSheet, markup };
 }

@@ -28,6 +28,7 @@ export class StyleIndex {
   /** The properties set by rules whose selectors the index cannot match. */
   readonly unmatchedProperties = new Set<string>();
   private readonly entriesBySelector = new Map<string, Map<string, StyleEntry>>();
+  private readonly entriesByInlineStyle = new Map<string, StyleEntry[]>();
 
   constructor(styleSheet: string) {
     this.addRules(parse(styleSheet, { parseValue: false }));
@@ -44,12 +45,17 @@ export class StyleIndex {
     const sheetEntries = selectorsBySpecificity.flatMap((selector) => [
       ...(this.entriesBySelector.get(selector)?.values() ?? []),
     ]);
-    const inlineEntries = attributes.style
-      ? readStyleEntries(parse(attributes.style, { context: 'declarationList', parseValue: false }))
-      : [];
-    const entries = [...sheetEntries, ...inlineEntries];
+    const entries = [...sheetEntries, ...this.getInlineEntries(attributes.style ?? '')];
     const importantEntries = entries.filter((entry) => entry.isImportant);
     return new Map([...entries, ...importantEntries].map((entry) => [entry.property, entry.value]));
+  }
+
+  private getInlineEntries(style: string): StyleEntry[] {
+    const entries =
+      this.entriesByInlineStyle.get(style) ??
+      readStyleEntries(parse(style, { context: 'declarationList', parseValue: false }));
+    this.entriesByInlineStyle.set(style, entries);
+    return entries;
   }
 
   private addRules(parent: CssNode | null): void {

@@ -1,7 +1,7 @@
-import type { Tag } from 'sanitize-html';
+import type { Transformer } from 'sanitize-html';
 import type { Attributes } from './extract-text';
 import type { ImageResolver } from './image-resolver';
-import { EMPTY_IMAGE_URL, ROOT_CLASS_NAMES, sanitizeInlineStyle } from './sanitize-css';
+import { createInlineStyleSanitizer, EMPTY_IMAGE_URL, ROOT_CLASS_NAMES } from './sanitize-css';
 import { parseAbsoluteUrl, WEB_PROTOCOLS } from './urls';
 
 export const LINK_PROTOCOLS = [...WEB_PROTOCOLS, 'mailto:', 'tel:', 'sms:'];
@@ -45,23 +45,24 @@ function createLinkAttributes(href: string): Attributes {
   return url === null ? {} : { href: url, target: '_blank', rel: 'noopener noreferrer' };
 }
 
-/** sanitize-html drops the attributes that are left empty. */
-function resolveAttributes(attributes: Attributes, tagName: string, images: ImageResolver) {
-  const { style, background, href, target, rel, src, srcset, ...resolved } = attributes;
-  if (style) resolved.style = sanitizeInlineStyle(style, images);
-  if (background) resolved.background = images.resolveUrl(background) ?? EMPTY_IMAGE_URL;
-  if (tagName === 'img' && src) resolved.src = images.resolveUrl(src) ?? '';
-  if (tagName === 'img' && srcset) resolved.srcset = resolveSrcset(srcset, images);
-  return href ? { ...resolved, ...createLinkAttributes(href) } : resolved;
-}
-
 /** Rewrites every attribute that can hold a URL, and turns `html` and `body` into `div`. */
-export function transformElement(
-  tagName: string,
-  attributes: Attributes,
-  images: ImageResolver,
-): Tag {
-  const rootClassName = ROOT_CLASS_NAMES.get(tagName);
-  if (!rootClassName) return { tagName, attribs: resolveAttributes(attributes, tagName, images) };
-  return transformElement('div', convertRootAttributes(attributes, rootClassName), images);
+export function createElementTransformer(images: ImageResolver): Transformer {
+  const sanitizeStyle = createInlineStyleSanitizer(images);
+
+  /** sanitize-html drops the attributes that are left empty. */
+  function resolveAttributes(tagName: string, attributes: Attributes): Attributes {
+    const { style, background, href, target, rel, src, srcset, ...resolved } = attributes;
+    if (style) resolved.style = sanitizeStyle(style);
+    if (background) resolved.background = images.resolveUrl(background) ?? EMPTY_IMAGE_URL;
+    if (tagName === 'img' && src) resolved.src = images.resolveUrl(src) ?? '';
+    if (tagName === 'img' && srcset) resolved.srcset = resolveSrcset(srcset, images);
+    return href ? { ...resolved, ...createLinkAttributes(href) } : resolved;
+  }
+
+  return (tagName, attributes) => {
+    const rootClassName = ROOT_CLASS_NAMES.get(tagName);
+    if (!rootClassName) return { tagName, attribs: resolveAttributes(tagName, attributes) };
+    const divAttributes = convertRootAttributes(attributes, rootClassName);
+    return { tagName: 'div', attribs: resolveAttributes('div', divAttributes) };
+  };
 }
