@@ -3,6 +3,8 @@ import type { RecordStore } from '../store/createRecordStore';
 import type { DeviceTodo, SyncCursor } from '../store/todos';
 import { isPermanentRefusal, type Backend } from './backend';
 
+const INITIAL_CURSOR = '0';
+
 export interface TodoSyncContext {
   backend: Pick<Backend, 'listTodos' | 'saveTodo'>;
   todoStore: RecordStore<DeviceTodo>;
@@ -40,9 +42,11 @@ async function pushTodo(context: TodoSyncContext, id: string): Promise<void> {
 
 async function pullTodos(context: TodoSyncContext): Promise<void> {
   const { backend, todoStore, cursorStore, signal } = context;
-  const since = cursorStore.getRecord('todos')?.cursor;
+  const storedCursor = cursorStore.getRecord('todos')?.cursor;
+  // A call without `since` omits deletions, so it is valid only for an empty store.
+  const since = storedCursor ?? (todoStore.listRecords().length > 0 ? INITIAL_CURSOR : undefined);
   const { todos, cursor } = await backend.listTodos({ query: { since }, signal });
-  if (cursor === since) return;
+  if (cursor === storedCursor) return;
 
   const winners = todos.filter((todo) => {
     const localTodo = todoStore.getRecord(todo.id);

@@ -1,0 +1,86 @@
+import { sql } from 'kysely';
+import type { DatabaseTransaction } from '../db/database';
+import { hasFolderRole } from '../messages/message-headers';
+
+/** The message of `todo`: by its id, or else the same message in the same mailbox. */
+const linkedMessageQuery = sql`
+  select candidate.*, account.address as mailbox_address
+  from messages candidate
+  join mail_accounts account on account.id = candidate.account_id
+  where (candidate.id = todo.link_message_id or candidate.fingerprint = todo.link_fingerprint)
+    and (candidate.id = todo.link_message_id or account.address = todo.link_mailbox_address)
+    and candidate.user_id = todo.user_id
+    and candidate.presence <> 'gone'
+  order by candidate.id = todo.link_message_id desc, candidate.id
+  limit 1
+`;
+
+/**
+ * The newest answer to `message` from someone else. A waiting to-do counts from the time of
+ * sending, because a bounce can arrive before the Sent copy is stored.
+ */
+const newestReplyQuery = sql`
+  select jsonb_build_object(
+    'messageId', reply.id,
+    'kind', case reply.kind when 'bounce' then 'bounce' else 'person' end,
+    'from', reply.from_address,
+    'fromName', reply.from_name,
+    'receivedAt', reply.received_at,
+    'unread', reply.unread
+  )
+  from messages reply
+  where reply.thread_id = message.thread_id
+    and reply.fingerprint <> message.fingerprint
+    and reply.received_at >= least(message.received_at, case when todo.waiting then message.sent_at end)
+    and reply.presence <> 'gone'
+    and reply.kind in ('regular', 'bounce')
+    and lower(reply.from_address) <> message.mailbox_address
+    and not ${hasFolderRole('reply', ['drafts', 'sent'])}
+  order by reply.received_at desc, reply.id
+  limit 1
+`;
+
+interface LinkUpdate {
+  userId: string;
+  /** The revision that each changed to-do gets. */
+  revision: number;
+  /** Limits the update to one to-do. */
+  todoId?: string;
+}
+
+/** Derives the link columns from the mail index. Returns whether a to-do changed. */
+export async function updateTodoLinks(
+  transaction: DatabaseTransaction,
+  { userId, revision, todoId }: LinkUpdate,
+): Promise<boolean> {
+  const { numAffectedRows } = await sql`
+    with link as materialized (
+      select
+        todo.id as todo_id,
+        coalesce(message.account_id, todo.link_account_id) as account_id,
+        coalesce(message.id, todo.link_message_id) as message_id,
+        coalesce(message.mailbox_address, todo.link_mailbox_address) as mailbox_address,
+        coalesce(message.fingerprint, todo.link_fingerprint) as fingerprint,
+        message.thread_id,
+        case when not todo.done then (${newestReplyQuery}) end as reply
+      from todos todo
+      left join lateral (${linkedMessageQuery}) message on true
+      where todo.user_id = ${userId}
+        and todo.link_message_id is not null
+        and ${todoId ? sql`todo.id = ${todoId}` : sql`todo.deleted_at is null`}
+    )
+    update todos set
+      revision = ${revision},
+      link_account_id = link.account_id,
+      link_message_id = link.message_id,
+      link_mailbox_address = link.mailbox_address,
+      link_fingerprint = link.fingerprint,
+      link_thread_id = link.thread_id,
+      link_reply = link.reply
+    from link
+    where todos.id = link.todo_id
+      and (link_message_id, link_fingerprint, link_thread_id, link_reply)
+        is distinct from (link.message_id, link.fingerprint, link.thread_id, link.reply)
+  `.execute(transaction);
+  return Boolean(numAffectedRows);
+}
