@@ -19,7 +19,7 @@ interface ImapkitOptions extends MailServerOptions {
 }
 
 function getLayoutOptions({ profile, hiddenExtensions = [], omittedFolders = [] }: ImapkitOptions) {
-  if (profile) return { profile };
+  if (profile) return { profile, quirkOptions: { notifyDelay: 0 } };
   const folders = Object.entries(DEFAULT_FOLDERS).filter(
     ([name]) => !omittedFolders.includes(name),
   );

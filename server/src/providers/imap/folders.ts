@@ -32,18 +32,32 @@ function isStorageFolder({ flags }: ListResponse): boolean {
   return ![...flags].some((attribute) => OMITTED_ATTRIBUTES.has(attribute.toLowerCase()));
 }
 
-function getDisplayName({ path, delimiter }: ListResponse, namespacePrefix: string): string {
-  const relativePath = path.startsWith(namespacePrefix) ? path.slice(namespacePrefix.length) : path;
-  return delimiter ? relativePath.replaceAll(delimiter, '/') : relativePath;
+/** Proton Mail Bridge keeps the user's folders below "Folders", and creates them nowhere else. */
+function getUserFolderParents(entries: ListResponse[]): string[] {
+  const hasContainer = (path: string) =>
+    entries.some((entry) => entry.path === path && !isStorageFolder(entry));
+  return hasContainer('Folders') && hasContainer('Labels') ? ['Folders'] : [];
+}
+
+function removePrefix(text: string, prefix: string): string {
+  return text.startsWith(prefix) ? text.slice(prefix.length) : text;
+}
+
+function toProviderFolders(client: ImapFlow, entries: ListResponse[]): ProviderFolder[] {
+  const parentPrefix = [...getUserFolderParents(entries), ''].join('/');
+  return entries.filter(isStorageFolder).map(({ path, delimiter, specialUse = '' }) => {
+    const relativePath = removePrefix(path, client.namespace?.prefix ?? '');
+    const fullName = delimiter ? relativePath.replaceAll(delimiter, '/') : relativePath;
+    return {
+      providerId: path,
+      name: removePrefix(fullName, parentPrefix),
+      role: ROLE_BY_SPECIAL_USE[specialUse] ?? null,
+    };
+  });
 }
 
 export async function listFolders(client: ImapFlow): Promise<ProviderFolder[]> {
-  const entries = await client.list();
-  return entries.filter(isStorageFolder).map((entry) => ({
-    providerId: entry.path,
-    name: getDisplayName(entry, client.namespace?.prefix ?? ''),
-    role: ROLE_BY_SPECIAL_USE[entry.specialUse ?? ''] ?? null,
-  }));
+  return toProviderFolders(client, await client.list());
 }
 
 export async function createFolder(
@@ -51,14 +65,18 @@ export async function createFolder(
   name: string,
   role: FolderRole | null,
 ): Promise<ProviderFolder> {
-  const folders = await listFolders(client);
+  const entries = await client.list();
+  const folders = toProviderFolders(client, entries);
   const existingFolder =
     folders.find((folder) => role !== null && folder.role === role) ??
     folders.find((folder) => folder.name.toLowerCase() === name.toLowerCase());
   if (existingFolder) return existingFolder;
 
   // imapflow adds the namespace prefix and joins the levels with the server's delimiter.
-  const { path } = await client.mailboxCreate(name.split('/'));
+  const { path } = await client.mailboxCreate([
+    ...getUserFolderParents(entries),
+    ...name.split('/'),
+  ]);
   const createdFolder = (await listFolders(client)).find((folder) => folder.providerId === path);
   if (!createdFolder) throw new ProviderError('refused', 'LIST omits the folder after CREATE');
   return createdFolder;

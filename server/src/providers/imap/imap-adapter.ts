@@ -10,7 +10,8 @@ export type { ImapLogin, MailServerAddress } from './imap-login';
 export interface ImapAdapter {
   /**
    * Logs in to IMAP and SMTP. Throws the ApiError `sign_in_failed`, `server_unreachable` or
-   * `host_not_allowed`, with `details.protocol` set to `imap` or `smtp`.
+   * `host_not_allowed`, with `details.protocol` set to `imap` or `smtp`, and `details.reason` to
+   * `certificate` where that is the cause.
    */
   testConnection(input: ImapAccountInput): Promise<ConnectionTestResult>;
   createProvider(login: ImapLogin): MailProvider;

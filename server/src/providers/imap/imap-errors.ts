@@ -1,5 +1,6 @@
 import type { ImapFlow, ImapFlowError, ResponseEvent } from 'imapflow';
 import { ProviderError, type ProviderErrorKind } from '../provider-error';
+import { CertificateError, isCertificateFailure } from './mail-hosts';
 
 const DEFAULT_RETRY_AFTER_MS = 30_000;
 
@@ -21,6 +22,7 @@ function getErrorKind(error: Partial<ImapFlowError>): ProviderErrorKind {
 
 /** Keeps only the codes: imapflow's errors quote commands, with folder names and search words. */
 function createProviderError(error: Partial<ImapFlowError>): ProviderError {
+  if (isCertificateFailure(error)) return new CertificateError();
   const kind = getErrorKind(error);
   const code = error.serverResponseCode ?? error.code ?? error.responseStatus ?? error.name;
   const step = error.authenticationFailed ? 'login' : 'request';

@@ -27,6 +27,20 @@ export class HostNotAllowedError extends ProviderError {
   }
 }
 
+export class CertificateError extends ProviderError {
+  constructor() {
+    super(
+      'unavailable',
+      "The mail host's TLS certificate is untrusted, expired or for another name",
+    );
+  }
+}
+
+/** Goes by Node's message, because nodemailer replaces the error's code. */
+export function isCertificateFailure({ message = '' }: Partial<Error>): boolean {
+  return /certificate/i.test(message);
+}
+
 const GLOBAL_UNICAST_IPV6_RANGE = ipaddr.parseCIDR('2000::/3');
 
 export function parseAllowlist(entries: string[]): AddressRange[] {

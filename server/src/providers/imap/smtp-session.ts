@@ -1,7 +1,7 @@
 import SMTPConnection, { type SMTPError } from 'nodemailer/lib/smtp-connection';
 import { ProviderError } from '../provider-error';
 import type { Credentials, MailServerAddress } from './imap-login';
-import type { ResolvedHost } from './mail-hosts';
+import { CertificateError, isCertificateFailure, type ResolvedHost } from './mail-hosts';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const SOCKET_TIMEOUT_MS = 120_000;
@@ -13,7 +13,9 @@ export interface SmtpSession {
 }
 
 /** Keeps only the codes, because the server's text can quote addresses. */
-function toProviderError({ code, responseCode }: SMTPError): ProviderError {
+function toProviderError(error: SMTPError): ProviderError {
+  const { code, responseCode } = error;
+  if (!responseCode && isCertificateFailure(error)) return new CertificateError();
   const isLoginRefused = code === 'EAUTH' && responseCode !== undefined && responseCode >= 500;
   if (isLoginRefused) {
     return new ProviderError('needsSignIn', `The SMTP login failed (${responseCode})`);

@@ -1,9 +1,15 @@
 import { ApiError, type ImapAccountInput } from '@letterdone/core';
 import { once } from 'node:events';
+import type { ProviderError } from '../provider-error';
 import { connectImapClient, createImapClient } from './imap-client';
 import { toProviderError } from './imap-errors';
 import type { ConnectionSecurity, Credentials, ImapLogin, MailServerAddress } from './imap-login';
-import { HostNotAllowedError, type HostResolver, type ResolvedHost } from './mail-hosts';
+import {
+  CertificateError,
+  HostNotAllowedError,
+  type HostResolver,
+  type ResolvedHost,
+} from './mail-hosts';
 import { openSmtpSession } from './smtp-session';
 
 /** Below the 15 s after which the app reports our own server as unreachable. */
@@ -50,7 +56,12 @@ function listServerCandidates(host: string, port: number, tls: boolean): MailSer
 }
 
 const isLoginRefused = (error: unknown) => toProviderError(error).kind === 'needsSignIn';
-const isUnavailable = (error: unknown) => toProviderError(error).kind === 'unavailable';
+
+/** A certificate error shows that the security mode was the right one. */
+function canTryNextMode(error: unknown): boolean {
+  const failure = toProviderError(error);
+  return failure.kind === 'unavailable' && !(failure instanceof CertificateError);
+}
 
 /** Returns the first result. After an error that passes `canTryNext` it tries the next candidate. */
 async function tryCandidates<Candidate, Result>(
@@ -84,7 +95,7 @@ async function openInbox(
 function testImap(input: ImapAccountInput, host: ResolvedHost, signal: AbortSignal) {
   const servers = listServerCandidates(input.imapHost, input.imapPort, input.tls);
   let loginRefusal: unknown;
-  return tryCandidates(servers, isUnavailable, (server) =>
+  return tryCandidates(servers, canTryNextMode, (server) =>
     tryCandidates(listPasswordCandidates(input.password), isLoginRefused, async (password) => {
       const credentials = { username: getUsername(input), password };
       try {
@@ -106,25 +117,30 @@ function testSmtp(
   signal: AbortSignal,
 ) {
   const servers = listServerCandidates(input.smtpHost, input.smtpPort, input.tls);
-  return tryCandidates(servers, isUnavailable, async (server) => {
+  return tryCandidates(servers, canTryNextMode, async (server) => {
     const session = await openSmtpSession(host, server, credentials, signal);
     session.close();
     return { server, maxMessageBytes: session.maxMessageBytes };
   });
 }
 
-/** Converts the step's failure to an ApiError whose details name the protocol. */
+function toApiError(error: ProviderError, protocol: Protocol): ApiError {
+  const { kind, message } = error;
+  if (error instanceof HostNotAllowedError) {
+    return new ApiError('host_not_allowed', message, { protocol });
+  }
+  if (error instanceof CertificateError) {
+    return new ApiError('server_unreachable', message, { protocol, reason: 'certificate' });
+  }
+  const isRefused = kind === 'needsSignIn' || kind === 'refused';
+  return new ApiError(isRefused ? 'sign_in_failed' : 'server_unreachable', message, { protocol });
+}
+
 async function reportFailure<Result>(protocol: Protocol, step: Promise<Result>): Promise<Result> {
   try {
     return await step;
   } catch (error) {
-    const { kind, message } = toProviderError(error);
-    const details = { protocol };
-    if (error instanceof HostNotAllowedError) {
-      throw new ApiError('host_not_allowed', message, details);
-    }
-    const isRefused = kind === 'needsSignIn' || kind === 'refused';
-    throw new ApiError(isRefused ? 'sign_in_failed' : 'server_unreachable', message, details);
+    throw toApiError(toProviderError(error), protocol);
   }
 }
 

@@ -1,0 +1,34 @@
+import { createImapAdapter } from '../../server/src/providers/imap/imap-adapter';
+import type { TestMailbox } from '../support/mail-servers';
+import type { ProviderFixture } from './contract/fixture';
+
+export const LOGIN_COMMANDS = ['LOGIN', 'AUTHENTICATE PLAIN'];
+
+const adapter = createImapAdapter({ hostAllowlist: ['127.0.0.1'] });
+
+export function createImapFixture(mailbox: TestMailbox): ProviderFixture {
+  const { address, password, imapHost, imapPort, smtpHost, smtpPort } = mailbox.accountInput;
+  const provider = adapter.createProvider({
+    address,
+    username: address,
+    password,
+    imap: { host: imapHost, port: imapPort, security: 'none' },
+    smtp: { host: smtpHost, port: smtpPort, security: 'none' },
+  });
+
+  return {
+    provider,
+    deliver: (source, { receivedAt, isRead }) =>
+      mailbox.append('INBOX', source, { date: receivedAt, flags: isRead ? ['\\Seen'] : [] }),
+    setRead: (uid: number, isRead) =>
+      isRead
+        ? mailbox.addFlags('INBOX', uid, ['\\Seen'])
+        : mailbox.removeFlags('INBOX', uid, ['\\Seen']),
+    async moveToTrash(uid: number) {
+      const trash = (await provider.listFolders()).find(({ role }) => role === 'trash');
+      await mailbox.move('INBOX', uid, trash.providerId);
+    },
+    deletePermanently: (uid: number) => mailbox.expunge('INBOX', uid),
+    expireCursors: () => mailbox.resetUidValidity('INBOX'),
+  };
+}
