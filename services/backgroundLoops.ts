@@ -1,6 +1,13 @@
 import type { BackgroundLoop } from './createBackgroundLoop';
+import { mailActionLoop } from './mailActionQueue';
+import { mailStatusLoop } from './mailStatus';
 import { connectionProbeLoop } from './network';
 import { todoSyncLoop } from './todos';
 
 /** The loops that run while a user is signed in. */
-export const backgroundLoops: BackgroundLoop[] = [connectionProbeLoop, todoSyncLoop];
+export const backgroundLoops: BackgroundLoop[] = [
+  connectionProbeLoop,
+  todoSyncLoop,
+  mailActionLoop,
+  mailStatusLoop,
+];

@@ -1,3 +1,4 @@
+export const MAIL_ROOT_ID = 'letterdone-mail';
 const PADDING_PX = 16;
 
 // A percentage does not constrain nested tables, so their limit is given in viewport units. Most
@@ -6,28 +7,29 @@ const BASE_STYLES = `
   html, body { height: auto !important; }
   html { background: white; color-scheme: only light; -webkit-text-size-adjust: 100%; }
   body { margin: 0; color: black; font: 15px/1.5 -apple-system, Roboto, 'Segoe UI', Arial, sans-serif; }
-  #letterdone-mail { display: flow-root; padding: ${PADDING_PX}px; overflow-wrap: break-word; }
-  #letterdone-mail :is(table, div) { max-width: calc(100vw - ${2 * PADDING_PX}px); min-width: 0 !important; }
+  #${MAIL_ROOT_ID} { display: flow-root; padding: ${PADDING_PX}px; overflow-wrap: break-word; }
+  #${MAIL_ROOT_ID} :is(table, div) { max-width: calc(100vw - ${2 * PADDING_PX}px); min-width: 0 !important; }
   img { max-width: 100%; object-fit: contain; }
   img[src][width] { height: auto; }
   a { overflow-wrap: anywhere; }
   pre { white-space: pre-wrap; }
   blockquote { margin: 8px 0; padding-inline-start: 12px; border-inline-start: 2px solid lightgray; }
+  .quoted-text > summary { padding: 12px 0; color: dimgray; font: 500 13px/20px system-ui, sans-serif; cursor: pointer; }
 `;
 
 interface MailDocumentOptions {
   allowsRemoteContent: boolean;
+  /** The text of the control that unfolds a quotation. */
+  quoteLabel: string;
   /** CSS that the platform's frame needs. */
   frameStyles: string;
 }
 
 function createContentSecurityPolicy(allowsRemoteContent: boolean): string {
-  const remoteSources = allowsRemoteContent ? ' https: http:' : '';
   return [
     "default-src 'none'",
-    `style-src 'unsafe-inline'${remoteSources}`,
-    `img-src data:${remoteSources}`,
-    `font-src data:${remoteSources}`,
+    "style-src 'unsafe-inline'",
+    allowsRemoteContent ? 'img-src data: https: http:' : 'img-src data:',
     "form-action 'none'",
     "base-uri 'none'",
   ].join('; ');
@@ -35,6 +37,10 @@ function createContentSecurityPolicy(allowsRemoteContent: boolean): string {
 
 /** Wraps sanitized `html` in a document whose policy holds even where the sanitizer missed something. */
 export function createMailDocument(html: string, options: MailDocumentOptions): string {
+  const labelledHtml = html.replaceAll(
+    '<summary></summary>',
+    `<summary>${options.quoteLabel}</summary>`,
+  );
   return `<!doctype html>
 <html>
 <head>
@@ -46,6 +52,6 @@ export function createMailDocument(html: string, options: MailDocumentOptions): 
 <base target="_blank">
 <style>${BASE_STYLES}${options.frameStyles}</style>
 </head>
-<body><div id="letterdone-mail" dir="auto">${html}</div></body>
+<body><div id="${MAIL_ROOT_ID}" dir="auto">${labelledHtml}</div></body>
 </html>`;
 }

@@ -1,5 +1,6 @@
 import type { MessageHeader, MessagePage } from '@letterdone/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { shallow } from 'zustand/shallow';
 import { applyActionToRows, type MailAction } from './mailActions';
 import { compareNewestFirst, getRowKey, type MessageFilter, type SortKey } from './messageFilter';
 
@@ -23,10 +24,14 @@ function isWithinEnd(key: SortKey, end: SortKey | null): boolean {
   return end === null || compareNewestFirst(key, end) <= 0;
 }
 
-function createPage(request: PageRequest, response: MessagePage, previous?: ListPage): ListPage {
+function createPage(
+  request: PageRequest,
+  response: MessagePage,
+  start: SortKey | null,
+  previous?: ListPage,
+): ListPage {
   const previousRows = new Map(previous?.rows.map((row) => [row.id, row]));
-  const lastRow = response.messages.at(-1);
-  const endKey = lastRow ?? previous?.end;
+  const endKey = response.messages.at(-1) ?? start;
   return {
     ...request,
     // An unchanged row keeps its identity, so that it does not render again.
@@ -49,7 +54,7 @@ export function mergePage(
   if (request.cursor !== null && index === 0) return pages;
 
   const previous = pages[index];
-  const page = createPage(request, response, previous);
+  const page = createPage(request, response, pages[index - 1]?.end ?? null, previous);
   const earlierPages = pages.slice(0, index);
   const laterPages = pages.slice(index + 1);
   const boundary = previous?.end;
@@ -69,7 +74,8 @@ export function applyActionToPages(
     const start = pages[index - 1]?.end;
     const isInRange = (row: SortKey) =>
       isWithinEnd(row, page.end) && !(start && isWithinEnd(row, start));
-    return { ...page, rows: applyActionToRows(page.rows, action, filter, isInRange) };
+    const rows = applyActionToRows(page.rows, action, filter, isInRange);
+    return shallow(rows, page.rows) ? page : { ...page, rows };
   });
 }
 

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
+import type { StackScreenProps } from '../../navigation/routes';
+import { ReadingPane } from './ReadingPane';
 
-type MessageScreenProps = { route: { params: { messageId: string } } };
-
-export function MessageScreen({ route }: MessageScreenProps) {
-  return <View key={route.params.messageId} className="flex-1" />;
+export function MessageScreen({ route, navigation }: StackScreenProps<'Message'>) {
+  const { messageId } = route.params;
+  return <ReadingPane key={messageId} messageId={messageId} onClose={() => navigation.goBack()} />;
 }

@@ -6,13 +6,20 @@ import { isNetworkConnected } from '../device';
 import { createAccountsPart } from './accounts';
 import { createAuthPart } from './auth';
 import { createFlagsPart } from './flags';
+import { createMailPart } from './mail';
 import { createTodosPart } from './todos';
 
 /**
  * A part is `(server) => ({ handlers, backendMethods?, ...helpers })`. A handler has the name of
  * its endpoint and receives `{ params, query, body, user, token }`. Helpers are added to `server`.
  */
-const PARTS = [createAuthPart, createFlagsPart, createAccountsPart, createTodosPart];
+const PARTS = [
+  createAuthPart,
+  createFlagsPart,
+  createAccountsPart,
+  createMailPart,
+  createTodosPart,
+];
 
 /** Copies `value` as a JSON request or response would. */
 function copyJson(value) {

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Banner } from '../ui';
+
+export function OfflineBanner() {
+  const { t } = useTranslation(['mail', 'common']);
+  if (useIsOnline()) return null;
+  return (
+    <Banner
+      tone="neutral"
+      icon="cloud-offline-outline"
+      title={t('common:offline')}
+      message={t('offlineMessage')}
+      className="mx-4 mb-2"
+    />
+  );
+}

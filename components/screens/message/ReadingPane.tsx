@@ -1,0 +1,58 @@
+import { ApiError } from '@letterdone/core';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../../hooks/useErrorText';
+import { useMessageBody, useMessageHeader } from '../../../hooks/useMessage';
+import { MakeTodoButton } from '../../todos/MakeTodoButton';
+import { EmptyState, ErrorState, LoadingState, ScreenFrame } from '../../ui';
+import { MessageActions } from './MessageActions';
+import { MessageView } from './MessageView';
+
+interface ReadingPaneProps {
+  messageId: string;
+  /** Called for Back, and after an action that ends the reading, such as Archive. */
+  onClose: () => void;
+}
+
+function isNotFound(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'not_found';
+}
+
+/** One message with its actions. It uses no route, so that it can also sit beside a list. */
+export function ReadingPane({ messageId, onClose }: ReadingPaneProps) {
+  const { t } = useTranslation('mail');
+  const getErrorText = useErrorText();
+  const { header, error: headerError, refetch } = useMessageHeader(messageId);
+  const { error: bodyError } = useMessageBody(messageId);
+
+  if (isNotFound(headerError) || isNotFound(bodyError)) {
+    return (
+      <ScreenFrame onBack={onClose}>
+        <EmptyState
+          icon="mail-open-outline"
+          title={t('message.unavailableTitle')}
+          message={t('message.unavailableMessage')}
+        />
+      </ScreenFrame>
+    );
+  }
+  if (!header) {
+    return (
+      <ScreenFrame onBack={onClose}>
+        {headerError ? (
+          <ErrorState {...getErrorText(headerError)} onRetry={() => void refetch()} />
+        ) : (
+          <LoadingState />
+        )}
+      </ScreenFrame>
+    );
+  }
+  return (
+    <ScreenFrame
+      onBack={onClose}
+      actions={<MessageActions header={header} onClose={onClose} />}
+      mainAction={<MakeTodoButton message={header} />}
+    >
+      <MessageView header={header} />
+    </ScreenFrame>
+  );
+}

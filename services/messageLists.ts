@@ -1,0 +1,67 @@
+import type { MessageHeader } from '@letterdone/core';
+import { shallow } from 'zustand/shallow';
+import { applyActionToHeader, type MailAction } from '../utils/mailActions';
+import type { MessageFilter } from '../utils/messageFilter';
+import { applyActionToPages, mergePage, type ListPage } from '../utils/messagePages';
+import type { Backend } from './backend';
+import { queryClient } from './queryClient';
+import { getListQueryKey, HEADERS_QUERY_KEY, LISTS_QUERY_KEY } from './queryKeys';
+
+const PAGE_SIZE = 50;
+const MAX_PAGE_SIZE = 200;
+
+/** The data of a list's query: what the server last returned, without the pending actions. */
+export interface MessageListData {
+  pages: ListPage[];
+}
+
+function getCachedPages(filter: MessageFilter): ListPage[] {
+  return queryClient.getQueryData<MessageListData>(getListQueryKey(filter))?.pages ?? [];
+}
+
+/** Fetches the page at `cursor`, and returns the cached list with that page merged in. */
+export async function fetchListPage(
+  backend: Backend,
+  filter: MessageFilter,
+  cursor: string | null,
+  signal: AbortSignal,
+): Promise<MessageListData> {
+  const pages = getCachedPages(filter);
+  const generation = (pages[0]?.generation ?? 0) + (cursor === null ? 1 : 0);
+  // The extra rows let a page that has grown still reach the start of the next one.
+  const cachedRowCount = pages.find((page) => page.cursor === cursor)?.rows.length ?? 0;
+  const limit = Math.min(cachedRowCount + PAGE_SIZE, MAX_PAGE_SIZE);
+  const query = { ...filter, limit, cursor: cursor ?? undefined };
+  const response = await backend.listMessages({ query, signal });
+  return { pages: mergePage(getCachedPages(filter), { cursor, generation }, response) };
+}
+
+/** Most recently updated first. */
+function listCachedLists(): { filter: MessageFilter; pages: ListPage[] }[] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: LISTS_QUERY_KEY })
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .map(({ queryKey }) => {
+      const filter = queryKey.at(-1) as MessageFilter;
+      return { filter, pages: getCachedPages(filter) };
+    });
+}
+
+/** The rows of all cached lists. A message that several lists hold appears newest version first. */
+export function listCachedHeaders(): MessageHeader[] {
+  return listCachedLists().flatMap(({ pages }) => pages.flatMap((page) => page.rows));
+}
+
+/** Writes an acknowledged action into each cached list and header that it affects. */
+export function applyActionToCaches(action: MailAction): void {
+  for (const { filter, pages } of listCachedLists()) {
+    const changedPages = applyActionToPages(pages, action, filter);
+    if (shallow(changedPages, pages)) continue;
+    queryClient.setQueryData<MessageListData>(getListQueryKey(filter), { pages: changedPages });
+  }
+  queryClient.setQueriesData<MessageHeader>(
+    { queryKey: HEADERS_QUERY_KEY },
+    (header) => header && applyActionToHeader(header, action),
+  );
+}
