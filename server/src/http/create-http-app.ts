@@ -9,6 +9,8 @@ import { createWebAppRouter } from './web-app-router';
 export interface WebApp {
   /** Where a browser opens the app, with a trailing slash. Its origin may call the API. */
   url: string;
+  /** Further origins under which the same app is opened. */
+  otherOrigins?: string[];
   /** The browser build to serve under /app/, or null where another server hosts it. */
   directory: string | null;
 }
@@ -26,7 +28,7 @@ export function createHttpApp(options: HttpAppOptions): Express {
   app.use(helmet({ crossOriginOpenerPolicy: false }));
   app.use(
     cors({
-      origin: [new URL(options.webApp.url).origin],
+      origin: [new URL(options.webApp.url).origin, ...(options.webApp.otherOrigins ?? [])],
       exposedHeaders: ['Date', 'Retry-After'],
       maxAge: 7200,
     }),
