@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { messageBodySchema } from '@letterdone/core';
 import { normalizeAttachmentMetadata } from '../../server/src/mime/attachment-metadata';
 import { INDEXED_HEADER_FIELDS, parseHeaders } from '../../server/src/mime/headers';
 import { parseBody } from '../../server/src/mime/message-body';
 import { createSnippet, MAX_SNIPPET_LENGTH } from '../../server/src/mime/snippet';
+import { loadMailCases } from '../support/mail-cases';
 
 const PROPERTY_OPTIONS = { seed: 20250303, numRuns: 300 };
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
@@ -272,8 +272,6 @@ describe('parseBody', () => {
   });
 
   test('returns a valid body for any corruption of a fixture', async () => {
-    const directory = new URL('../fixtures/mail/', import.meta.url);
-    const fileNames = readdirSync(directory).filter((name) => name.endsWith('.eml'));
     const edit = fc.record({
       offset: fc.nat(),
       deletedCount: fc.nat(80),
@@ -288,10 +286,10 @@ describe('parseBody', () => {
       ]);
     };
     const property = fc.asyncProperty(
-      fc.constantFrom(...fileNames),
+      fc.constantFrom(...loadMailCases()),
       fc.array(edit),
-      async (fileName, edits) => {
-        const source = edits.reduce(applyEdit, readFileSync(new URL(fileName, directory)));
+      async (mailCase, edits) => {
+        const source = edits.reduce(applyEdit, mailCase.source);
         const body = await parseBody(source, { showRemoteImages: false });
         expect(messageBodySchema.safeParse(body).error).toBeUndefined();
       },
