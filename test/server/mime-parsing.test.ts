@@ -132,6 +132,7 @@ describe('createSnippet', () => {
       'Shop now',
     ],
     ['image placeholders', '[image: Logo] Hello [cid:logo@mail.example]', 'Hello'],
+    ['terminal colour codes', '\u001b[32mBackup done\u001b[0m', 'Backup done'],
     ['horizontal rules', '==========\nNews\n----------', 'News'],
     ['only the markers where all text is quoted', '> Lunch?\n> At noon.', 'Lunch? At noon.'],
   ])('drops %s from plain text', (_name, text, expected) => {

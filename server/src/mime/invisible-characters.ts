@@ -1,4 +1,5 @@
 import { removeUnstorableCharacters } from '@letterdone/core';
+import { stripVTControlCharacters } from 'node:util';
 
 /** Soft hyphen, combining grapheme joiner, zero-width space, word joiner and byte order mark. */
 const PADDING_CHARACTERS = /\u034f|[\u00ad\u200b\u2060\ufeff]/g;
@@ -11,7 +12,7 @@ const CONTROL_CHARACTERS = /[^\P{Cc}\t\n]/gu;
 
 /** Drops preheader padding, control characters and text that only a program could read. */
 export function removeInvisibleCharacters(text: string): string {
-  return removeUnstorableCharacters(text)
+  return removeUnstorableCharacters(stripVTControlCharacters(text))
     .replace(CONTROL_CHARACTERS, '')
     .replace(PADDING_CHARACTERS, '')
     .replace(DETACHED_JOINERS, '')

@@ -14,6 +14,8 @@ const IDLE_THREAD_TIMEOUT_MS = 60_000;
  * rejects where the message exceeds a size, nesting, time or memory limit.
  */
 export interface MimeProcessor {
+  /** Starts a thread in the background, so that the first call need not wait for one. */
+  startThread(): void;
   parseBody(source: Buffer, options: BodyOptions): Promise<MessageBody>;
   /** Text and attachments only, for a message on which `parseBody` failed. */
   parseSimplifiedBody(source: Buffer): Promise<MessageBody>;
@@ -36,10 +38,10 @@ function createThreadPool(workerUrl: URL): Piscina<MimeTask, unknown> {
 /** Threads start with the first call, so a process that only syncs has none. */
 export function createMimeProcessor(workerUrl: URL, timeoutMs = TASK_TIMEOUT_MS): MimeProcessor {
   let pool: Piscina<MimeTask, unknown> | undefined;
+  const getPool = () => (pool ??= createThreadPool(workerUrl));
 
   /** The timeout excludes queueing and thread start-up. Piscina ends the thread of an aborted task. */
   async function runTask<Result>(source: Buffer, operation: MimeOperation): Promise<Result> {
-    pool ??= createThreadPool(workerUrl);
     const abortController = new AbortController();
     const { port1: startListener, port2: startPort } = new MessageChannel();
     let timer: NodeJS.Timeout | undefined;
@@ -48,7 +50,7 @@ export function createMimeProcessor(workerUrl: URL, timeoutMs = TASK_TIMEOUT_MS)
     });
     try {
       const runOptions = { signal: abortController.signal, transferList: [startPort] };
-      return (await pool.run({ operation, source, startPort }, runOptions)) as Result;
+      return (await getPool().run({ operation, source, startPort }, runOptions)) as Result;
     } finally {
       startListener.removeAllListeners('message').close();
       clearTimeout(timer);
@@ -56,6 +58,7 @@ export function createMimeProcessor(workerUrl: URL, timeoutMs = TASK_TIMEOUT_MS)
   }
 
   return {
+    startThread: () => void getPool(),
     parseBody: (source, options) => runTask(source, { type: 'parseBody', options }),
     parseSimplifiedBody: (source) => runTask(source, { type: 'parseSimplifiedBody' }),
     extractAttachment: (source, attachmentId) =>
