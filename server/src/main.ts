@@ -15,6 +15,7 @@ async function runServer(): Promise<void> {
       directory: fileURLToPath(new URL('../web', import.meta.url)),
     },
   });
+  if (settings.ROLE !== 'worker') parts.mime.startThread();
   await migrateDatabase(parts.db);
   const server = createServer(parts);
   await server.start();
