@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 
 /** Runs the user's queued actions and waits until the index has every folder's current state. */
 export async function syncMail(client) {
@@ -15,7 +15,8 @@ export async function linkMailbox(client, mailbox) {
   expect(response).toMatchObject({ status: 201 });
   const getAccount = async () =>
     (await client.get('/accounts')).body.accounts.find(({ id }) => id === response.body.id);
-  await expect.poll(getAccount).toMatchObject({ syncing: false });
+  // The global expect.poll does not work in concurrent tests.
+  await vi.waitUntil(async () => !(await getAccount()).syncing, { timeout: 30_000, interval: 25 });
   return getAccount();
 }
 

@@ -36,7 +36,10 @@ function matchesFilters(alias: string, query: ListQuery): RawBuilder<unknown> {
   return sql.join(conditions, sql` and `);
 }
 
-/** Reads at most `rowCount` index entries of each folder and merges them, at any depth. */
+/**
+ * Reads `rowCount` entries of each folder in index order and merges them, at any depth. The limit
+ * is a subquery so that the planner never sorts a folder that stale statistics show as small.
+ */
 async function loadPageRows(
   db: Database,
   folderIds: string[],
@@ -62,7 +65,7 @@ async function loadPageRows(
       cross join lateral (
         select entry.sorted_at, entry.message_id from folder_entries as entry
         where ${sql.join(conditions, sql` and `)}
-        order by entry.sorted_at desc, entry.message_id desc limit ${rowCount}
+        order by entry.sorted_at desc, entry.message_id desc limit (select ${rowCount}::integer)
       ) as folder_page
       order by sorted_at desc, message_id desc limit ${rowCount}
     ) as page

@@ -58,10 +58,26 @@ async function callProvider(
 
 /** Moving a message into its own folder would change its provider id for nothing. */
 function isAlreadyMoved(state: MessageState, operation: MessageOperation): boolean {
-  if (operation.type !== 'move') return false;
+  if (operation.type !== 'move' || state.presence === 'missing') return false;
   const { folderIds } = applyOperation(getProviderState(state), operation);
   const currentIds = state.provider_folder_ids;
   return currentIds.includes(operation.folderId) && currentIds.length === folderIds.length;
+}
+
+async function findRemainingMessages(
+  sync: AccountSync,
+  messageIds: string[],
+  operation: MessageOperation,
+): Promise<MessageState[]> {
+  const loadStates = () => findMessageStates(sync.db, sync.account.id, 'id', messageIds);
+  let states = await loadStates();
+  const movedStates = states.filter((state) => isAlreadyMoved(state, operation));
+  if (movedStates.length > 0) {
+    // Another client may have taken them out of the target folder since its last check.
+    await checkFoldersOf(sync, movedStates);
+    states = await loadStates();
+  }
+  return states.filter((state) => state.presence !== 'gone' && !isAlreadyMoved(state, operation));
 }
 
 function getResultingState(
@@ -103,10 +119,7 @@ export async function executeAction(sync: AccountSync, action: MessageActionRow)
   if (operation.type === 'createFolder') await ensureProviderFolder(sync, operation.folderId);
   if (operation.type === 'createFolder' || operation.type === 'none') return true;
 
-  const states = await findMessageStates(sync.db, sync.account.id, 'id', action.message_ids);
-  const remaining = states.filter(
-    (state) => state.presence !== 'gone' && !isAlreadyMoved(state, operation),
-  );
+  const remaining = await findRemainingMessages(sync, action.message_ids, operation);
   const located = remaining.filter((state) => state.presence === 'present');
   if (located.length === 0) return remaining.length === 0;
 

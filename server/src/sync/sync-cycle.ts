@@ -9,6 +9,7 @@ import type { AccountSync } from './sync-context';
 
 const FULL_CHECK_INTERVAL_MS = 60_000;
 const INBOX_POLL_INTERVAL_MS = 15_000;
+const WATCH_RETRY_INTERVAL_MS = 60_000;
 /** How long an action may keep failing while the rest of the account works. */
 const ACTION_TIMEOUT_MS = 15 * 60_000;
 
@@ -19,13 +20,14 @@ export class SyncCycle {
 
   private readonly sync: AccountSync;
   private readonly onInboxChange: () => void;
-  /** Both on the `performance.now()` clock. */
+  /** When each step is next due, on the `performance.now()` clock. */
   private fullCheckTime = 0;
   private inboxCheckTime = Infinity;
+  private watchAttemptTime = 0;
   private isWorkQueued = true;
   private isQueueEmpty = false;
   private isSuccessRecorded = false;
-  private isInboxWatched: boolean | null = null;
+  private isInboxWatched = false;
   private actionFailingSince: Date | null = null;
 
   constructor(sync: AccountSync, onInboxChange: () => void) {
@@ -106,12 +108,18 @@ export class SyncCycle {
     if (performance.now() >= this.inboxCheckTime) await this.checkInbox();
   }
 
+  /** A host may refuse the second connection. The inbox is then polled until the next attempt. */
   private async watchInbox(): Promise<void> {
-    if (this.isInboxWatched !== null) return;
-    this.isInboxWatched = await this.sync.provider.watchInbox(() => {
-      this.inboxCheckTime = 0;
-      this.onInboxChange();
-    });
+    if (this.isInboxWatched || performance.now() < this.watchAttemptTime) return;
+    this.watchAttemptTime = performance.now() + WATCH_RETRY_INTERVAL_MS;
+    try {
+      this.isInboxWatched = await this.sync.provider.watchInbox(() => {
+        this.inboxCheckTime = 0;
+        this.onInboxChange();
+      });
+    } catch (error) {
+      this.sync.logger.warn({ err: error }, 'inbox watch failed');
+    }
     // Mail may have arrived before the watch began.
     this.inboxCheckTime = 0;
   }

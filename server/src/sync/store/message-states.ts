@@ -3,7 +3,7 @@ import type { Database, DatabaseTransaction } from '../../db/database';
 import type { MessageActionRow, MessageRow } from '../../db/tables/mail-index';
 import { applyOperation, listPendingActions, type MailboxState } from './action-queue';
 import { rebuildFolderEntries } from './folder-entries';
-import { toAnyOf, toRecordset } from './sql-values';
+import { toRecordset } from './sql-values';
 
 const STATE_COLUMNS = [
   'id',
@@ -22,6 +22,10 @@ export function selectMessageStates(db: Database, accountId: string) {
   return db.selectFrom('messages').select(STATE_COLUMNS).where('account_id', '=', accountId);
 }
 
+/**
+ * Probes the index of `column` once for each value. `offset 0` keeps the planner from scanning
+ * the whole account instead, which it does while its statistics lag behind a first sync.
+ */
 export async function findMessageStates(
   db: Database,
   accountId: string,
@@ -29,7 +33,18 @@ export async function findMessageStates(
   values: string[],
 ): Promise<MessageState[]> {
   if (values.length === 0) return [];
-  return selectMessageStates(db, accountId).where(column, '=', toAnyOf(values)).execute();
+  const indexCondition = {
+    id: sql`id = value::uuid`,
+    provider_id: sql`account_id = ${accountId} and provider_id = value`,
+    fingerprint: sql`fingerprint = value`,
+  }[column];
+  const { rows } = await sql<MessageState>`
+    select ${sql.join(STATE_COLUMNS.map((name) => sql.ref(name)))}
+    from unnest(${[...new Set(values)]}::text[]) as value
+    cross join lateral (select * from messages where ${indexCondition} offset 0) as message
+    where account_id = ${accountId}
+  `.execute(db);
+  return rows;
 }
 
 export function getProviderState(state: MessageState): MailboxState {

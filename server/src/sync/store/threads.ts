@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/database';
 import type { ProviderMessage } from '../../providers/mail-provider';
-import { assignThreads, getMessageKeys } from './assign-threads';
-import { toAnyOf, toRecordset } from './sql-values';
+import { assignThreads, getMessageKeys, type ThreadKey } from './assign-threads';
+import { toRecordset } from './sql-values';
 
 async function mergeThreads(
   transaction: DatabaseTransaction,
@@ -30,12 +30,15 @@ export async function storeThreads(
   messages: ProviderMessage[],
 ): Promise<string[]> {
   const keysByMessage = messages.map(getMessageKeys);
-  const storedKeys = await transaction
-    .selectFrom('thread_keys')
-    .select(['key_hash', 'thread_id', 'subject_hash'])
-    .where('account_id', '=', accountId)
-    .where('key_hash', '=', toAnyOf(keysByMessage.flat().map((key) => key.key_hash)))
-    .execute();
+  const keyHashes = keysByMessage.flat().map((key) => key.key_hash);
+  // One index probe for each key, as in findMessageStates.
+  const { rows: storedKeys } = await sql<ThreadKey>`
+    select key_hash, thread_id, subject_hash
+    from unnest(${[...new Set(keyHashes)]}::text[]) as value
+    cross join lateral (
+      select * from thread_keys where account_id = ${accountId} and key_hash = value offset 0
+    ) as thread_key
+  `.execute(transaction);
   const { threadIds, changedKeys, mergedThreadIds } = assignThreads(keysByMessage, storedKeys);
 
   await mergeThreads(transaction, accountId, mergedThreadIds);

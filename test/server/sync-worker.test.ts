@@ -1,0 +1,265 @@
+import fc from 'fast-check';
+import { sql } from 'kysely';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { ProviderError } from '../../server/src/providers/provider-error';
+import { startSyncWorker } from '../../server/src/sync/sync-worker';
+import { linkMailbox, listMessages, postAction, syncMail } from '../support/mail-account';
+import { startImapkit } from '../support/mail-servers';
+import { startTestServer } from '../support/test-server';
+
+let server;
+let mailServer;
+let client;
+let workers;
+/** Replaces provider methods. Each receives the real provider before the method's arguments. */
+let overrides;
+
+/** Shares only the database with the API, like a worker in another process. */
+async function startWorker() {
+  const createProvider = vi.fn(async (accountId: string) => {
+    const provider = await server.context.accountProviders.createProvider(accountId);
+    return new Proxy(provider, {
+      get: (target, name) => overrides[name]?.bind(null, target) ?? target[name],
+    });
+  });
+  const worker = await startSyncWorker({ ...server.context, accountProviders: { createProvider } });
+  workers.push(worker);
+  return { ...worker, createProvider };
+}
+
+beforeAll(async () => {
+  [server, mailServer] = await Promise.all([
+    startTestServer({ environment: { ROLE: 'api' } }),
+    startImapkit({ omittedFolders: ['Archive'] }),
+  ]);
+});
+beforeEach(async () => {
+  workers = [];
+  overrides = {};
+  client = await server.signIn();
+  await startWorker();
+});
+afterEach(async () => {
+  await Promise.all(workers.map((worker) => worker.stop()));
+  await server.db.deleteFrom('mail_accounts').execute();
+});
+afterAll(async () => {
+  await server.stop();
+  await mailServer.stop();
+});
+
+async function createAccount(messages = [{}]) {
+  const mailbox = await mailServer.createMailbox();
+  await mailbox.appendMany('INBOX', messages);
+  const account = await linkMailbox(client, mailbox);
+  return { mailbox, account, ids: await listIds('inbox') };
+}
+
+const listIds = async (folder: string) =>
+  (await listMessages(client, { folder })).map(({ id }) => id);
+const getAccountStatus = async () => (await client.get('/accounts')).body.accounts[0].status;
+const rejectWith = (kind, options?) => () =>
+  Promise.reject(new ProviderError(kind, 'Injected', options));
+
+/** Makes the next call of a provider method wait for `resume`. */
+function suspendNextCall(methodName: string) {
+  let resume;
+  const resumed = new Promise((resolve) => (resume = resolve));
+  const called = new Promise((resolve) => {
+    overrides[methodName] = async (provider, ...args) => {
+      delete overrides[methodName];
+      resolve();
+      await resumed;
+      return provider[methodName](...args);
+    };
+  });
+  return { called, resume };
+}
+
+describe('action queue', () => {
+  test('archive creates the folder where there is none', async () => {
+    const { mailbox, ids } = await createAccount();
+    await postAction(client, 'archive', ids);
+    await syncMail(client);
+    expect(await mailbox.list('Archive')).toHaveLength(1);
+    expect(await listIds('archive')).toEqual(ids);
+  });
+
+  test('runs in order after a worker restart', async () => {
+    const { mailbox, ids } = await createAccount();
+    await workers[0].stop();
+    for (const action of ['trash', 'read', 'spam']) await postAction(client, action, ids);
+    await startWorker();
+    await syncMail(client);
+    expect(await mailbox.list('Junk')).toMatchObject([{ flags: ['\\Seen'] }]);
+  });
+
+  test('a synced change does not undo a pending move', async () => {
+    const { mailbox, ids } = await createAccount();
+    overrides.moveMessages = rejectWith('unavailable');
+    await postAction(client, 'trash', ids);
+    await mailbox.addFlags('INBOX', 1, ['\\Seen']);
+    await expect
+      .poll(() => listMessages(client, { folder: 'trash' }))
+      .toMatchObject([{ id: ids[0], unread: false }]);
+  });
+
+  test('rolls back and reports a refused action', async () => {
+    const { account, ids } = await createAccount();
+    overrides.moveMessages = rejectWith('refused');
+    await postAction(client, 'trash', ids);
+    await postAction(client, 'read', ids);
+    await syncMail(client);
+    expect(await listMessages(client)).toMatchObject([{ id: ids[0], unread: false }]);
+    expect((await client.get('/status')).body.failedActions).toMatchObject([
+      { accountId: account.id, action: 'trash', messageCount: 1 },
+    ]);
+  });
+
+  test('rolls back an action that keeps failing in a working account', async () => {
+    const { ids } = await createAccount();
+    overrides.moveMessages = () => {
+      server.clock.advance(16 * 60_000);
+      return rejectWith('unavailable')();
+    };
+    await postAction(client, 'trash', ids);
+    await expect.poll(() => listIds('inbox')).toEqual(ids);
+  });
+
+  test('keeps the id where a move reports no new provider id', async () => {
+    const { mailbox, ids } = await createAccount();
+    overrides.moveMessages = async (provider, providerIds, folder) => {
+      await provider.moveMessages(providerIds, folder);
+      return new Map(providerIds.map((providerId) => [providerId, null]));
+    };
+    await postAction(client, 'trash', ids);
+    await postAction(client, 'spam', ids);
+    await syncMail(client);
+    expect(await listIds('spam')).toEqual(ids);
+    expect(await mailbox.list('Junk')).toHaveLength(1);
+  });
+
+  test('keeps the id where the result of a move is lost', async () => {
+    const { ids } = await createAccount();
+    overrides.moveMessages = async (provider, ...args) => {
+      delete overrides.moveMessages;
+      await provider.moveMessages(...args);
+      return rejectWith('unavailable')();
+    };
+    await postAction(client, 'trash', ids);
+    await syncMail(client);
+    expect(await listIds('trash')).toEqual(ids);
+  });
+
+  test('follows a message that another client moved first', async () => {
+    const { mailbox, ids } = await createAccount();
+    const call = suspendNextCall('setUnread');
+    await postAction(client, 'read', ids);
+    await call.called;
+    await mailbox.move('INBOX', 1, 'Trash');
+    call.resume();
+    await syncMail(client);
+    expect(await mailbox.list('Trash')).toMatchObject([{ flags: ['\\Seen'] }]);
+  });
+});
+
+describe('provider failures', () => {
+  test('a refused login hides the account from the unified list', async () => {
+    const { mailbox, account } = await createAccount();
+    await mailbox.changePassword('changed');
+    expect((await client.post('/sync')).body.failedAccounts).toEqual([account.id]);
+    expect(await getAccountStatus()).toBe('needsReauth');
+    expect(await listMessages(client)).toEqual([]);
+    expect(await listMessages(client, { accountId: account.id })).toHaveLength(1);
+  });
+
+  test('an outage sets the error status until a sync succeeds', async () => {
+    const { account } = await createAccount();
+    overrides.listFolders = rejectWith('unavailable');
+    expect((await client.post('/sync')).body.failedAccounts).toEqual([account.id]);
+    expect(await getAccountStatus()).toBe('error');
+    delete overrides.listFolders;
+    await syncMail(client);
+    expect(await getAccountStatus()).toBe('active');
+  });
+
+  test('a failing inbox watch does not stop the sync', async () => {
+    overrides.watchInbox = rejectWith('throttled');
+    expect((await createAccount()).ids).toHaveLength(1);
+  });
+
+  test('a stalled account does not delay another', async () => {
+    const call = suspendNextCall('listMessages');
+    await client.post('/accounts', (await mailServer.createMailbox()).accountInput);
+    await call.called;
+    expect((await createAccount()).ids).toHaveLength(1);
+    call.resume();
+  });
+
+  test('every message gets a row, whatever its header values', async () => {
+    const unit = fc.constantFrom('a', '\0', '\ud83d', '\\', '"', '語');
+    const text = fc.string({ unit, maxLength: 5000, size: 'max' });
+    const mailbox = fc.record({ address: text, name: text });
+    const values = fc.record({
+      receivedAt: fc.date(),
+      snippet: text,
+      headers: fc.record({
+        from: mailbox,
+        to: fc.array(mailbox, { maxLength: 2 }),
+        cc: fc.array(mailbox, { maxLength: 2 }),
+        subject: text,
+        sentAt: fc.date(),
+        internetMessageId: text,
+        referenceIds: fc.array(text, { maxLength: 2 }),
+        kind: fc.constant('regular'),
+      }),
+    });
+    const samples = fc.sample(values, { seed: 1, numRuns: 10 });
+    overrides.listMessages = async (provider, ...args) => {
+      const page = await provider.listMessages(...args);
+      const messages = page.messages.map((message, index) => ({ ...message, ...samples[index] }));
+      return { ...page, messages };
+    };
+    expect((await createAccount(samples.map(() => ({})))).ids).toHaveLength(samples.length);
+  });
+});
+
+test('an endless backfill lets actions and new mail through', async () => {
+  overrides.listMessages = async (provider, folder, pageToken) => {
+    const page = pageToken
+      ? { messages: [], changeCursor: null }
+      : await provider.listMessages(folder, null);
+    return { ...page, nextPageToken: 'next' };
+  };
+  const mailbox = await mailServer.createMailbox();
+  await mailbox.append('INBOX');
+  await client.post('/accounts', mailbox.accountInput);
+  await expect.poll(() => listIds('inbox')).toHaveLength(1);
+
+  await postAction(client, 'trash', await listIds('inbox'));
+  await expect.poll(() => mailbox.list('Trash')).toHaveLength(1);
+  await mailbox.append('INBOX', { subject: 'new' });
+  await expect.poll(() => listMessages(client)).toMatchObject([{ subject: 'new' }]);
+});
+
+describe('account ownership', () => {
+  test('a second worker takes half of the accounts', async () => {
+    await createAccount();
+    await createAccount();
+    const { createProvider } = await startWorker();
+    await expect.poll(() => createProvider).toHaveBeenCalled();
+    await syncMail(client);
+    expect(createProvider).toHaveBeenCalledTimes(1);
+  });
+
+  test('a worker resumes after losing its lock connection', async () => {
+    const { mailbox, ids } = await createAccount();
+    const { rows } = await sql`
+      select pg_terminate_backend(pid, 5000) from pg_stat_activity
+      where application_name = 'letterdone-sync-locks' and datname = current_database()
+    `.execute(server.db);
+    expect(rows).not.toHaveLength(0);
+    await postAction(client, 'trash', ids);
+    await expect.poll(() => mailbox.list('Trash')).toHaveLength(1);
+  });
+});
