@@ -28,7 +28,12 @@ export async function startApiServer(
   });
   const parts = createServerParts(settings, {
     mimeWorkerUrl: new URL('../support/mime-worker.mjs', import.meta.url),
-    webApp: { url: urls.app, directory: null },
+    webApp: {
+      url: urls.app,
+      directory: null,
+      // The address that Expo prints.
+      otherOrigins: [`http://localhost:${ports.app}`],
+    },
   });
   services.add({ stop: () => closeServerParts(parts) });
   await migrateDatabase(parts.db);

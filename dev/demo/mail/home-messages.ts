@@ -114,6 +114,30 @@ export function createHomeMessages({
       text: 'From next month we will collect recycling on Tuesdays. Please put your boxes out by seven in the morning.',
     },
     {
+      from: 'Bea Okonkwo <bea@okonkwo.example>',
+      subject: 'Book club is at mine this month',
+      date: getDate(-5, '20:52'),
+      text: `${formatDay(12)}, half past seven. Come even if you have not finished it. I certainly have not.`,
+    },
+    {
+      from: 'Clearview Opticians <hello@clearview.example>',
+      subject: 'Your glasses have arrived',
+      date: getDate(-11, '11:41'),
+      text: 'Drop in whenever suits you. The fitting takes about ten minutes.',
+    },
+    {
+      from: 'Harbour Lido <swim@harbourlido.example>',
+      subject: 'Early swims are back',
+      date: getDate(-19, '07:05'),
+      text: 'The boiler is mended, and we open at half past six again on weekdays. We have added two weeks to your pass.',
+    },
+    {
+      from: people.mother,
+      subject: 'A box of your things',
+      date: getDate(-30, '15:46'),
+      text: 'We have been clearing the loft and found your school reports and a very lumpy ashtray. Your first pot! Shall I keep it?\n\nMum x',
+    },
+    {
       folder: 'Archive',
       from: people.library,
       subject: 'Thank you for returning 2 items',

@@ -28,6 +28,7 @@ export function createLongWorkMessages(
 <p>The inspection takes about forty minutes. Our surveyor will look at the roof lights, the fire doors and the ventilation around both kilns, so it helps if neither is being fired that day. Somebody who knows where the isolators are should be on site.</p>
 <p>You asked last autumn about the storage cage next to the loading bay. It becomes free at the end of next month, and as the nearest tenant you have first refusal at £45 a month. There is a box for it on the form.</p>
 <p>Finally, the yard will be resurfaced in the spring. The work should take four days, during which deliveries will use the gate on Chandler Street. We will give you at least two weeks' notice of the dates.</p>
+<p>If you would like to talk any of this through before you sign, I am in the yard office every weekday morning, and you are welcome to drop in without an appointment.</p>
 <p>Kind regards,<br><b>Helen Marsh</b><br>Harbour Properties</p>
 <img src="${imageBaseUrl}/coast.png" alt="Harbour Properties" width="160" height="80"></div>`,
       attachments: [
@@ -59,6 +60,8 @@ Packaging. We had nine breakages in transit, seven of them large bowls. The pulp
 Prices. Clay goes up 5% next month and the electricity contract ends in the summer. We will hold retail prices until the autumn, but wholesale needs to rise by about 4% with the new catalogue. Stockists should hear that from us before they read it.
 
 People. Our apprentice finishes in June and would like to stay. We would all like that too, provided the numbers work for four days a week.
+
+Open studio. Last year's brought in about 300 people and cleared the seconds shelf by lunchtime. We will hold it over two days this time, and ask the other workshops in the yard to open on the same weekend so that we can share the cost of the posters.
 
 Actions:
 - Robin: send the new wholesale price list to stockists by ${formatDay(7)}.

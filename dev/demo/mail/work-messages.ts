@@ -120,6 +120,30 @@ export function createWorkMessages({ getDate, formatDay }: DemoDates): DemoMessa
       ],
     },
     {
+      from: 'Jonah Pike <jonah@fernhill.example>',
+      subject: 'Could I use the wheel after hours?',
+      date: getDate(-4, '08:47'),
+      text: 'I would like to practise teapots before my review. I would use reclaimed clay and lock up afterwards.',
+    },
+    {
+      from: 'Greenwrap <samples@greenwrap.example>',
+      subject: 'How did the pulp inserts do?',
+      date: getDate(-11, '14:33'),
+      text: 'I hope the samples survived your drop test. If you order 500 or more we can press your logo into them at no charge.',
+    },
+    {
+      from: 'The Lantern Hotel <purchasing@lanternhotel.example>',
+      subject: 'Soap dishes for 34 bathrooms',
+      date: getDate(-16, '12:09'),
+      text: 'We are refitting all our rooms and would like something made locally. Could you give us a rough price for 40 dishes, in white?',
+    },
+    {
+      from: people.accounts,
+      subject: 'VAT return filed',
+      date: getDate(-26, '15:12'),
+      text: 'It went in this afternoon. £3,418 will leave the account in about ten days, and there is enough set aside.\n\nGareth',
+    },
+    {
       folder: 'Archive',
       from: people.landlord,
       subject: 'Fire alarm test in the yard',
