@@ -206,7 +206,7 @@ describe('round trips on a warm connection', () => {
   it('checks an unchanged folder with one command', async () => {
     const { deliverMessage, createMirror, recordCommands } = await startMailbox();
     await deliverMessage();
-    expect(await recordCommands((await createMirror()).listChanges)).toEqual(['SELECT']);
+    expect(await recordCommands((await createMirror()).listChanges)).toEqual(['EXAMINE']);
   });
 
   it.each([

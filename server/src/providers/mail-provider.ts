@@ -24,9 +24,15 @@ export interface ProviderMessage {
   headers: ParsedHeaders;
   receivedAt: Date;
   unread: boolean;
+  /** An estimate while `snippet` is null. */
   hasAttachments: boolean;
-  /** Null where it takes a call to `fetchSnippets`. */
+  /** Null where it takes a call to `fetchPreviews`. */
   snippet: string | null;
+}
+
+export interface MessagePreview {
+  snippet: string;
+  hasAttachments: boolean;
 }
 
 export interface MessageListPage {
@@ -76,6 +82,8 @@ export interface MailProvider {
   listChanges(folderProviderId: string | null, cursor: string): Promise<ChangePage>;
   /** With snippets. A message that is gone is left out. */
   fetchHeaders(providerIds: string[]): Promise<ProviderMessage[]>;
+  /** Previews by provider id. A message that is gone is left out. */
+  fetchPreviews(providerIds: string[]): Promise<Map<string, MessagePreview>>;
   /** Snippets by provider id. A message that is gone is left out. */
   fetchSnippets(providerIds: string[]): Promise<Map<string, string>>;
   /** Null where the message is gone. Never marks it read. */

@@ -81,7 +81,7 @@ export function describeListing(createFixture: FixtureFactory): void {
       ]);
     });
 
-    it('fetches headers and snippets by id, without those of a deleted message', async () => {
+    it('fetches headers and previews by id, without those of a deleted message', async () => {
       const mailbox = await openMailbox(createFixture);
       await mailbox.deliver(await buildMessage({ subject: 'kept', html: '<b>Only HTML</b>' }), {});
       const handle = await mailbox.deliver(await buildMessage({ subject: 'deleted' }), {});
@@ -89,7 +89,9 @@ export function describeListing(createFixture: FixtureFactory): void {
       await mailbox.deletePermanently(handle);
 
       expect(getSubjects(await mailbox.provider.fetchHeaders(ids))).toEqual(['kept']);
-      expect([...(await mailbox.provider.fetchSnippets(ids)).values()]).toEqual(['Only HTML']);
+      expect([...(await mailbox.provider.fetchPreviews(ids)).values()]).toEqual([
+        { snippet: 'Only HTML', hasAttachments: false },
+      ]);
     });
   });
 }

@@ -23,6 +23,9 @@ const ROLE_BY_SPECIAL_USE: Record<string, FolderRole> = {
   '\\Trash': 'trash',
 };
 
+/** A writable selection clears \Recent, which on a Maildir renames files and forces a rescan. */
+const READ_ONLY = { readOnly: true };
+
 const UNSELECTABLE_ATTRIBUTES = ['\\noselect', '\\nonexistent'];
 /** These folders are views of messages that are stored in other folders. */
 const VIRTUAL_ATTRIBUTES = ['\\all', '\\flagged', '\\important'];
@@ -82,9 +85,17 @@ export async function createFolder(
   return createdFolder;
 }
 
-/** Sends SELECT even for the selected folder: some servers report others' changes late or never. */
-export async function selectFolder(client: ImapFlow, path: string): Promise<SelectedFolder> {
-  const { uidValidity, uidNext, exists, highestModseq, noModseq } = await client.mailboxOpen(path);
+/**
+ * Opens the folder again even where it is selected, because some servers report other sessions'
+ * changes late or never.
+ */
+export async function selectFolder(
+  client: ImapFlow,
+  path: string,
+  options = READ_ONLY,
+): Promise<SelectedFolder> {
+  const mailbox = await client.mailboxOpen(path, options);
+  const { uidValidity, uidNext, exists, highestModseq, noModseq } = mailbox;
   const hasModseq = client.enabled.has('CONDSTORE') && !noModseq && highestModseq;
   return {
     path,
@@ -99,9 +110,10 @@ export async function selectFolder(client: ImapFlow, path: string): Promise<Sele
 export async function selectKnownFolder(
   client: ImapFlow,
   folder: FolderIdentity,
+  options = READ_ONLY,
 ): Promise<boolean> {
   try {
-    return (await selectFolder(client, folder.path)).uidValidity === folder.uidValidity;
+    return (await selectFolder(client, folder.path, options)).uidValidity === folder.uidValidity;
   } catch (error) {
     if ((error as ImapFlowError).mailboxMissing) return false;
     throw error;

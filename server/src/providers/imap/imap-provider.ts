@@ -11,7 +11,7 @@ import { listMessages } from './list-messages';
 import type { HostResolver } from './mail-hosts';
 import { moveMessages, setUnread } from './message-actions';
 import { fetchHeaders } from './message-summaries';
-import { fetchSnippets } from './snippets';
+import { fetchPreviews } from './snippets';
 
 function requirePath(folderProviderId: string | null): string {
   if (folderProviderId === null) throw new TypeError('folderProviderId must not be null on IMAP');
@@ -34,7 +34,11 @@ export function createImapProvider(login: ImapLogin, resolveHost: HostResolver):
     listChanges: (path, cursor) =>
       connection.run((client) => listChanges(client, requirePath(path), cursor)),
     fetchHeaders: (providerIds) => connection.run((client) => fetchHeaders(client, providerIds)),
-    fetchSnippets: (providerIds) => connection.run((client) => fetchSnippets(client, providerIds)),
+    fetchPreviews: (providerIds) => connection.run((client) => fetchPreviews(client, providerIds)),
+    async fetchSnippets(providerIds) {
+      const previews = await this.fetchPreviews(providerIds);
+      return new Map([...previews].map(([providerId, { snippet }]) => [providerId, snippet]));
+    },
     fetchMessage: (providerId) => connection.run((client) => fetchMessage(client, providerId)),
     openAttachment: (providerId, attachmentId) =>
       openAttachment(connection, providerId, attachmentId),

@@ -2,7 +2,7 @@ import type { ImapFlow } from 'imapflow';
 import type { MessageListPage } from '../mail-provider';
 import { formatChangeCursor, formatPageToken, parsePageToken, type PageToken } from './cursors';
 import { createEmptyState, getListedUids, searchFolderState } from './folder-state';
-import { selectFolder } from './folders';
+import { isFolderSelected, selectFolder } from './folders';
 import { fetchSummaries } from './message-summaries';
 
 /** A screenful, then the rest of the recent mail. Snippets of older mail are fetched later. */
@@ -43,9 +43,10 @@ export async function listMessages(
 ): Promise<MessageListPage> {
   if (pageToken === null) return listFirstPage(client, path);
   const token = parsePageToken(pageToken);
-  const folder = await selectFolder(client, path);
-  if (folder.uidValidity !== token.uidValidity) {
-    // The first page's cursor has expired as well, which makes the caller list again.
+  const folder = { path, uidValidity: token.uidValidity };
+  if (!isFolderSelected(client, folder)) await selectFolder(client, path);
+  if (!isFolderSelected(client, folder)) {
+    // UIDVALIDITY changed. The first page's cursor has expired too, so the caller lists again.
     return { messages: [], nextPageToken: null, changeCursor: null };
   }
   return { ...(await fetchPage(client, path, token)), changeCursor: null };

@@ -6,7 +6,8 @@ import { formatProviderId, groupByFolder, toSequenceSets, type MessageGroup } fr
 
 /** STORE, COPY and MOVE report success for a UID that does not exist, so this comes first. */
 async function selectExistingUids(client: ImapFlow, group: MessageGroup): Promise<number[]> {
-  return (await selectKnownFolder(client, group)) ? filterExistingUids(client, group.uids) : [];
+  const isSelected = await selectKnownFolder(client, group, { readOnly: false });
+  return isSelected ? filterExistingUids(client, group.uids) : [];
 }
 
 export async function setUnread(

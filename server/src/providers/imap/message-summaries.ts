@@ -15,16 +15,18 @@ import { fetchRowSnippets } from './snippets';
 const SUMMARY_QUERY: FetchQueryObject = {
   flags: true,
   internalDate: true,
-  bodyStructure: true,
   headers: [...INDEXED_HEADER_FIELDS],
 };
+
+const MIXED_CONTENT_PATTERN = /^content-type:\s*multipart\/mixed/im;
 
 function toProviderMessage(
   folder: FolderIdentity,
   row: FetchMessageObject,
   snippet: string | null,
 ): ProviderMessage {
-  const headers = parseHeaders(row.headers || Buffer.alloc(0));
+  const headerBlock = row.headers || Buffer.alloc(0);
+  const headers = parseHeaders(headerBlock);
   const arrivalTime = row.internalDate instanceof Date ? row.internalDate : null;
   return {
     providerId: formatProviderId(folder, row.uid),
@@ -33,7 +35,9 @@ function toProviderMessage(
     headers,
     receivedAt: arrivalTime ?? headers.sentAt ?? new Date(0),
     unread: !row.flags?.has('\\Seen'),
-    hasAttachments: hasAttachments(row.bodyStructure),
+    hasAttachments: row.bodyStructure
+      ? hasAttachments(row.bodyStructure)
+      : MIXED_CONTENT_PATTERN.test(headerBlock.toString('latin1')),
     snippet,
   };
 }
@@ -44,7 +48,9 @@ export async function fetchSummaries(
   group: MessageGroup,
   { withSnippets }: { withSnippets: boolean },
 ): Promise<ProviderMessage[]> {
-  const fetchedRows = await fetchRows(client, group.uids, SUMMARY_QUERY);
+  // BODYSTRUCTURE can make the server read each whole message, so it waits for the snippet.
+  const query = { ...SUMMARY_QUERY, bodyStructure: withSnippets };
+  const fetchedRows = await fetchRows(client, group.uids, query);
   // A row without headers is an unsolicited flag update.
   const rows = fetchedRows.filter((row) => 'headers' in row && !row.flags?.has('\\Deleted'));
   const snippetsByUid = withSnippets ? await fetchRowSnippets(client, rows) : undefined;

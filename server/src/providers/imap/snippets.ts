@@ -1,8 +1,9 @@
 import type { FetchMessageObject, ImapFlow } from 'imapflow';
 import { createSnippet, SNIPPET_HTML_BYTES, SNIPPET_TEXT_BYTES } from '../../mime/snippet';
-import { listBodyParts, type BodyPart } from './body-structure';
+import type { MessagePreview } from '../mail-provider';
+import { hasAttachments, listBodyParts, type BodyPart } from './body-structure';
 import { fetchRows } from './fetch-rows';
-import { selectKnownFolder } from './folders';
+import { isFolderSelected, selectKnownFolder } from './folders';
 import { formatProviderId, groupByFolder } from './message-ids';
 
 /** In order of preference. */
@@ -47,17 +48,21 @@ export async function fetchRowSnippets(
   return snippetsByUid;
 }
 
-export async function fetchSnippets(
+export async function fetchPreviews(
   client: ImapFlow,
   providerIds: string[],
-): Promise<Map<string, string>> {
-  const snippetsById = new Map<string, string>();
+): Promise<Map<string, MessagePreview>> {
+  const previewsById = new Map<string, MessagePreview>();
   for (const group of groupByFolder(providerIds)) {
-    if (!(await selectKnownFolder(client, group))) continue;
+    if (!isFolderSelected(client, group) && !(await selectKnownFolder(client, group))) continue;
     const rows = await fetchRows(client, group.uids, { bodyStructure: true });
-    for (const [uid, snippet] of await fetchRowSnippets(client, rows)) {
-      snippetsById.set(formatProviderId(group, uid), snippet);
+    const snippetsByUid = await fetchRowSnippets(client, rows);
+    for (const { uid, bodyStructure } of rows) {
+      previewsById.set(formatProviderId(group, uid), {
+        snippet: snippetsByUid.get(uid) ?? '',
+        hasAttachments: hasAttachments(bodyStructure),
+      });
     }
   }
-  return snippetsById;
+  return previewsById;
 }
