@@ -1,6 +1,12 @@
 import { getDueSection, sortTodos, type DueSection, type MessageHeader } from '@letterdone/core';
 import { useMemo } from 'react';
-import { cursorStore, selectOpenTodo, todoStore, type DeviceTodo } from '../store/todos';
+import {
+  cursorStore,
+  selectOpenTodo,
+  todoStore,
+  useTodoSyncStore,
+  type DeviceTodo,
+} from '../store/todos';
 import { useCurrentMinute } from './useCurrentMinute';
 
 export type TodoListItem =
@@ -50,9 +56,11 @@ export function useTodoList(isCompletedExpanded: boolean) {
   }, [records, now, isCompletedExpanded]);
 }
 
-/** False until this device has fetched the user's to-dos once. */
-export function useHasSyncedTodos(): boolean {
-  return cursorStore.useStore((state) => state.records.has('todos'));
+/** `hasSynced` is false until this device has fetched the user's to-dos once. */
+export function useTodoSyncStatus() {
+  const hasSynced = cursorStore.useStore((state) => state.records.has('todos'));
+  const error = useTodoSyncStore((state) => state.error);
+  return { hasSynced, error };
 }
 
 export function useOpenTodo(message: MessageHeader): DeviceTodo | undefined {

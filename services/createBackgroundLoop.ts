@@ -15,8 +15,8 @@ export interface LoopContext {
 type LoopTask = (context: LoopContext) => Promise<number | void>;
 
 export interface BackgroundLoop {
-  /** Runs the task now, and on each reconnect and foregrounding, until `context.signal` aborts. */
-  start: (context: LoopContext) => void;
+  /** Runs the task now, and on each reconnect and foregrounding. Returns the stop function. */
+  start: (backend: Backend) => () => void;
   /** Runs the task now, or once more after the current iteration. Never rejects. */
   requestRun: () => Promise<void>;
 }
@@ -73,11 +73,17 @@ export function createBackgroundLoop(task: LoopTask): BackgroundLoop {
   }
 
   return {
-    start(context) {
-      requestRun = createRunner(task, context);
-      context.signal.addEventListener('abort', onlineManager.subscribe(requestRunIf));
-      context.signal.addEventListener('abort', focusManager.subscribe(requestRunIf));
+    start(backend) {
+      const controller = new AbortController();
+      requestRun = createRunner(task, { backend, signal: controller.signal });
+      const unsubscribeFromOnline = onlineManager.subscribe(requestRunIf);
+      const unsubscribeFromFocus = focusManager.subscribe(requestRunIf);
       void requestRun();
+      return () => {
+        controller.abort();
+        unsubscribeFromOnline();
+        unsubscribeFromFocus();
+      };
     },
     requestRun: () => requestRun(),
   };

@@ -15,13 +15,12 @@ import { startStorageFailureReports } from './storageFailure';
 
 /** Runs the background loops for the duration of each session, until unsubscribed. */
 function startBackgroundLoops(backend: Backend): () => void {
-  let controller = new AbortController();
+  let stopFunctions: (() => void)[] = [];
+  const stopLoops = () => stopFunctions.forEach((stopLoop) => stopLoop());
 
   function restartLoops() {
-    controller.abort();
-    if (!getSessionToken()) return;
-    controller = new AbortController();
-    for (const loop of backgroundLoops) loop.start({ backend, signal: controller.signal });
+    stopLoops();
+    stopFunctions = getSessionToken() ? backgroundLoops.map((loop) => loop.start(backend)) : [];
   }
 
   restartLoops();
@@ -30,7 +29,7 @@ function startBackgroundLoops(backend: Backend): () => void {
   });
   return () => {
     unsubscribe();
-    controller.abort();
+    stopLoops();
   };
 }
 

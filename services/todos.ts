@@ -1,5 +1,6 @@
 import { getNextUpdatedAt } from '@letterdone/core';
-import { cursorStore, todoStore, type DeviceTodo } from '../store/todos';
+import { useMailRevisionStore } from '../store/mailStatus';
+import { cursorStore, todoStore, useTodoSyncStore, type DeviceTodo } from '../store/todos';
 import { createId } from '../utils/ids';
 import { createBackgroundLoop } from './createBackgroundLoop';
 import { getServerTime } from './serverClock';
@@ -15,13 +16,28 @@ export type NewTodo = Pick<DeviceTodo, 'title' | 'source'> & Partial<EditableFie
 export type TodoChanges = Partial<EditableFields & Pick<DeviceTodo, 'done'>>;
 
 export const todoSyncLoop = createBackgroundLoop(async (context) => {
-  await syncTodos({ ...context, todoStore, cursorStore });
+  try {
+    await syncTodos({ ...context, todoStore, cursorStore });
+  } catch (error) {
+    if (!context.signal.aborted) useTodoSyncStore.setState({ error });
+    throw error;
+  }
+  useTodoSyncStore.setState({ error: null });
   return SYNC_INTERVAL_MS;
+});
+
+export function requestTodoSync(): void {
+  void todoSyncLoop.requestRun();
+}
+
+// The server derives the state of each link from the user's mail.
+useMailRevisionStore.subscribe((state, previousState) => {
+  if (state.revision !== previousState.revision) requestTodoSync();
 });
 
 function saveUnsentTodo({ refusalCode, ...todo }: DeviceTodo): DeviceTodo {
   const unsentTodo = { ...todo, isUnsent: true };
-  void todoStore.saveRecords([unsentTodo]).then(todoSyncLoop.requestRun);
+  void todoStore.saveRecords([unsentTodo]).then(requestTodoSync);
   return unsentTodo;
 }
 

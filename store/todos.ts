@@ -1,5 +1,7 @@
 import type { ErrorCode, MessageHeader, Todo } from '@letterdone/core';
+import { create } from 'zustand';
 import { createRecordStore, type RecordState } from './createRecordStore';
+import { registerUserStore } from './userStores';
 
 export interface DeviceTodo extends Omit<Todo, 'userId'> {
   /** Set until the server has answered the write of this version. */
@@ -24,6 +26,11 @@ export const cursorStore = createRecordStore<SyncCursor>({
   name: 'cursors',
   isUnsent: () => false,
 });
+
+/** `error` is why the last sync failed, or null if it succeeded. */
+export const useTodoSyncStore = create<{ error: unknown }>(() => ({ error: null }));
+
+registerUserStore({ reset: () => useTodoSyncStore.setState({ error: null }) });
 
 type TodoRecords = RecordState<DeviceTodo>['records'];
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenTodo } from '../../hooks/useTodos';
 import { getDefaultTodoTitle, makeTodoFromMessage } from '../../services/todoCommands';
-import { Banner, BottomSheet, TextButton, TextField } from '../ui';
+import { Banner, BottomSheet, ConfirmDialog, TextButton, TextField } from '../ui';
 
 interface MakeTodoSheetProps {
   /** Null hides the sheet. */
@@ -20,10 +20,11 @@ interface MakeTodoFormProps extends MakeTodoSheetProps {
 }
 
 function MakeTodoForm({ message, onClose }: MakeTodoFormProps) {
-  const { t } = useTranslation('todos');
+  const { t } = useTranslation(['todos', 'common']);
   const existingTodo = useOpenTodo(message);
   const [title, setTitle] = useState(() => getDefaultTodoTitle(message));
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const validTitle = todoTitleSchema.safeParse(title).data;
   const titleError = title.trim()
     ? t('titleTooLong', { limit: MAX_TODO_TITLE_LENGTH })
@@ -36,13 +37,18 @@ function MakeTodoForm({ message, onClose }: MakeTodoFormProps) {
     onClose();
   }
 
+  function requestClose() {
+    if (title.trim() === '' || title === getDefaultTodoTitle(message)) onClose();
+    else setIsConfirmingDiscard(true);
+  }
+
   return (
     <BottomSheet
       visible
       title={t('make')}
       subtitle={message.fromName || message.from}
       footer={<TextButton label={existingTodo ? t('addAnother') : t('add')} onPress={submitForm} />}
-      onClose={onClose}
+      onClose={requestClose}
     >
       {existingTodo && (
         <Banner icon="checkbox-outline" title={t('alreadyExists')} message={existingTodo.title} />
@@ -54,6 +60,16 @@ function MakeTodoForm({ message, onClose }: MakeTodoFormProps) {
         enterKeyHint="done"
         onChangeText={setTitle}
         onSubmitEditing={submitForm}
+      />
+      <ConfirmDialog
+        visible={isConfirmingDiscard}
+        title={t('discard.title')}
+        message={t('discard.message')}
+        confirmLabel={t('common:discard')}
+        cancelLabel={t('common:keepEditing')}
+        destructive
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
       />
     </BottomSheet>
   );

@@ -109,10 +109,8 @@ describe('with fake timers', () => {
   });
 
   function startLoop(task) {
-    const controller = new AbortController();
     const loop = createBackgroundLoop(task);
-    loop.start({ signal: controller.signal });
-    return { loop, endSession: () => controller.abort() };
+    return { loop, endSession: loop.start() };
   }
 
   test('a background loop merges the requests during a run into one more run', async () => {

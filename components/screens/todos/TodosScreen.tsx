@@ -1,18 +1,13 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useHasSyncedTodos, useTodoList, type TodoListItem } from '../../../hooks/useTodos';
-import {
-  Banner,
-  EmptyState,
-  ScreenFrame,
-  SectionHeading,
-  SkeletonRows,
-  useContentInsets,
-} from '../../ui';
+import { useTodoList, type TodoListItem } from '../../../hooks/useTodos';
+import { requestTodoSync } from '../../../services/todos';
+import { Banner, ScreenFrame, SectionHeading, useContentInsets } from '../../ui';
 import { CompletedToggle } from './CompletedToggle';
+import { EmptyTodoList } from './EmptyTodoList';
 import { TodoRow } from './TodoRow';
 
 /** By default FlashList scrolls along with its first visible row, even when a tick moves that row. */
@@ -25,9 +20,9 @@ export function TodosScreen() {
   const { t } = useTranslation(['todos', 'common']);
   const [isCompletedExpanded, setIsCompletedExpanded] = useState(false);
   const { items, openCount } = useTodoList(isCompletedExpanded);
-  const hasSynced = useHasSyncedTodos();
   const isOnline = useIsOnline();
   const contentInsets = useContentInsets();
+  useFocusEffect(requestTodoSync);
 
   const renderItem = useCallback<ListRenderItem<TodoListItem>>(
     ({ item }) => {
@@ -45,31 +40,6 @@ export function TodosScreen() {
     [t, isCompletedExpanded],
   );
 
-  function renderContent() {
-    if (items.length > 0) {
-      return (
-        <FlashList
-          data={items}
-          renderItem={renderItem}
-          keyExtractor={getItemKey}
-          getItemType={getItemType}
-          maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-          contentContainerStyle={contentInsets}
-        />
-      );
-    }
-    if (!hasSynced && isOnline) {
-      return (
-        <View className="px-4 pt-1">
-          <SkeletonRows rowCount={4} />
-        </View>
-      );
-    }
-    return (
-      <EmptyState icon="checkbox-outline" title={t('empty.title')} message={t('empty.message')} />
-    );
-  }
-
   const offlineBanner = (
     <Banner
       tone="neutral"
@@ -85,7 +55,18 @@ export function TodosScreen() {
       subtitle={items.length > 0 ? t('openCount', { count: openCount }) : undefined}
       belowHeader={!isOnline && offlineBanner}
     >
-      {renderContent()}
+      {items.length === 0 ? (
+        <EmptyTodoList />
+      ) : (
+        <FlashList
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={getItemKey}
+          getItemType={getItemType}
+          maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+          contentContainerStyle={contentInsets}
+        />
+      )}
     </ScreenFrame>
   );
 }
