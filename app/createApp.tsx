@@ -4,10 +4,14 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { z } from 'zod';
 import { DataProvider } from '../components/DataProvider';
 import type { Services } from '../hooks/useServices';
 import '../locales';
 import { AppContent } from './AppContent';
+
+// Zod compiles schemas with `new Function`, which the browser build's CSP forbids.
+z.config({ jitless: true });
 
 /** Creates the root component around the services that an entry point provides. */
 export function createApp(services: Services) {

@@ -38,13 +38,6 @@ export function completeImapForm(edits: Partial<ImapFormValues>): ImapFormValues
   };
 }
 
-/** Providers display a generated password in groups, and its spaces are not part of it. */
-function normalizePassword({ address, password }: ImapFormValues): string {
-  const passwordKind = findMailPreset(address)?.passwordKind;
-  const isGenerated = passwordKind === 'appPassword' || passwordKind === 'generatedCode';
-  return isGenerated ? password.replace(/\s/g, '') : password;
-}
-
 interface ImapFormResult {
   /** Undefined while any field is invalid. */
   input: ImapAccountInput | undefined;
@@ -56,7 +49,6 @@ export function parseImapForm(values: ImapFormValues): ImapFormResult {
     ...values,
     kind: 'imap',
     username: values.username.trim() || undefined,
-    password: normalizePassword(values),
     imapPort: Number(values.imapPort.normalize('NFKC')),
     smtpPort: Number(values.smtpPort.normalize('NFKC')),
   });

@@ -7,9 +7,10 @@ interface ConnectionErrorBannerProps {
   error: Error;
 }
 
-function getProtocolMessageKey(error: Error) {
+function getMessageKey(error: Error) {
   if (!(error instanceof ApiError)) return undefined;
   if (error.code !== 'sign_in_failed' && error.code !== 'server_unreachable') return undefined;
+  if (error.details?.reason === 'certificate') return 'connectionErrors.certificate';
   const protocol = error.details?.protocol;
   if (protocol !== 'imap' && protocol !== 'smtp') return undefined;
   return `connectionErrors.${error.code}.${protocol}` as const;
@@ -20,6 +21,6 @@ export function ConnectionErrorBanner({ error }: ConnectionErrorBannerProps) {
   const { t } = useTranslation('accounts');
   const getErrorText = useErrorText();
   const { title, message } = getErrorText(error);
-  const messageKey = getProtocolMessageKey(error);
+  const messageKey = getMessageKey(error);
   return <Banner tone="danger" title={title} message={messageKey ? t(messageKey) : message} />;
 }

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Image, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import logoImage from '../../../assets/images/logo.png';
 import { useSignInLinkHandler } from '../../../hooks/useSignIn';
 import { AppText, Backdrop } from '../../ui';
-import { AppLogo } from './AppLogo';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
+
+// Classes cannot override the intrinsic size that the browser sets inline.
+const logoStyle = { width: 84, height: 84, alignSelf: 'center' } as const;
 
 export function WelcomeScreen() {
   const { t } = useTranslation(['welcome', 'common']);
@@ -26,7 +29,7 @@ export function WelcomeScreen() {
             className="w-full max-w-md gap-2 self-center px-6 pt-6"
             style={{ paddingBottom: bottom + 40 }}
           >
-            <AppLogo />
+            <Image source={logoImage} alt="" aria-hidden style={logoStyle} />
             <AppText role="heading" className="pt-3 text-center font-bold text-3xl">
               {pendingSignIn ? t('code.title') : t('common:appName')}
             </AppText>
