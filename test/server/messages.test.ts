@@ -89,6 +89,12 @@ describe('GET /messages', () => {
     expect(await listMessages(client)).toMatchObject([{ date: getDate(1).toISOString() }]);
   });
 
+  test('does not pin a message whose arrival time is in the future', async () => {
+    const { client } = await createAccount([{ date: new Date('2099-01-01') }]);
+    const [{ sortedAt }] = await listMessages(client);
+    expect(Date.parse(sortedAt)).toBeLessThanOrEqual(server.clock.now().getTime());
+  });
+
   test('filters by unread and by attachment', async () => {
     const attachments = [{ filename: 'notes.txt', content: 'notes' }];
     const { client, ids } = await createAccount([

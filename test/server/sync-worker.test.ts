@@ -188,6 +188,45 @@ describe('provider failures', () => {
     expect((await createAccount()).ids).toHaveLength(1);
   });
 
+  test('one unreadable message leaves the other snippets intact', async () => {
+    let unreadableId;
+    overrides.listMessages = async (provider, ...args) => {
+      const page = await provider.listMessages(...args);
+      unreadableId ??= page.messages[0].providerId;
+      return { ...page, messages: page.messages.map((message) => ({ ...message, snippet: null })) };
+    };
+    overrides.fetchSnippets = (provider, providerIds) =>
+      providerIds.includes(unreadableId)
+        ? rejectWith('unavailable')()
+        : provider.fetchSnippets(providerIds);
+    await createAccount([{}, {}]);
+    expect(await listMessages(client)).toMatchObject([{ snippet: '' }, { snippet: 'Test body' }]);
+  });
+
+  test('an action waits for a folder that is refused once', async () => {
+    const { mailbox, ids } = await createAccount();
+    const call = suspendNextCall('setUnread');
+    await postAction(client, 'read', ids);
+    await call.called;
+    await mailbox.move('INBOX', 1, 'Trash');
+    overrides.listChanges = (provider, folder, cursor) => {
+      if (folder !== 'Trash') return provider.listChanges(folder, cursor);
+      delete overrides.listChanges;
+      return rejectWith('refused')();
+    };
+    call.resume();
+    await expect.poll(() => mailbox.list('Trash')).toMatchObject([{ flags: ['\\Seen'] }]);
+  });
+
+  test('a folder that never opens does not hold up a deletion', async () => {
+    overrides.listMessages = (provider, folder, pageToken) =>
+      folder === 'Junk' ? rejectWith('refused')() : provider.listMessages(folder, pageToken);
+    const { mailbox, ids } = await createAccount();
+    await mailbox.expunge('INBOX', 1);
+    await syncMail(client);
+    expect((await client.get(`/messages/${ids[0]}/header`)).status).toBe(404);
+  });
+
   test('a stalled account does not delay another', async () => {
     const call = suspendNextCall('listMessages');
     await client.post('/accounts', (await mailServer.createMailbox()).accountInput);

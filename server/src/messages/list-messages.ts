@@ -37,35 +37,44 @@ function matchesFilters(alias: string, query: ListQuery): RawBuilder<unknown> {
 }
 
 /**
- * Reads `rowCount` entries of each folder in index order and merges them, at any depth. The limit
- * is a subquery so that the planner never sorts a folder that stale statistics show as small.
+ * The entries of the folder `listed.id` from the cursor on. The null limit cuts nothing, but makes
+ * the planner read in index order even where stale statistics show the folder as small.
  */
+function selectOrderedEntries(query: ListQuery): RawBuilder<unknown> {
+  const conditions = [sql`entry.folder_id = listed.id`, matchesFilters('entry', query)];
+  if (query.cursor) {
+    const { sortedAt, messageId } = decodePageCursor(query.cursor);
+    conditions.push(sql`(sorted_at, message_id) < (${sortedAt}, ${messageId})`);
+  }
+  return sql`
+    select * from folder_entries as entry where ${sql.join(conditions, sql` and `)}
+    order by sorted_at desc, message_id desc limit (select null::integer)
+  `;
+}
+
+function isNewestOfThread(query: ListQuery): RawBuilder<unknown> {
+  return sql`entry.message_id = (
+    select newest.message_id from folder_entries as newest
+    where newest.thread_id = entry.thread_id and newest.folder_id = entry.folder_id
+      and ${matchesFilters('newest', query)}
+    order by newest.sorted_at desc, newest.message_id desc limit 1
+  )`;
+}
+
+/** Reads `rowCount` rows of each folder and merges them, so a page costs the same at any depth. */
 async function loadPageRows(
   db: Database,
   folderIds: string[],
   query: ListQuery,
   rowCount: number,
 ): Promise<MessageRow[]> {
-  const conditions = [sql`entry.folder_id = listed.id`, matchesFilters('entry', query)];
-  if (query.cursor) {
-    const { sortedAt, messageId } = decodePageCursor(query.cursor);
-    conditions.push(sql`(entry.sorted_at, entry.message_id) < (${sortedAt}, ${messageId})`);
-  }
-  if (query.group === 'thread') {
-    conditions.push(sql`entry.message_id = (
-      select newest.message_id from folder_entries as newest
-      where newest.thread_id = entry.thread_id and newest.folder_id = entry.folder_id
-        and ${matchesFilters('newest', query)}
-      order by newest.sorted_at desc, newest.message_id desc limit 1
-    )`);
-  }
   const { rows } = await sql<MessageRow>`
     select messages.* from (
       select folder_page.* from unnest(${folderIds}::uuid[]) as listed (id)
       cross join lateral (
-        select entry.sorted_at, entry.message_id from folder_entries as entry
-        where ${sql.join(conditions, sql` and `)}
-        order by entry.sorted_at desc, entry.message_id desc limit (select ${rowCount}::integer)
+        select sorted_at, message_id from (${selectOrderedEntries(query)}) as entry
+        where ${query.group === 'thread' ? isNewestOfThread(query) : sql`true`}
+        order by sorted_at desc, message_id desc limit ${rowCount}
       ) as folder_page
       order by sorted_at desc, message_id desc limit ${rowCount}
     ) as page

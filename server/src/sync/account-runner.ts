@@ -15,6 +15,8 @@ import { SyncCycle } from './sync-cycle';
 
 /** A dropped connection fails a cycle or two, which is not worth showing to the user. */
 const FAILURE_COUNT_FOR_ERROR_STATUS = 3;
+/** For an account whose credentials cannot be read. The worker restarts a runner that has ended. */
+const RESTART_DELAY_MS = 20_000;
 /** Lets a move end: on a server without MOVE, an interrupted one leaves a copy behind. */
 const STOP_TIMEOUT_MS = 2000;
 
@@ -66,6 +68,7 @@ export class AccountRunner {
       return await this.context.accountProviders.createProvider(this.account.id);
     } catch (error) {
       await updateSyncedAccount(this.context.db, this.account).set({ status: 'error' }).execute();
+      await sleepUntilAborted(RESTART_DELAY_MS, this.stopController.signal);
       throw error;
     }
   }

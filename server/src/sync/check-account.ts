@@ -1,8 +1,6 @@
 import { sql } from 'kysely';
-import { findScopeToList } from './backfill';
 import { checkScope } from './check-scope';
 import { storeFolders } from './store/folders';
-import { hasUnlocatedMessages, markUnlocatedMessagesGone } from './store/presence';
 import { includesInbox, listScopes } from './store/scopes';
 import type { AccountSync } from './sync-context';
 
@@ -19,11 +17,14 @@ export async function checkInbox(sync: AccountSync): Promise<void> {
   if (scope) await checkScope(sync, scope.id);
 }
 
-/** `afterEachFolder` lets urgent work run while an account with many folders is checked. */
+/**
+ * Returns the start time by the database's clock. `afterEachFolder` lets urgent work run while an
+ * account with many folders is checked.
+ */
 export async function checkAllFolders(
   sync: AccountSync,
   afterEachFolder: () => Promise<void>,
-): Promise<void> {
+): Promise<Date> {
   const { db, account } = sync;
   const { startedAt } = await db
     .selectNoFrom(sql<Date>`now()`.as('startedAt'))
@@ -36,10 +37,5 @@ export async function checkAllFolders(
     await checkScope(sync, scope.id);
     await afterEachFolder();
   }
-
-  // A folder that is not completely listed may still hold a missing message.
-  if (!(await hasUnlocatedMessages(db, account.id)) || (await findScopeToList(sync))) return;
-  await sync.runTransaction((transaction) =>
-    markUnlocatedMessagesGone(transaction, account.id, startedAt),
-  );
+  return startedAt;
 }

@@ -65,7 +65,7 @@ export async function prepareMessages(
   const folders = await listFolderRows(db, account.id);
   const uniqueSources = new Map(sources.map((source) => [source.providerId, source]));
   const messages = [...uniqueSources.values()].map((source) =>
-    createFoundMessage(account, source, getFolderIds(folders, source.folderProviderIds), order),
+    createFoundMessage(sync, source, getFolderIds(folders, source.folderProviderIds), order),
   );
 
   const fingerprints = messages.map(({ row }) => row.fingerprint);

@@ -46,14 +46,14 @@ function rollBackAction(sync: AccountSync, action: MessageActionRow): Promise<vo
  */
 export async function runPendingActions(
   sync: AccountSync,
-  isPermanentFailure: (error: unknown) => boolean,
+  isPermanentFailure: (error: unknown, actionId: string) => Promise<boolean>,
 ): Promise<boolean> {
   /** Returns whether the action has left the queue. */
   async function runAction(action: MessageActionRow): Promise<boolean> {
     try {
       if (!(await executeAction(sync, action))) return false;
     } catch (error) {
-      if (!isPermanentFailure(error)) throw error;
+      if (!(await isPermanentFailure(error, action.id))) throw error;
       sync.logger.warn({ err: error, actionId: action.id }, 'action rolled back');
       await rollBackAction(sync, action);
       return true;

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { MailProvider } from '../providers/mail-provider';
 import { getErrorKind } from './retry-policy';
 import { incrementRevision } from './store/folder-entries';
 import { toStorableText } from './store/message-rows';
@@ -7,6 +8,27 @@ import type { AccountSync } from './sync-context';
 
 const BATCH_SIZE = 200;
 const MAX_BATCH_COUNT = 5;
+
+/** Bisects a failing batch, so that a message that the provider cannot read blocks no other. */
+async function fetchReadableSnippets(
+  provider: MailProvider,
+  providerIds: string[],
+): Promise<Map<string, string>> {
+  try {
+    return await provider.fetchSnippets(providerIds);
+  } catch (error) {
+    if (getErrorKind(error) === 'refused') return new Map();
+    if (getErrorKind(error) !== 'unavailable') throw error;
+  }
+  // Throws where the whole account is out of reach.
+  await provider.listFolders();
+  if (providerIds.length === 1) return new Map();
+  const middleIndex = Math.ceil(providerIds.length / 2);
+  return new Map([
+    ...(await fetchReadableSnippets(provider, providerIds.slice(0, middleIndex))),
+    ...(await fetchReadableSnippets(provider, providerIds.slice(middleIndex))),
+  ]);
+}
 
 /** Returns the number of messages. One without a result gets an empty snippet, and no retry. */
 async function fillSnippetBatch(sync: AccountSync): Promise<number> {
@@ -23,10 +45,7 @@ async function fillSnippetBatch(sync: AccountSync): Promise<number> {
   if (rows.length === 0) return 0;
 
   const providerIds = rows.map((row) => row.provider_id);
-  const snippets = await sync.provider.fetchSnippets(providerIds).catch((error: unknown) => {
-    if (getErrorKind(error) !== 'refused') throw error;
-    return new Map<string, string>();
-  });
+  const snippets = await fetchReadableSnippets(sync.provider, providerIds);
   const fetchedRows = rows.map(({ id, provider_id }) => ({
     id,
     snippet: toStorableText(snippets.get(provider_id) ?? ''),

@@ -1,15 +1,18 @@
+import { ProviderError } from '../providers/provider-error';
 import { getLastRequestNumber, recordSyncSuccess } from './account-state';
 import { findScopeToList, listScopePages } from './backfill';
 import { checkAllFolders, checkInbox } from './check-account';
 import { addJitter, getErrorKind } from './retry-policy';
 import { runPendingActions } from './run-actions';
 import { fillSnippets } from './snippets';
-import { hasUnlocatedMessages } from './store/presence';
+import { hasUnlocatedMessages, markUnlocatedMessagesGone } from './store/presence';
 import type { AccountSync } from './sync-context';
 
 const FULL_CHECK_INTERVAL_MS = 60_000;
 const INBOX_POLL_INTERVAL_MS = 15_000;
 const WATCH_RETRY_INTERVAL_MS = 60_000;
+/** After this many, a refused folder no longer keeps a missing message from being gone. */
+const MAX_INCOMPLETE_CHECK_COUNT = 2;
 /** How long an action may keep failing while the rest of the account works. */
 const ACTION_TIMEOUT_MS = 15 * 60_000;
 
@@ -28,7 +31,10 @@ export class SyncCycle {
   private isQueueEmpty = false;
   private isSuccessRecorded = false;
   private isInboxWatched = false;
-  private actionFailingSince: Date | null = null;
+  private lastCheckStartedAt = new Date(0);
+  /** Consecutive checks of all folders in which the provider refused a folder. */
+  private incompleteCheckCount = 0;
+  private failingAction: { id: string; since: Date } | null = null;
 
   constructor(sync: AccountSync, onInboxChange: () => void) {
     this.sync = sync;
@@ -63,38 +69,38 @@ export class SyncCycle {
     if (requestNumber !== this.requestNumber) this.fullCheckTime = 0;
     this.requestNumber = requestNumber;
 
-    const failingSince = this.actionFailingSince;
-    this.actionFailingSince = null;
-    try {
-      await this.runActions(failingSince);
-    } catch (error) {
-      const kind = getErrorKind(error);
-      if (kind === 'unavailable' || kind === 'internal') {
-        // One failing action must not stop new mail. In an outage this throws too.
-        await this.checkInbox();
-        this.actionFailingSince = failingSince ?? this.sync.clock.now();
-      }
-      throw error;
-    }
+    await this.runActions();
     if (performance.now() >= this.fullCheckTime) await this.checkAllFolders();
     await this.checkInboxIfDue();
   }
 
-  private async runActions(failingSince: Date | null): Promise<void> {
-    const now = this.sync.clock.now();
-    const isTimedOut = now.getTime() - (failingSince ?? now).getTime() > ACTION_TIMEOUT_MS;
-    this.isQueueEmpty = await runPendingActions(
-      this.sync,
-      (error) => isTimedOut || getErrorKind(error) === 'refused',
+  private async runActions(): Promise<void> {
+    this.isQueueEmpty = await runPendingActions(this.sync, (error, actionId) =>
+      this.isPermanentFailure(error, actionId),
     );
+  }
+
+  private async isPermanentFailure(error: unknown, actionId: string): Promise<boolean> {
+    const now = this.sync.clock.now();
+    const since = this.failingAction?.id === actionId ? this.failingAction.since : now;
+    this.failingAction = null;
+    const kind = getErrorKind(error);
+    if (kind !== 'unavailable' && kind !== 'internal') return kind === 'refused';
+
+    // Keeps new mail coming. In an outage it throws, so that time does not count against the action.
+    await this.checkInbox();
+    this.failingAction = { id: actionId, since };
+    return now.getTime() - since.getTime() > ACTION_TIMEOUT_MS;
   }
 
   private async checkAllFolders(): Promise<void> {
     this.isSuccessRecorded = false;
-    await checkAllFolders(this.sync, async () => {
-      if (this.isWorkQueued) await this.runActions(null);
+    this.lastCheckStartedAt = await checkAllFolders(this.sync, async () => {
+      if (this.isWorkQueued) await this.runActions();
       await this.checkInboxIfDue();
     });
+    this.incompleteCheckCount =
+      this.sync.refusedScopeIds.size > 0 ? this.incompleteCheckCount + 1 : 0;
     this.fullCheckTime = performance.now() + addJitter(FULL_CHECK_INTERVAL_MS);
   }
 
@@ -124,6 +130,21 @@ export class SyncCycle {
     this.inboxCheckTime = 0;
   }
 
+  /** Requires every folder to be listed. What went missing after the last check needs another. */
+  private async resolveUnlocatedMessages(): Promise<void> {
+    const { sync, incompleteCheckCount } = this;
+    if (incompleteCheckCount > 0 && incompleteCheckCount <= MAX_INCOMPLETE_CHECK_COUNT) {
+      throw new ProviderError(
+        'unavailable',
+        'A folder that may hold a missing message was refused',
+      );
+    }
+    await sync.runTransaction((transaction) =>
+      markUnlocatedMessagesGone(transaction, sync.account.id, this.lastCheckStartedAt),
+    );
+    if (await hasUnlocatedMessages(sync.db, sync.account.id)) this.fullCheckTime = 0;
+  }
+
   private async runBackgroundWork(): Promise<boolean> {
     const { sync } = this;
     const shouldPause = () => this.getIdleTimeMs() <= 0;
@@ -135,7 +156,7 @@ export class SyncCycle {
     if (scope) return true;
 
     if (await hasUnlocatedMessages(sync.db, sync.account.id)) {
-      this.fullCheckTime = 0;
+      await this.resolveUnlocatedMessages();
       return true;
     }
     if (!this.isQueueEmpty) return true;

@@ -1,12 +1,13 @@
 import { removeUnstorableCharacters, truncateText } from '@letterdone/core';
 import type { MessageRow } from '../../db/tables/mail-index';
 import type { ProviderMessage } from '../../providers/mail-provider';
-import type { SyncedAccount } from '../sync-context';
+import type { AccountSync } from '../sync-context';
 import { createFingerprint, createMessageId, type DiscoveryOrder } from './message-identity';
 
 const MAX_TEXT_LENGTH = 1000;
 /** At three UTF-8 bytes a code unit, this stays within PostgreSQL's limit on an index row. */
 const MAX_INDEXED_TEXT_LENGTH = 800;
+const MAX_CLOCK_SKEW_MS = 24 * 60 * 60_000;
 export const MAX_STORED_TIME_MS = Date.UTC(9999, 0);
 
 /** A message from the provider, and the row that it gets unless the index already has one. */
@@ -23,16 +24,22 @@ function toStorableDate(date: Date | null): Date | null {
   return date && date.getTime() >= 0 && date.getTime() <= MAX_STORED_TIME_MS ? date : null;
 }
 
+/** An import can copy a forged Date header into the arrival time, which would pin the message. */
+function getArrivalTime(reportedTime: Date | null, now: Date): Date {
+  const isPlausible = reportedTime && reportedTime.getTime() <= now.getTime() + MAX_CLOCK_SKEW_MS;
+  return isPlausible ? reportedTime : now;
+}
+
 /** Accepts any header values: a row that PostgreSQL rejects would fail its whole page. */
 export function createFoundMessage(
-  account: SyncedAccount,
+  { account, clock }: Pick<AccountSync, 'account' | 'clock'>,
   source: ProviderMessage,
   folderIds: string[],
   order: DiscoveryOrder,
 ): FoundMessage {
   const { headers, snippet } = source;
   const sentAt = toStorableDate(headers.sentAt);
-  const receivedAt = toStorableDate(source.receivedAt) ?? sentAt ?? new Date(0);
+  const receivedAt = getArrivalTime(toStorableDate(source.receivedAt) ?? sentAt, clock.now());
   const row: FoundMessage['row'] = {
     id: createMessageId(order),
     user_id: account.user_id,
