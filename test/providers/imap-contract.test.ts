@@ -3,7 +3,16 @@ import { isDovecotAvailable, startDovecot, startImapkit } from '../support/mail-
 import { describeProviderContract } from './contract';
 import { createImapFixture } from './imap-fixture';
 
-const PROVIDER_PROFILES = ['yahoo', 'icloud', 'zoho', 'yandex', 'coremail', 'exmail', 'proton'];
+const PROVIDER_PROFILES = [
+  'yahoo',
+  'icloud',
+  'zoho',
+  'yandex',
+  'coremail',
+  'exmail',
+  'proton',
+  'gmail',
+];
 
 function describeContractOn(startServer) {
   let server;

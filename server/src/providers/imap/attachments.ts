@@ -4,7 +4,7 @@ import type { AttachmentContent } from '../mail-provider';
 import { ProviderError } from '../provider-error';
 import { describeAttachment, listBodyParts, type BodyPart } from './body-structure';
 import { fetchRow } from './fetch-rows';
-import type { ImapConnection } from './imap-connection';
+import { INTERACTIVE, type ImapConnection } from './imap-connection';
 import { parseProviderId, type MessageLocation } from './message-ids';
 
 const CHUNK_BYTES = 1024 * 1024;
@@ -22,7 +22,7 @@ function createTransferDecoder(encoding = '7bit'): Transform {
 async function* fetchChunks(connection: ImapConnection, location: MessageLocation, part: BodyPart) {
   for (let start = 0; ; start += CHUNK_BYTES) {
     const query = { bodyParts: [{ key: part.section, start, maxLength: CHUNK_BYTES }] };
-    const row = await connection.run((client) => fetchRow(client, location, query));
+    const row = await connection.run((client) => fetchRow(client, location, query), INTERACTIVE);
     if (!row) throw new ProviderError('unavailable', 'The message was moved during the download');
     const chunk = row.bodyParts?.get(part.section) || Buffer.alloc(0);
     yield chunk;
@@ -37,7 +37,10 @@ export async function openAttachment(
   attachmentId: string,
 ): Promise<AttachmentContent | null> {
   const location = parseProviderId(providerId);
-  const row = await connection.run((client) => fetchRow(client, location, { bodyStructure: true }));
+  const row = await connection.run(
+    (client) => fetchRow(client, location, { bodyStructure: true }),
+    INTERACTIVE,
+  );
   const part = listBodyParts(row?.bodyStructure).find(({ section }) => section === attachmentId);
   if (!part) return null;
 

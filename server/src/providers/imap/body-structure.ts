@@ -40,12 +40,20 @@ function getRole(node: MessageStructureObject, parentType: string | undefined): 
   return 'attachment';
 }
 
-export function listBodyParts(node?: MessageStructureObject, parentType?: string): BodyPart[] {
-  if (!node) return [];
+function listLeaves(node: MessageStructureObject, parentType?: string): BodyPart[] {
   if (isMultipart(node)) {
-    return (node.childNodes ?? []).flatMap((child) => listBodyParts(child, node.type));
+    return (node.childNodes ?? []).flatMap((child) => listLeaves(child, node.type));
   }
   return [{ section: getContentSection(node.part), role: getRole(node, parentType), node }];
+}
+
+export function listBodyParts(structure: MessageStructureObject | undefined): BodyPart[] {
+  const parts = structure ? listLeaves(structure) : [];
+  if (parts.some(({ role, node }) => role === 'text' && node.type === 'text/html')) return parts;
+  // Only HTML can show an image inline.
+  return parts.map((part) =>
+    part.role === 'inlineImage' ? { ...part, role: 'attachment' } : part,
+  );
 }
 
 export function hasAttachments(structure: MessageStructureObject | undefined): boolean {

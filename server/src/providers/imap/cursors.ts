@@ -34,7 +34,7 @@ export function unpackUids(packedUids: string): number[] {
 
 export function formatChangeCursor(
   { uidValidity, uidNext, highestModseq }: Omit<ChangeCursor, 'messageCount' | 'packedState'>,
-  { uids, unreadUids, deletedUids }: FolderState,
+  { uids, unreadUids, hiddenUids }: FolderState,
 ): string {
   const packSubset = (subset: Set<number>) => packUids([...subset].filter((uid) => uids.has(uid)));
   const cursor: ChangeCursor = {
@@ -45,7 +45,7 @@ export function formatChangeCursor(
     packedState: {
       uids: packUids(uids),
       unreadUids: packSubset(unreadUids),
-      deletedUids: packSubset(deletedUids),
+      hiddenUids: packSubset(hiddenUids),
     },
   };
   return JSON.stringify(cursor);
@@ -59,7 +59,7 @@ export function unpackState({ packedState }: ChangeCursor): FolderState {
   return {
     uids: new Set(unpackUids(packedState.uids)),
     unreadUids: new Set(unpackUids(packedState.unreadUids)),
-    deletedUids: new Set(unpackUids(packedState.deletedUids)),
+    hiddenUids: new Set(unpackUids(packedState.hiddenUids)),
   };
 }
 

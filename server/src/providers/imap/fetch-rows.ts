@@ -21,12 +21,30 @@ async function fetchMergedRows(client: ImapFlow, uids: number[], query: FetchQue
   return [...rowsByUid.values()];
 }
 
+/** Servers report a damaged message with a bare NO, or with NO [SERVERBUG]. */
 function isRefusal(error: unknown): boolean {
-  const isAnsweredWithNo = (error as ImapFlowError).responseStatus === 'NO';
-  return isAnsweredWithNo && toProviderError(error).kind === 'refused';
+  const { responseStatus, serverResponseCode } = error as ImapFlowError;
+  if (responseStatus !== 'NO') return false;
+  return serverResponseCode === 'SERVERBUG' || toProviderError(error).kind === 'refused';
 }
 
-/** One row for each of `uids` that the selected folder can deliver, highest UID first. */
+/** Requests less and less of a damaged message, so that it still gets a row. */
+async function fetchDamagedRows(client: ImapFlow, uids: number[], { headers }: FetchQueryObject) {
+  const metadataQuery = { flags: true, internalDate: true };
+  for (const query of [{ ...metadataQuery, headers }, metadataQuery]) {
+    try {
+      return await fetchMergedRows(client, uids, query);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+    }
+  }
+  throw new ProviderError('unavailable', 'FETCH was refused even for FLAGS and INTERNALDATE');
+}
+
+/**
+ * One row for each of `uids` in the selected folder, highest UID first. The row of a damaged
+ * message can lack everything but its flags and date.
+ */
 export async function fetchRows(
   client: ImapFlow,
   uids: number[],
@@ -34,7 +52,7 @@ export async function fetchRows(
 ): Promise<FetchMessageObject[]> {
   let unreadableCount = 0;
 
-  // A server refuses a whole FETCH over one damaged message. Bisection leaves out only that one.
+  // A server refuses a whole FETCH over one damaged message. Bisection finds that one.
   async function fetchReadableRows(batch: number[]): Promise<FetchMessageObject[]> {
     try {
       return await fetchMergedRows(client, batch, query);
@@ -47,7 +65,8 @@ export async function fetchRows(
       return firstRows.concat(await fetchReadableRows(batch.slice(middleIndex)));
     }
     unreadableCount += 1;
-    if (unreadableCount <= MAX_UNREADABLE_MESSAGE_COUNT) return [];
+    if (unreadableCount <= MAX_UNREADABLE_MESSAGE_COUNT)
+      return fetchDamagedRows(client, batch, query);
     throw new ProviderError('unavailable', `FETCH was refused for ${unreadableCount} messages`);
   }
 

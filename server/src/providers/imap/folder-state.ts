@@ -6,16 +6,20 @@ import { runCheckedCommand } from './imap-errors';
 export interface FolderState {
   uids: Set<number>;
   unreadUids: Set<number>;
-  deletedUids: Set<number>;
+  /** Flagged \Deleted, or in Gmail's All Mail without being archived. */
+  hiddenUids: Set<number>;
 }
+
+const GMAIL_UNARCHIVED_QUERY: SearchObject = {
+  or: [{ deleted: true }, { gmraw: 'in:inbox' }, { gmraw: 'in:sent' }, { gmraw: 'in:drafts' }],
+};
 
 export function createEmptyState(): FolderState {
-  return { uids: new Set(), unreadUids: new Set(), deletedUids: new Set() };
+  return { uids: new Set(), unreadUids: new Set(), hiddenUids: new Set() };
 }
 
-/** Messages flagged \Deleted stay in their folder but are left out of lists. */
 export function isListed(state: FolderState, uid: number): boolean {
-  return state.uids.has(uid) && !state.deletedUids.has(uid);
+  return state.uids.has(uid) && !state.hiddenUids.has(uid);
 }
 
 /** Highest UID first. */
@@ -55,10 +59,11 @@ export async function searchFolderState(
 ): Promise<FolderState> {
   if (folder.messageCount === 0) return createEmptyState();
   const newUids = await searchNewUids(client, previous.uids);
+  const hiddenQuery = folder.isGmailArchive ? GMAIL_UNARCHIVED_QUERY : { deleted: true };
   return {
     uids: await confirmUids(client, folder, [...previous.uids, ...newUids]),
     unreadUids: new Set(await searchUids(client, { seen: false })),
-    deletedUids: new Set(await searchUids(client, { deleted: true })),
+    hiddenUids: new Set(await searchUids(client, hiddenQuery)),
   };
 }
 
@@ -78,14 +83,14 @@ export async function fetchFolderStateSince(
   if (folder.messageCount === 0) return { state: createEmptyState(), modifiedUids };
 
   const unreadUids = new Set(previous.unreadUids);
-  const deletedUids = new Set(previous.deletedUids);
+  const hiddenUids = new Set(previous.hiddenUids);
   const options = { uid: true, changedSince: BigInt(modseq) };
   for await (const { uid, flags } of client.fetch('1:*', { flags: true }, options)) {
     if (!uid || !flags) continue;
     modifiedUids.add(uid);
     setMembership(unreadUids, uid, !flags.has('\\Seen'));
-    setMembership(deletedUids, uid, flags.has('\\Deleted'));
+    setMembership(hiddenUids, uid, flags.has('\\Deleted'));
   }
   const uids = await confirmUids(client, folder, [...previous.uids, ...modifiedUids]);
-  return { state: { uids, unreadUids, deletedUids }, modifiedUids };
+  return { state: { uids, unreadUids, hiddenUids }, modifiedUids };
 }

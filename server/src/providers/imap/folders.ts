@@ -11,6 +11,7 @@ export interface SelectedFolder extends FolderIdentity {
   uidNext: number | null;
   /** Null without CONDSTORE (RFC 7162). */
   highestModseq: string | null;
+  isGmailArchive: boolean;
 }
 
 /** imapflow gives each use to one folder: by SPECIAL-USE attribute, else by localized name. */
@@ -23,6 +24,12 @@ const ROLE_BY_SPECIAL_USE: Record<string, FolderRole> = {
   '\\Trash': 'trash',
 };
 
+const GMAIL_ROLE_BY_SPECIAL_USE: Record<string, FolderRole | null> = {
+  ...ROLE_BY_SPECIAL_USE,
+  '\\All': 'archive',
+  '\\Archive': null,
+};
+
 /** A writable selection clears \Recent, which on a Maildir renames files and forces a rescan. */
 const READ_ONLY = { readOnly: true };
 
@@ -30,6 +37,11 @@ const UNSELECTABLE_ATTRIBUTES = ['\\noselect', '\\nonexistent'];
 /** These folders are views of messages that are stored in other folders. */
 const VIRTUAL_ATTRIBUTES = ['\\all', '\\flagged', '\\important'];
 const OMITTED_ATTRIBUTES = new Set([...UNSELECTABLE_ATTRIBUTES, ...VIRTUAL_ATTRIBUTES]);
+
+/** On Gmail, archived mail is the part of All Mail that is in no other system folder. */
+function isGmailArchive(client: ImapFlow, { specialUse }: { specialUse?: string }): boolean {
+  return specialUse === '\\All' && client.capabilities.has('X-GM-EXT-1');
+}
 
 function isStorageFolder({ flags }: ListResponse): boolean {
   return ![...flags].some((attribute) => OMITTED_ATTRIBUTES.has(attribute.toLowerCase()));
@@ -48,13 +60,19 @@ function removePrefix(text: string, prefix: string): string {
 
 function toProviderFolders(client: ImapFlow, entries: ListResponse[]): ProviderFolder[] {
   const parentPrefix = [...getUserFolderParents(entries), ''].join('/');
-  return entries.filter(isStorageFolder).map(({ path, delimiter, specialUse = '' }) => {
+  const listedEntries = entries.filter(
+    (entry) => isStorageFolder(entry) || isGmailArchive(client, entry),
+  );
+  const roles = client.capabilities.has('X-GM-EXT-1')
+    ? GMAIL_ROLE_BY_SPECIAL_USE
+    : ROLE_BY_SPECIAL_USE;
+  return listedEntries.map(({ path, delimiter, specialUse = '' }) => {
     const relativePath = removePrefix(path, client.namespace?.prefix ?? '');
     const fullName = delimiter ? relativePath.replaceAll(delimiter, '/') : relativePath;
     return {
       providerId: path,
       name: removePrefix(fullName, parentPrefix),
-      role: ROLE_BY_SPECIAL_USE[specialUse] ?? null,
+      role: roles[specialUse] ?? null,
     };
   });
 }
@@ -96,13 +114,19 @@ export async function selectFolder(
 ): Promise<SelectedFolder> {
   const mailbox = await client.mailboxOpen(path, options);
   const { uidValidity, uidNext, exists, highestModseq, noModseq } = mailbox;
-  const hasModseq = client.enabled.has('CONDSTORE') && !noModseq && highestModseq;
+  // Archiving changes no flag in All Mail, so that folder is always searched.
+  const hasModseq =
+    client.enabled.has('CONDSTORE') &&
+    !noModseq &&
+    highestModseq &&
+    !isGmailArchive(client, mailbox);
   return {
     path,
     uidValidity: String(uidValidity),
     messageCount: exists,
     uidNext: uidNext ?? null,
     highestModseq: hasModseq ? String(highestModseq) : null,
+    isGmailArchive: isGmailArchive(client, mailbox),
   };
 }
 

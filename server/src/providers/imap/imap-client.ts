@@ -14,8 +14,8 @@ const BASE_OPTIONS: ImapFlowOptions = {
   uidOnly: 'auto',
   connectionTimeout: 10_000,
   greetingTimeout: 10_000,
-  // Fails a stalled command, and also closes a connection that has been unused this long.
-  socketTimeout: 120_000,
+  // Closes a connection that has been unused for this long.
+  socketTimeout: 5 * 60_000,
   // The defaults are gigabytes, and the user chooses the server.
   maxLineLength: 16 * MEBIBYTE,
   maxLiteralSize: 48 * MEBIBYTE,
@@ -59,4 +59,11 @@ export async function connectImapClient(client: ImapFlow, signal: AbortSignal): 
     client.close();
     throw error;
   }
+}
+
+/** IMAP4rev2 includes these extensions, so its servers need not list them (RFC 9051, appendix E). */
+export function hasExtension(client: ImapFlow, name: 'IDLE' | 'MOVE' | 'UIDPLUS'): boolean {
+  const { capabilities, enabled } = client;
+  const isOnlyRev2 = capabilities.has('IMAP4rev2') && !capabilities.has('IMAP4rev1');
+  return capabilities.has(name) || enabled.has('IMAP4REV2') || isOnlyRev2;
 }

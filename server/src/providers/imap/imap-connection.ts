@@ -5,6 +5,31 @@ import { toProviderError } from './imap-errors';
 
 type Operation<Result> = (client: ImapFlow) => Promise<Result>;
 
+const DEFAULT_STALL_TIMEOUT_SECONDS = 90;
+
+/** For an operation that a user waits for: it leaves time to reconnect within the app's 15 s. */
+export const INTERACTIVE = { stallTimeoutSeconds: 9 };
+
+/** Closes the client once `operation` has received no byte for `timeoutSeconds`. */
+function addStallTimeout<Result>(
+  operation: Operation<Result>,
+  timeoutSeconds: number,
+): Operation<Result> {
+  return async (client) => {
+    let silentSeconds = 0;
+    const timer = setInterval(() => {
+      const receivedBytes = client.stats(true).received;
+      silentSeconds = receivedBytes > 0 ? 0 : silentSeconds + 1;
+      if (silentSeconds >= timeoutSeconds) client.close();
+    }, 1000);
+    try {
+      return await operation(client);
+    } finally {
+      clearInterval(timer);
+    }
+  };
+}
+
 /** One connection that opens on demand, runs one operation at a time and closes when idle. */
 export class ImapConnection {
   private readonly createClient: ImapClientFactory;
@@ -18,9 +43,12 @@ export class ImapConnection {
   }
 
   /** Rejects with a ProviderError. `operation` runs again if a reused connection turns out dead. */
-  async run<Result>(operation: Operation<Result>): Promise<Result> {
+  async run<Result>(
+    operation: Operation<Result>,
+    { stallTimeoutSeconds = DEFAULT_STALL_TIMEOUT_SECONDS } = {},
+  ): Promise<Result> {
     try {
-      return await this.runWithReconnect(operation);
+      return await this.runWithReconnect(addStallTimeout(operation, stallTimeoutSeconds));
     } catch (error) {
       throw toProviderError(error);
     }

@@ -2,8 +2,8 @@ import type { MailProvider } from '../mail-provider';
 import { openAttachment } from './attachments';
 import { fetchMessage } from './fetch-message';
 import { createFolder, listFolders } from './folders';
-import { createImapClient, type ImapClientFactory } from './imap-client';
-import { ImapConnection } from './imap-connection';
+import { createImapClient, hasExtension, type ImapClientFactory } from './imap-client';
+import { ImapConnection, INTERACTIVE } from './imap-connection';
 import type { ImapLogin } from './imap-login';
 import { startInboxWatcher } from './inbox-watcher';
 import { listChanges } from './list-changes';
@@ -39,7 +39,8 @@ export function createImapProvider(login: ImapLogin, resolveHost: HostResolver):
       const previews = await this.fetchPreviews(providerIds);
       return new Map([...previews].map(([providerId, { snippet }]) => [providerId, snippet]));
     },
-    fetchMessage: (providerId) => connection.run((client) => fetchMessage(client, providerId)),
+    fetchMessage: (providerId) =>
+      connection.run((client) => fetchMessage(client, providerId), INTERACTIVE),
     openAttachment: (providerId, attachmentId) =>
       openAttachment(connection, providerId, attachmentId),
     setUnread: (providerIds, unread) =>
@@ -51,8 +52,10 @@ export function createImapProvider(login: ImapLogin, resolveHost: HostResolver):
       watchController?.abort();
       watchController = new AbortController();
       const { signal } = watchController;
-      const capabilities = await connection.run((client) => Promise.resolve(client.capabilities));
-      if (!capabilities.has('IDLE')) return false;
+      const canIdle = await connection.run((client) =>
+        Promise.resolve(hasExtension(client, 'IDLE')),
+      );
+      if (!canIdle) return false;
       await startInboxWatcher({
         createClient,
         signal,

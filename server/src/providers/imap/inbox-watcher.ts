@@ -11,7 +11,6 @@ const IDLE_OPTIONS: ImapFlowOptions = {
   autoIdleDelay: 1,
   // Restarting IDLE keeps NAT mappings alive and detects a dead socket.
   maxIdleTime: 4 * 60_000,
-  socketTimeout: 5 * 60_000,
 };
 
 interface InboxWatcherOptions {

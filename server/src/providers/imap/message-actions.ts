@@ -1,6 +1,7 @@
 import type { CopyResponseObject, ImapFlow } from 'imapflow';
 import { filterExistingUids } from './fetch-rows';
 import { selectKnownFolder } from './folders';
+import { hasExtension } from './imap-client';
 import { runCheckedCommand } from './imap-errors';
 import { formatProviderId, groupByFolder, toSequenceSets, type MessageGroup } from './message-ids';
 
@@ -37,7 +38,7 @@ async function moveSequenceSet(
   targetPath: string,
 ): Promise<CopyResponseObject> {
   const options = { uid: true };
-  if (client.capabilities.has('MOVE') || client.capabilities.has('UIDPLUS')) {
+  if (hasExtension(client, 'MOVE') || hasExtension(client, 'UIDPLUS')) {
     return runCheckedCommand(client, () => client.messageMove(sequenceSet, targetPath, options));
   }
   // Here messageMove would send a plain EXPUNGE, which also destroys the messages that other

@@ -51,8 +51,8 @@ export async function fetchSummaries(
   // BODYSTRUCTURE can make the server read each whole message, so it waits for the snippet.
   const query = { ...SUMMARY_QUERY, bodyStructure: withSnippets };
   const fetchedRows = await fetchRows(client, group.uids, query);
-  // A row without headers is an unsolicited flag update.
-  const rows = fetchedRows.filter((row) => 'headers' in row && !row.flags?.has('\\Deleted'));
+  // A row without a date is an unsolicited flag update.
+  const rows = fetchedRows.filter((row) => 'internalDate' in row && !row.flags?.has('\\Deleted'));
   const snippetsByUid = withSnippets ? await fetchRowSnippets(client, rows) : undefined;
   return rows.map((row) => toProviderMessage(group, row, snippetsByUid?.get(row.uid) ?? null));
 }
