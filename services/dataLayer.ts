@@ -3,7 +3,8 @@ import { retryUnsavedWrites } from '../store/deviceStorage';
 import { subscribeToExternalChanges } from '../store/externalChanges';
 import { getSessionToken, useSessionStore } from '../store/session';
 import { SESSION_KEY } from '../store/storageKeys';
-import { reloadStorageKey } from '../store/userStores';
+import { registerUserStore, reloadStorageKey } from '../store/userStores';
+import { hideToast } from '../utils/toast';
 import type { Backend } from './backend';
 import { backgroundLoops } from './backgroundLoops';
 import { trimFileCache } from './fileStore';
@@ -12,6 +13,9 @@ import { startQueryPersistence } from './queryPersistence';
 import { restoreClockOffset } from './serverClock';
 import { restoreSession } from './session';
 import { startStorageFailureReports } from './storageFailure';
+
+// A toast's Undo would otherwise write one user's data into the next user's stores.
+registerUserStore({ reset: hideToast });
 
 /** Runs the background loops for the duration of each session, until unsubscribed. */
 function startBackgroundLoops(backend: Backend): () => void {
