@@ -195,10 +195,10 @@ describe('provider failures', () => {
       unreadableId ??= page.messages[0].providerId;
       return { ...page, messages: page.messages.map((message) => ({ ...message, snippet: null })) };
     };
-    overrides.fetchSnippets = (provider, providerIds) =>
+    overrides.fetchPreviews = (provider, providerIds) =>
       providerIds.includes(unreadableId)
         ? rejectWith('unavailable')()
-        : provider.fetchSnippets(providerIds);
+        : provider.fetchPreviews(providerIds);
     await createAccount([{}, {}]);
     expect(await listMessages(client)).toMatchObject([{ snippet: '' }, { snippet: 'Test body' }]);
   });

@@ -4,7 +4,7 @@ import { findScopeToList, listScopePages } from './backfill';
 import { checkAllFolders, checkInbox } from './check-account';
 import { addJitter, getErrorKind } from './retry-policy';
 import { runPendingActions } from './run-actions';
-import { fillSnippets } from './snippets';
+import { fillPreviews } from './previews';
 import { hasUnlocatedMessages, markUnlocatedMessagesGone } from './store/presence';
 import type { AccountSync } from './sync-context';
 
@@ -161,9 +161,9 @@ export class SyncCycle {
     }
     if (!this.isQueueEmpty) return true;
 
-    const hasMoreSnippets = await fillSnippets(sync, shouldPause);
+    const hasMorePreviews = await fillPreviews(sync, shouldPause);
     if (!this.isSuccessRecorded) await recordSyncSuccess(sync, this.requestNumber);
     this.isSuccessRecorded = true;
-    return hasMoreSnippets;
+    return hasMorePreviews;
   }
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { MailProvider } from '../providers/mail-provider';
+import type { MailProvider, MessagePreview } from '../providers/mail-provider';
 import { getErrorKind } from './retry-policy';
 import { incrementRevision } from './store/folder-entries';
 import { toStorableText } from './store/message-rows';
@@ -10,12 +10,12 @@ const BATCH_SIZE = 200;
 const MAX_BATCH_COUNT = 5;
 
 /** Bisects a failing batch, so that a message that the provider cannot read blocks no other. */
-async function fetchReadableSnippets(
+async function fetchReadablePreviews(
   provider: MailProvider,
   providerIds: string[],
-): Promise<Map<string, string>> {
+): Promise<Map<string, MessagePreview>> {
   try {
-    return await provider.fetchSnippets(providerIds);
+    return await provider.fetchPreviews(providerIds);
   } catch (error) {
     if (getErrorKind(error) === 'refused') return new Map();
     if (getErrorKind(error) !== 'unavailable') throw error;
@@ -25,16 +25,16 @@ async function fetchReadableSnippets(
   if (providerIds.length === 1) return new Map();
   const middleIndex = Math.ceil(providerIds.length / 2);
   return new Map([
-    ...(await fetchReadableSnippets(provider, providerIds.slice(0, middleIndex))),
-    ...(await fetchReadableSnippets(provider, providerIds.slice(middleIndex))),
+    ...(await fetchReadablePreviews(provider, providerIds.slice(0, middleIndex))),
+    ...(await fetchReadablePreviews(provider, providerIds.slice(middleIndex))),
   ]);
 }
 
 /** Returns the number of messages. One without a result gets an empty snippet, and no retry. */
-async function fillSnippetBatch(sync: AccountSync): Promise<number> {
+async function fillPreviewBatch(sync: AccountSync): Promise<number> {
   const rows = await sync.db
     .selectFrom('messages')
-    .select(['id', 'provider_id'])
+    .select(['id', 'provider_id', 'has_attachments'])
     .where('account_id', '=', sync.account.id)
     .where('snippet', 'is', null)
     .where('presence', '=', 'present')
@@ -45,29 +45,36 @@ async function fillSnippetBatch(sync: AccountSync): Promise<number> {
   if (rows.length === 0) return 0;
 
   const providerIds = rows.map((row) => row.provider_id);
-  const snippets = await fetchReadableSnippets(sync.provider, providerIds);
-  const fetchedRows = rows.map(({ id, provider_id }) => ({
+  const previews = await fetchReadablePreviews(sync.provider, providerIds);
+  const fetchedRows = rows.map(({ id, provider_id, has_attachments }) => ({
     id,
-    snippet: toStorableText(snippets.get(provider_id) ?? ''),
+    snippet: toStorableText(previews.get(provider_id)?.snippet ?? ''),
+    has_attachments: previews.get(provider_id)?.hasAttachments ?? has_attachments,
   }));
   await sync.runTransaction(async (transaction) => {
     await sql`
-      update messages set snippet = fetched.snippet
-      from ${toRecordset('messages', fetchedRows)} as fetched
-      where messages.id = fetched.id
+      with updated as (
+        update messages set snippet = fetched.snippet, has_attachments = fetched.has_attachments
+        from ${toRecordset('messages', fetchedRows)} as fetched
+        where messages.id = fetched.id
+        returning messages.id, messages.has_attachments
+      )
+      update folder_entries as entry set has_attachments = updated.has_attachments
+      from updated
+      where entry.message_id = updated.id and entry.has_attachments <> updated.has_attachments
     `.execute(transaction);
     await incrementRevision(transaction, sync.account.id);
   });
   return rows.length;
 }
 
-/** Fetches the newest snippets that listings left out. Returns whether more may remain. */
-export async function fillSnippets(
+/** Fetches the snippets and attachment flags that listings left out. Returns whether more may remain. */
+export async function fillPreviews(
   sync: AccountSync,
   shouldPause: () => boolean,
 ): Promise<boolean> {
   for (let batchIndex = 0; batchIndex < MAX_BATCH_COUNT; batchIndex++) {
-    if ((await fillSnippetBatch(sync)) < BATCH_SIZE) return false;
+    if ((await fillPreviewBatch(sync)) < BATCH_SIZE) return false;
     if (shouldPause()) break;
   }
   return true;
