@@ -84,8 +84,6 @@ export interface MailProvider {
   fetchHeaders(providerIds: string[]): Promise<ProviderMessage[]>;
   /** Previews by provider id. A message that is gone is left out. */
   fetchPreviews(providerIds: string[]): Promise<Map<string, MessagePreview>>;
-  /** Snippets by provider id. A message that is gone is left out. */
-  fetchSnippets(providerIds: string[]): Promise<Map<string, string>>;
   /** Null where the message is gone. Never marks it read. */
   fetchMessage(providerId: string): Promise<FetchedMessage | null>;
   /** For an id in `detachedAttachments`. Null where the message or the attachment does not exist. */

@@ -35,10 +35,6 @@ export function createImapProvider(login: ImapLogin, resolveHost: HostResolver):
       connection.run((client) => listChanges(client, requirePath(path), cursor)),
     fetchHeaders: (providerIds) => connection.run((client) => fetchHeaders(client, providerIds)),
     fetchPreviews: (providerIds) => connection.run((client) => fetchPreviews(client, providerIds)),
-    async fetchSnippets(providerIds) {
-      const previews = await this.fetchPreviews(providerIds);
-      return new Map([...previews].map(([providerId, { snippet }]) => [providerId, snippet]));
-    },
     fetchMessage: (providerId) =>
       connection.run((client) => fetchMessage(client, providerId), INTERACTIVE),
     openAttachment: (providerId, attachmentId) =>
