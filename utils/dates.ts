@@ -3,7 +3,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { i18n } from '../locales';
 
 const FORMAT_OPTIONS = {
-  time: { timeStyle: 'short' },
+  time: { hour: 'numeric', minute: '2-digit' },
   weekday: { weekday: 'short' },
   dayMonth: { day: 'numeric', month: 'short' },
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
@@ -14,18 +14,24 @@ type FormatName = keyof typeof FORMAT_OPTIONS;
 // Constructing a formatter is too slow to repeat for each row of a list.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+function getClockOptions(): Intl.DateTimeFormatOptions {
+  const { uses24hourClock } = getCalendars()[0];
+  if (uses24hourClock === null) return {};
+  return uses24hourClock ? { hourCycle: 'h23', hour: '2-digit' } : { hourCycle: 'h12' };
+}
+
 /** Uses the device's variant of the app's language, such as en-GB, and its 24-hour setting. */
 function createFormatter(formatName: FormatName): Intl.DateTimeFormat {
   const deviceLocale = getLocales().find(({ languageCode }) => languageCode === i18n.language);
-  const uses24HourClock = getCalendars()[0].uses24hourClock ?? undefined;
   return new Intl.DateTimeFormat(deviceLocale?.languageTag ?? i18n.language, {
     ...FORMAT_OPTIONS[formatName],
-    ...(uses24HourClock !== undefined && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
+    ...(formatName === 'time' && getClockOptions()),
   });
 }
 
 function applyFormat(formatName: FormatName, date: DateInput): string {
-  const cacheKey = `${i18n.language}:${formatName}`;
+  // A formatter keeps the time zone that it was created in.
+  const cacheKey = `${i18n.language}:${formatName}:${new Date().getTimezoneOffset()}`;
   const formatter = formatters.get(cacheKey) ?? createFormatter(formatName);
   formatters.set(cacheKey, formatter);
   // dayjs reads a bare date as local midnight, whereas Date reads it as UTC.
