@@ -22,11 +22,14 @@ import { MAIL_QUERY_KEY } from './queryKeys';
 
 /** Resolves to whether the server accepted `action`. Rejects when a retry may succeed. */
 async function sendAction(backend: Backend, action: PendingMailAction): Promise<boolean> {
+  const body = createActionRequest(action.id, action);
   try {
-    await backend.applyMessageAction({ body: createActionRequest(action.id, action) });
+    await backend.applyMessageAction({ body });
     return true;
   } catch (error) {
     if (!isPermanentRefusal(error)) throw error;
+    // The message was deleted elsewhere, so there is nothing left to change or to report.
+    if (error.code === 'not_found' && body.messageIds.length === 1) return true;
     showToast({
       tone: 'error',
       title: i18n.t('mail:actionFailed.title', { count: action.rows.length }),

@@ -1,4 +1,4 @@
-import type { MailStatus } from '@letterdone/core';
+import type { MailAccount, MailStatus } from '@letterdone/core';
 import { focusManager } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
 import { i18n } from '../locales';
@@ -26,6 +26,15 @@ function reportFailedActions(failedActions: MailStatus['failedActions']): void {
     title: i18n.t('mail:actionFailed.title', { count }),
     message: i18n.t('mail:actionFailed.rolledBack'),
   });
+}
+
+function reportFailedAccounts(accountIds: string[]): void {
+  const accounts = queryClient.getQueryData<MailAccount[]>(ACCOUNTS_QUERY_KEY) ?? [];
+  const names = accounts
+    .filter(({ id }) => accountIds.includes(id))
+    .map((account) => account.displayName);
+  if (names.length === 0) return;
+  showToast({ tone: 'error', title: i18n.t('mail:refreshFailed', { accounts: names.join(', ') }) });
 }
 
 /** Refetches the mail queries that a screen observes, and marks the others stale. */
@@ -61,7 +70,8 @@ export const mailStatusLoop = createBackgroundLoop(async ({ backend, signal }) =
 /** Sends the pending actions, has the server check every account, and loads the result. */
 export async function refreshMail(backend: Backend): Promise<void> {
   await mailActionLoop.requestRun();
-  await backend.syncAccounts();
+  const { failedAccounts = [] } = await backend.syncAccounts();
   useMailRevisionStore.setState({ revision: null });
   await mailStatusLoop.requestRun();
+  reportFailedAccounts(failedAccounts);
 }

@@ -41,7 +41,10 @@ export function MailFrame({ label, ...content }: MailFrameProps) {
   };
 
   return (
-    <View style={{ height: Math.min(contentHeight ?? INITIAL_HEIGHT, MAX_HEIGHT) }}>
+    <View
+      testID="mail-frame"
+      style={{ height: Math.min(contentHeight ?? INITIAL_HEIGHT, MAX_HEIGHT) }}
+    >
       <WebView
         source={{ html: mailDocument }}
         accessibilityLabel={label}

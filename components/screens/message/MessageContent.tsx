@@ -18,19 +18,17 @@ export function MessageContent({ header }: MessageContentProps) {
   const { data: body, error, refetch } = useMessageBody(header.id);
 
   if (!body) {
+    const retry = { label: t('common:tryAgain'), onPress: () => void refetch() };
     return (
-      <Panel className="gap-4 p-4">
-        {header.snippet ? <AppText className="text-secondary">{header.snippet}…</AppText> : null}
-        {error ? (
-          <Banner
-            tone="warning"
-            {...getErrorText(error)}
-            action={{ label: t('common:tryAgain'), onPress: () => void refetch() }}
-          />
-        ) : (
-          <Spinner />
-        )}
-      </Panel>
+      <>
+        {error && <Banner tone="warning" {...getErrorText(error)} action={retry} />}
+        {header.snippet ? (
+          <Panel className="p-4">
+            <AppText className="leading-6 text-secondary">{header.snippet} …</AppText>
+          </Panel>
+        ) : null}
+        {!error && <Spinner />}
+      </>
     );
   }
   return (

@@ -1,8 +1,10 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { splitLinks } from '../../../utils/links';
+import { Pressable, View } from 'react-native';
 import { openExternalLink } from '../../../services/externalLinks';
-import { AppText, Panel } from '../../ui';
+import { splitLinks } from '../../../utils/links';
+import { splitQuotation } from '../../../utils/quotations';
+import { AppText, Icon, mergeClasses, Panel } from '../../ui';
 
 interface PlainBodyProps {
   text: string;
@@ -10,26 +12,59 @@ interface PlainBodyProps {
 
 export function PlainBody({ text }: PlainBodyProps) {
   const { t } = useTranslation('mail');
-  const segments = useMemo(() => splitLinks(text.trim()), [text]);
+  const { ownText, quotation } = useMemo(() => splitQuotation(text), [text]);
+  const [isQuotationShown, setIsQuotationShown] = useState(false);
+
   return (
     <Panel className="p-4">
-      <AppText selectable className="leading-6">
-        {segments.length === 0 && <AppText className="text-muted">{t('message.noText')}</AppText>}
-        {segments.map(({ text: segmentText, url }, index) =>
-          url ? (
-            <AppText
-              key={index}
-              role="link"
-              className="leading-6 text-accent underline"
-              onPress={() => openExternalLink(url)}
-            >
-              {segmentText}
-            </AppText>
-          ) : (
-            segmentText
-          ),
-        )}
-      </AppText>
+      {ownText ? (
+        <LinkedText text={ownText} />
+      ) : (
+        <AppText className="text-muted">{t('message.noText')}</AppText>
+      )}
+      {quotation ? (
+        <Pressable
+          role="button"
+          aria-expanded={isQuotationShown}
+          className="-mb-3 min-h-11 flex-row items-center gap-1 self-start active:opacity-60"
+          onPress={() => setIsQuotationShown(!isQuotationShown)}
+        >
+          <Icon name={isQuotationShown ? 'caret-down' : 'caret-forward'} size={12} />
+          <AppText className="font-medium text-sm text-muted">{t('message.quotedText')}</AppText>
+        </Pressable>
+      ) : null}
+      {isQuotationShown && (
+        <View className="mt-3 border-l-2 border-outline pl-3">
+          <LinkedText text={quotation} className="text-secondary" />
+        </View>
+      )}
     </Panel>
+  );
+}
+
+interface LinkedTextProps {
+  text: string;
+  className?: string;
+}
+
+function LinkedText({ text, className }: LinkedTextProps) {
+  const segments = useMemo(() => splitLinks(text), [text]);
+  return (
+    <AppText selectable className={mergeClasses('leading-6', className)}>
+      {segments.map(({ text: segmentText, url }, index) =>
+        url ? (
+          <AppText
+            key={index}
+            role="link"
+            className="leading-6 text-accent underline"
+            onPress={() => openExternalLink(url)}
+          >
+            {segmentText}
+          </AppText>
+        ) : (
+          segmentText
+        ),
+      )}
+    </AppText>
   );
 }

@@ -1,0 +1,217 @@
+import fc from 'fast-check';
+import { sanitizeFileName } from '../../utils/files';
+import { splitLinks } from '../../utils/links';
+import { applyActionToUnreadCounts, invertAction } from '../../utils/mailActions';
+import { compareNewestFirst } from '../../utils/messageFilter';
+import { applyActionToPages, findDueCursor, listRows, mergePage } from '../../utils/messagePages';
+import { getInitials } from '../../utils/people';
+import { splitQuotation } from '../../utils/quotations';
+import { createHeader } from '../support/message-header';
+
+fc.configureGlobal({ seed: 1, numRuns: 200 });
+
+const INBOX = { folder: 'inbox' };
+const WHOLE_LIST = { startIndex: 0, endIndex: Infinity };
+
+const headerArbitrary = fc
+  .record({ id: fc.uuid(), second: fc.nat(30), unread: fc.boolean() })
+  .map(({ second, ...fields }) =>
+    createHeader({ ...fields, receivedAt: new Date(second * 1000).toISOString() }),
+  );
+const mailboxArbitrary = fc
+  .uniqueArray(headerArbitrary, { selector: ({ id }) => id, maxLength: 40, size: 'max' })
+  .map((rows) => rows.sort(compareNewestFirst));
+const actionCaseArbitrary = mailboxArbitrary.chain((mailbox) =>
+  fc.record({
+    mailbox: fc.constant(mailbox),
+    action: fc.record({
+      rows: fc.subarray(mailbox),
+      operation: fc.constantFrom(
+        ...['archive', 'trash', 'spam', 'read', 'unread'].map((action) => ({ action })),
+        { action: 'move', folder: 'sent' },
+        { action: 'snooze', until: '2030-01-01T00:00:00.000Z' },
+      ),
+    }),
+  }),
+);
+
+function createMailbox(messageCount) {
+  return Array.from({ length: messageCount }, () => createHeader()).reverse();
+}
+
+function fetchPage(pages, mailbox, cursor, limit = 5) {
+  const remaining = mailbox.filter(
+    (row) => !cursor || compareNewestFirst(JSON.parse(cursor), row) < 0,
+  );
+  const messages = remaining.slice(0, limit).map((row) => ({ ...row }));
+  const nextCursor = remaining.length > limit ? JSON.stringify(messages.at(-1)) : null;
+  const generation = (pages[0]?.generation ?? 0) + (cursor ? 0 : 1);
+  return mergePage(pages, { cursor, generation }, { messages, nextCursor });
+}
+
+function fetchAllPages(mailbox, cachedPages = [], limit = 5) {
+  let pages = fetchPage(cachedPages, mailbox, null, limit);
+  while (findDueCursor(pages, WHOLE_LIST)) {
+    pages = fetchPage(pages, mailbox, findDueCursor(pages, WHOLE_LIST), limit);
+  }
+  return pages;
+}
+
+function applyActions(pages, actions, filter = INBOX) {
+  return listRows(
+    actions.reduce((result, action) => applyActionToPages(result, action, filter), pages),
+  );
+}
+
+describe('list pages', () => {
+  test("converge on the server's list after any arrivals and removals", () => {
+    const versions = mailboxArbitrary.chain((rows) =>
+      fc.tuple(fc.subarray(rows), fc.subarray(rows)),
+    );
+    fc.assert(
+      fc.property(versions, ([before, after]) => {
+        expect(listRows(fetchAllPages(after, fetchAllPages(before), 8))).toEqual(after);
+      }),
+    );
+  });
+
+  test('keep the later pages when new mail arrives', () => {
+    const mailbox = createMailbox(20);
+    const grownMailbox = [createHeader(), ...mailbox];
+    expect(listRows(fetchPage(fetchAllPages(mailbox), grownMailbox, null, 10))).toEqual(
+      grownMailbox,
+    );
+  });
+
+  test('keep the identity of an unchanged row that shifts', () => {
+    const mailbox = createMailbox(3);
+    const pages = fetchAllPages(mailbox);
+    expect(fetchPage(pages, [createHeader(), ...mailbox], null)[0].rows[1]).toBe(pages[0].rows[0]);
+  });
+
+  test('refetch only the stale page in view', () => {
+    const mailbox = createMailbox(40);
+    const range = { startIndex: 26, endIndex: 28 };
+    const pages = fetchPage(fetchAllPages(mailbox), mailbox, null);
+    expect(findDueCursor(pages, range)).toBe(pages[5].cursor);
+    expect(findDueCursor(fetchPage(pages, mailbox, pages[5].cursor), range)).toBeNull();
+  });
+});
+
+describe('an action', () => {
+  test('followed by its inverse restores the list', () => {
+    fc.assert(
+      fc.property(actionCaseArbitrary, ({ mailbox, action }) => {
+        expect(applyActions(fetchAllPages(mailbox), [action, ...invertAction(action)])).toEqual(
+          mailbox,
+        );
+      }),
+    );
+  });
+
+  test('changes nothing in a list that already reflects it', () => {
+    fc.assert(
+      fc.property(actionCaseArbitrary, ({ mailbox, action }) => {
+        const pages = fetchAllPages(mailbox);
+        expect(applyActions(pages, [action, action])).toEqual(applyActions(pages, [action]));
+      }),
+    );
+  });
+
+  test('keeps the unread count equal to the unread rows of the inbox', () => {
+    const { accountId } = createHeader();
+    const countUnread = (rows) => ({ [accountId]: rows.filter((row) => row.unread).length });
+    fc.assert(
+      fc.property(actionCaseArbitrary, ({ mailbox, action }) => {
+        const expected = countUnread(applyActions(fetchAllPages(mailbox), [action]));
+        expect(applyActionToUnreadCounts(countUnread(mailbox), action)).toEqual(expected);
+      }),
+    );
+  });
+
+  test("adds its rows to the destination's list", () => {
+    const row = createHeader();
+    const action = { operation: { action: 'archive' }, rows: [row] };
+    expect(applyActions(fetchAllPages([]), [action], { folder: 'archive' })).toEqual([
+      { ...row, folder: 'archive' },
+    ]);
+  });
+
+  test("that archives leaves the row in a label's list", () => {
+    const rows = createMailbox(1);
+    const action = { operation: { action: 'archive' }, rows };
+    expect(applyActions(fetchAllPages(rows), [action], { folder: 'label-id' })).toHaveLength(1);
+  });
+});
+
+describe('splitLinks', () => {
+  test.each([
+    ['See https://a.example/x?y=1.', 'https://a.example/x?y=1'],
+    ['(at https://a.example/x)', 'https://a.example/x'],
+    ['(https://a.example/Tea_(meal))', 'https://a.example/Tea_(meal)'],
+    ['<https://a.example>', 'https://a.example'],
+    ['詳細はhttps://a.example/x。どうぞ', 'https://a.example/x'],
+    ['www.a.example, then', 'https://www.a.example'],
+    ['Write to ana+x@a.example.', 'mailto:ana+x@a.example'],
+    ['javascript:alert(1)', undefined],
+  ])('%s links to %s', (text, expectedUrl) => {
+    expect(splitLinks(text).find(({ url }) => url)?.url).toBe(expectedUrl);
+  });
+
+  test('loses no text', () => {
+    const fragment = fc.oneof(fc.string(), fc.webUrl(), fc.emailAddress());
+    fc.assert(
+      fc.property(fc.array(fragment), (fragments) => {
+        const text = fragments.join('');
+        expect(
+          splitLinks(text)
+            .map((segment) => segment.text)
+            .join(''),
+        ).toBe(text);
+      }),
+    );
+  });
+});
+
+describe('splitQuotation', () => {
+  test('separates a trailing quotation with its attribution', () => {
+    expect(splitQuotation('Yes.\n\nAna wrote:\n\n> Friday?\n>\n> > When?\n')).toEqual({
+      ownText: 'Yes.',
+      quotation: 'Ana wrote:\n\nFriday?\n\n> When?',
+    });
+  });
+
+  test.each(['> Friday?\nYes.', 'Ana wrote:\n> Friday?'])('keeps %j whole', (text) => {
+    expect(splitQuotation(text)).toEqual({ ownText: text, quotation: '' });
+  });
+});
+
+describe('sanitizeFileName', () => {
+  test.each([
+    ['Renewal form.pdf', 'Renewal form.pdf'],
+    ['../../session.json', '_.._session.json'],
+    ['..', 'attachment'],
+    ['photo\u202egpj.exe', 'photo_gpj.exe'],
+    [`${'請'.repeat(300)}.pdf`, `${'請'.repeat(70)}.pdf`],
+  ])('converts case %#', (name, expected) => {
+    expect(sanitizeFileName(name)).toBe(expected);
+  });
+
+  test('always gives one visible path segment', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: fc.constantFrom(...'./\\% a\0') }), (name) => {
+        expect(sanitizeFileName(name)).toMatch(/^[^./\\%][^/\\%]*$/);
+      }),
+    );
+  });
+});
+
+test.each([
+  ['Harbour Properties', 'HP'],
+  ['ana.lopez@a.example', 'AL'],
+  ["Émile O'Neil", 'ÉO'],
+  ['🎉 Sale', 'S'],
+  ['', '?'],
+])('the initials of "%s" are %s', (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
+});

@@ -1,0 +1,13 @@
+/** Separates the "> " lines that end a plain message, and removes one level of their markers. */
+export function splitQuotation(text: string): { ownText: string; quotation: string } {
+  const lines = text.trim().split(/\r?\n/);
+  const lastOwnIndex = lines.findLastIndex((line) => line.trim() !== '' && !line.startsWith('>'));
+  const isAttribution = /[:：]\s*$/.test(lines[lastOwnIndex] ?? '');
+  const startIndex = isAttribution ? lastOwnIndex : lastOwnIndex + 1;
+  const hasQuotation = lastOwnIndex < lines.length - 1;
+  if (!hasQuotation || startIndex === 0) return { ownText: text.trim(), quotation: '' };
+  return {
+    ownText: lines.slice(0, startIndex).join('\n').trim(),
+    quotation: lines.slice(startIndex).join('\n').replace(/^> ?/gm, '').trim(),
+  };
+}
