@@ -111,6 +111,13 @@ describe('a sign-in code', () => {
     expect((await verifyCode(code)).body.error.code).toBe('invalid_code');
   });
 
+  test('stays valid when the mail with the next one fails', async () => {
+    const { code } = await requestMail();
+    vi.spyOn(server.context.mailer, 'sendMail').mockRejectedValueOnce(new Error('ECONNREFUSED'));
+    await postEmailLink();
+    expect((await verifyCode(code)).status).toBe(200);
+  });
+
   test('expires after 10 minutes', async () => {
     const { code } = await requestMail();
     server.clock.advance(10 * MINUTE_MS);

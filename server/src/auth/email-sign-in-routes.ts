@@ -21,17 +21,18 @@ export function createEmailSignInRoutes(context: ServerContext): Route[] {
       const addressKey = secrets.computeHmac(body.email).toString('base64url');
       await mailsPerClient.countCall(getClientNetwork(request));
       await mailsPerAddress.countCall(addressKey);
-      const code = await createSignInCode(context, body.email);
-      try {
-        await mailer.sendMail(composeSignInMail(webApp.url, { ...body, code }));
-      } catch (error) {
-        logger.error({ err: error }, 'sign-in mail failed');
-        await mailsPerAddress.refundCall(addressKey);
-        throw new ApiError(
-          'service_unavailable',
-          'The SMTP server did not accept the sign-in mail',
-        );
-      }
+      await createSignInCode(context, body.email, async (code) => {
+        try {
+          await mailer.sendMail(composeSignInMail(webApp.url, { ...body, code }));
+        } catch (error) {
+          logger.error({ err: error }, 'sign-in mail failed');
+          await mailsPerAddress.refundCall(addressKey);
+          throw new ApiError(
+            'service_unavailable',
+            'The SMTP server did not accept the sign-in mail',
+          );
+        }
+      });
     }),
 
     defineRoute(endpoints.verifyEmailLink, async ({ body, request }) => {

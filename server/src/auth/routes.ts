@@ -2,9 +2,10 @@ import { endpoints } from '@letterdone/core';
 import type { Feature, ServerContext } from '../context';
 import { readBearerToken } from '../http/bearer-token';
 import { defineRoute } from '../http/route';
+import { deleteUser } from './delete-user';
 import { createEmailSignInRoutes } from './email-sign-in-routes';
 import { deleteSession, deleteUserSessions } from './sessions';
-import { deleteUser, updateUser } from './users';
+import { updateUser } from './users';
 
 async function deleteExpiredRows({ db, clock }: ServerContext): Promise<void> {
   const now = clock.now();
@@ -24,7 +25,7 @@ export function createAuthFeature(context: ServerContext): Feature {
       ),
       defineRoute(endpoints.getUser, ({ user }) => user),
       defineRoute(endpoints.updateUser, ({ user, body }) => updateUser(context, user.id, body)),
-      defineRoute(endpoints.deleteUser, ({ user }) => deleteUser(context, user.id)),
+      defineRoute(endpoints.deleteUser, ({ user }) => deleteUser(context, user)),
     ],
     jobs: [
       {

@@ -9,9 +9,17 @@ function hashCode({ secrets }: ServerContext, email: string, code: string): Buff
   return secrets.computeHmac(`${email} ${code}`);
 }
 
-/** Returns a new code for `email`, which voids the previous one. */
-export async function createSignInCode(context: ServerContext, email: string): Promise<string> {
+/**
+ * Returns a new code for `email`, which voids the previous one. It is stored only after
+ * `deliverCode` resolves, so a failed delivery gives nobody further guesses.
+ */
+export async function createSignInCode(
+  context: ServerContext,
+  email: string,
+  deliverCode?: (code: string) => Promise<void>,
+): Promise<string> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  await deliverCode?.(code);
   const row = {
     email_hash: context.secrets.computeHmac(email),
     code_hash: hashCode(context, email, code),

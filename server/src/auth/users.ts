@@ -1,6 +1,4 @@
 import type { User } from '@letterdone/core';
-import { listAccountRows } from '../accounts/account-queries';
-import { removeAccount } from '../accounts/remove-account';
 import type { ServerContext } from '../context';
 import type { UserRow } from '../db/tables/users';
 
@@ -50,12 +48,4 @@ export async function updateUser(
     .returningAll()
     .executeTakeFirstOrThrow();
   return convertUserRow(row);
-}
-
-/** Every table with user data cascades from `users`. */
-export async function deleteUser(context: ServerContext, userId: string): Promise<void> {
-  for (const account of await listAccountRows(context.db, userId)) {
-    await removeAccount(context, userId, account.id);
-  }
-  await context.db.deleteFrom('users').where('id', '=', userId).execute();
 }
