@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { Fragment } from 'react';
 import { RootNavigator } from '../components/navigation/RootNavigator';
 import { SwitchUserDialog } from '../components/settings/SwitchUserDialog';
 import { Backdrop, colours, ToastHost } from '../components/ui';
@@ -29,8 +30,11 @@ export function AppContent() {
       onReady={hideSplashScreen}
     >
       <RootNavigator />
-      {email ? <SwitchUserDialog key={email} currentEmail={email} /> : null}
-      <ToastHost />
+      {/* Keyed, so that no dialog or toast outlives its user's session. */}
+      <Fragment key={email}>
+        {email ? <SwitchUserDialog currentEmail={email} /> : null}
+        <ToastHost />
+      </Fragment>
     </NavigationContainer>
   );
 }

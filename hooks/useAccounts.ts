@@ -23,7 +23,7 @@ function applyAccountListChange(updateList: (accounts: MailAccount[]) => MailAcc
     (accounts) => accounts && updateList(accounts),
   );
   void queryClient.invalidateQueries();
-  for (const loop of backgroundLoops) loop.requestRun();
+  for (const loop of backgroundLoops) void loop.requestRun();
 }
 
 export function useLinkAccount() {
