@@ -75,6 +75,11 @@ export default defineConfig(
     },
   },
   {
+    // The build bundles every import that server/package.json does not declare.
+    files: ['{core,server}/src/**'],
+    rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
+  },
+  {
     files: ['test/**'],
     languageOptions: { globals: globals.jest },
     // Jest hoists mock factories above the imports, so they have to call require().
