@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import type { LanguageModel } from './ai/language-model';
 import type { Mailer } from './auth/mailer';
 import type { Database } from './db/database';
 import type { FlagRule } from './flags/flag-rules';
@@ -8,6 +9,7 @@ import type { RecurringJob } from './jobs/job-runner';
 import type { MimeProcessor } from './mime/mime-processor';
 import type { AccountProviders } from './providers/account-providers';
 import type { ProviderAdapters } from './providers/provider-adapters';
+import type { Vendors } from './providers/vendor-endpoints';
 import type { Clock } from './runtime/clock';
 import type { Logger } from './runtime/logger';
 import type { Secrets } from './runtime/secrets';
@@ -23,9 +25,13 @@ export interface ServerParts {
   secrets: Secrets;
   flagRules: FlagRule[];
   mailer: Mailer;
+  model: LanguageModel | null;
+  vendors: Vendors;
   providers: ProviderAdapters;
   mime: MimeProcessor;
   webApp: WebApp;
+  /** Base addresses, besides `webApp.url` and `letterdone://`, that a consent may return to. */
+  otherAppUrls: string[];
 }
 
 export interface ServerContext extends ServerParts {

@@ -1,9 +1,11 @@
+import { createLanguageModel } from './ai/language-model';
 import { createSmtpMailer } from './auth/mailer';
 import type { ServerParts } from './context';
 import { createDatabase, createPool } from './db/database';
 import { readFlagRules } from './flags/flag-rules';
 import { createMimeProcessor } from './mime/mime-processor';
 import { createProviderAdapters } from './providers/provider-adapters';
+import { PRODUCTION_VENDORS, type Vendors } from './providers/vendor-endpoints';
 import { systemClock } from './runtime/clock';
 import { createLogger, type Logger } from './runtime/logger';
 import { createSecrets } from './runtime/secrets';
@@ -13,11 +15,14 @@ interface PartOptions extends Pick<ServerParts, 'webApp'> {
   /** The module that the MIME worker threads load. */
   mimeWorkerUrl: URL;
   logger?: Logger;
+  otherAppUrls?: string[];
+  vendors?: Partial<Vendors>;
 }
 
 export function createServerParts(settings: Settings, options: PartOptions): ServerParts {
   const logger = options.logger ?? createLogger(settings.LOG_LEVEL);
   const pool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger);
+  const vendors = { ...PRODUCTION_VENDORS, ...options.vendors };
   return {
     settings,
     logger,
@@ -27,9 +32,12 @@ export function createServerParts(settings: Settings, options: PartOptions): Ser
     secrets: createSecrets(settings.SECRET_KEY),
     flagRules: readFlagRules(settings.FLAGS_FILE),
     mailer: createSmtpMailer(settings),
-    providers: createProviderAdapters(settings),
+    model: createLanguageModel(settings),
+    vendors,
+    providers: createProviderAdapters(settings, vendors),
     mime: createMimeProcessor(options.mimeWorkerUrl),
     webApp: options.webApp,
+    otherAppUrls: options.otherAppUrls ?? [],
   };
 }
 

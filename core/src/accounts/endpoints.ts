@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idParamsSchema, type Endpoint } from '../api';
+import { consentGrantSchema, oauthProviderSchema } from '../oauth';
 import { accountChangesSchema, imapAccountInputSchema, mailAccountSchema } from './schemas';
 
 export const accountEndpoints = {
@@ -13,9 +14,20 @@ export const accountEndpoints = {
     method: 'POST',
     path: '/accounts',
     summary: 'Test-connect a mailbox and link it',
-    body: imapAccountInputSchema,
+    body: z.discriminatedUnion('kind', [
+      imapAccountInputSchema,
+      consentGrantSchema.extend({ kind: oauthProviderSchema }),
+    ]),
     response: mailAccountSchema,
     status: 201,
+  },
+  reauthenticateAccount: {
+    method: 'POST',
+    path: '/accounts/:id/reauth',
+    summary: 'Sign in to the same mailbox again, with a new IMAP password or a new consent',
+    params: idParamsSchema,
+    body: z.union([imapAccountInputSchema.pick({ password: true }), consentGrantSchema]),
+    response: mailAccountSchema,
   },
   updateAccount: {
     method: 'PATCH',

@@ -5,20 +5,20 @@ import type { AccountProviders } from '../providers/account-providers';
 import type { MailProvider } from '../providers/mail-provider';
 import { ProviderError } from '../providers/provider-error';
 import { notifySyncWorkers } from '../sync/sync-requests';
+import { createAccessTokenSource } from './access-tokens';
 import { createAccountNotFoundError } from './account-queries';
 import { decryptCredentials } from './credentials';
 import { createProviderCache } from './provider-cache';
 
-export function createAccountProviders({
-  db,
-  secrets,
-  providers,
-  logger,
-}: ServerParts): AccountProviders {
+export function createAccountProviders(parts: ServerParts): AccountProviders {
+  const { db, secrets, providers, logger } = parts;
   const cache = createProviderCache(openProvider, logger);
 
   function openProvider(account: MailAccountRow): MailProvider {
-    return providers.imap.createProvider(decryptCredentials(secrets, account).login);
+    const credentials = decryptCredentials(secrets, account);
+    if (credentials.kind === 'imap') return providers.imap.createProvider(credentials.login);
+    const getAccessToken = createAccessTokenSource(parts, account.id, credentials.tokens);
+    return providers[credentials.kind].createProvider({ address: account.address, getAccessToken });
   }
 
   function loadAccount(accountId: string): Promise<MailAccountRow> {

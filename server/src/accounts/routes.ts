@@ -3,7 +3,8 @@ import type { Feature, ServerContext } from '../context';
 import { createRateLimiter } from '../http/rate-limiter';
 import { defineRoute } from '../http/route';
 import { convertAccountRow, listAccountRows, updateAccountRow } from './account-queries';
-import { linkImapAccount } from './link-imap-account';
+import { linkAccount } from './link-account';
+import { reauthenticateAccount } from './reauthenticate-account';
 import { removeAccount } from './remove-account';
 
 export function createAccountsFeature(context: ServerContext): Feature {
@@ -22,7 +23,11 @@ export function createAccountsFeature(context: ServerContext): Feature {
       })),
       defineRoute(endpoints.linkAccount, async ({ user, body }) => {
         await connectionTestsPerUser.countCall(user.id);
-        return convertAccountRow(await linkImapAccount(context, user, body));
+        return convertAccountRow(await linkAccount(context, user, body));
+      }),
+      defineRoute(endpoints.reauthenticateAccount, async ({ user, params, body }) => {
+        await connectionTestsPerUser.countCall(user.id);
+        return convertAccountRow(await reauthenticateAccount(context, user.id, params.id, body));
       }),
       defineRoute(endpoints.updateAccount, async ({ user, params, body }) =>
         convertAccountRow(await updateAccountRow(db, user.id, params.id, body)),

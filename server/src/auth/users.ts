@@ -1,9 +1,10 @@
 import type { User } from '@letterdone/core';
+import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { UserRow } from '../db/tables/users';
 
 /** ISO 3166 leaves this code unassigned, and CLDR uses it for an unknown region. */
-const UNKNOWN_REGION = 'ZZ';
+export const UNKNOWN_REGION = 'ZZ';
 
 export function convertUserRow(row: UserRow): User {
   return {
@@ -16,6 +17,7 @@ export function convertUserRow(row: UserRow): User {
   };
 }
 
+/** For an `email` whose ownership the caller has verified. */
 export async function findOrCreateUser(
   { db, clock }: ServerContext,
   email: string,
@@ -23,8 +25,18 @@ export async function findOrCreateUser(
 ): Promise<User> {
   const row = await db
     .insertInto('users')
-    .values({ email, region: region ?? UNKNOWN_REGION, created_at: clock.now() })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email, region }))
+    .values({
+      email,
+      email_verified: true,
+      region: region ?? UNKNOWN_REGION,
+      created_at: clock.now(),
+    })
+    .onConflict((conflict) =>
+      conflict
+        .column('email')
+        .where(sql<boolean>`email_verified`)
+        .doUpdateSet({ email, region }),
+    )
     .returningAll()
     .executeTakeFirstOrThrow();
   return convertUserRow(row);

@@ -4,12 +4,18 @@ import * as users from './migrations/001-users';
 import * as accounts from './migrations/002-accounts';
 import * as mailIndex from './migrations/003-mail-index';
 import * as todos from './migrations/004-todos';
+import * as sending from './migrations/005-sending';
+import * as credits from './migrations/006-credits';
+import * as ai from './migrations/007-ai';
 
 const migrations: Record<string, Migration> = {
   '001-users': users,
   '002-accounts': accounts,
   '003-mail-index': mailIndex,
   '004-todos': todos,
+  '005-sending': sending,
+  '006-credits': credits,
+  '007-ai': ai,
 };
 
 /** Safe in several processes at once: Kysely's migrator holds an advisory lock. */

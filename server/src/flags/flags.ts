@@ -62,3 +62,12 @@ export function requireAccountFeature(
     `Feature ${feature} is off for ${kind} accounts in region ${user.region}`,
   );
 }
+
+export function requireProviderInRegion(
+  sources: FlagSources,
+  region: string,
+  kind: AccountKind,
+): void {
+  if (computeFlags(sources, region).providers[kind]) return;
+  throw new ApiError('region_unsupported', 'Provider not supported in your region');
+}

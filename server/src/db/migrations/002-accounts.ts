@@ -19,6 +19,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       max_message_bytes integer,
       encrypted_credentials bytea not null,
       credentials_version integer not null default 1,
+      refresh_lease_until timestamptz,
       status text not null default 'active' check (status in ('active', 'needsReauth', 'error')),
       last_sync_at timestamptz,
       first_sync_done boolean not null default false,

@@ -20,6 +20,8 @@ interface MailAccountTable {
   encrypted_credentials: Buffer;
   /** Incremented by re-authentication, so that every process drops its connections. */
   credentials_version: Generated<number>;
+  /** Set while a process refreshes the OAuth tokens. */
+  refresh_lease_until: Date | null;
   status: Generated<AccountStatus>;
   last_sync_at: Date | null;
   first_sync_done: Generated<boolean>;

@@ -1,14 +1,34 @@
+import type { OAuthProvider } from '@letterdone/core';
 import type { Generated, Selectable } from 'kysely';
 
 interface UserTable {
   id: Generated<string>;
   email: string;
+  /** False for an address that a provider named without vouching for it. Not unique then. */
+  email_verified: boolean;
   region: string;
   ai_language: Generated<string>;
   ai_enabled: Generated<boolean>;
   created_at: Date;
 }
 export type UserRow = Selectable<UserTable>;
+
+interface IdentityTable {
+  issuer: string;
+  subject: string;
+  user_id: string;
+}
+
+export interface ConsentStateRow {
+  state: string;
+  nonce: string;
+  provider: OAuthProvider;
+  /** Null for a sign-in. */
+  user_id: string | null;
+  code_challenge: string;
+  return_url: string;
+  expires_at: Date;
+}
 
 interface SessionTable {
   token_hash: Buffer;
@@ -33,6 +53,8 @@ interface RateLimitTable {
 
 export interface UserTables {
   users: UserTable;
+  identities: IdentityTable;
+  consent_states: ConsentStateRow;
   sessions: SessionTable;
   sign_in_codes: SignInCodeTable;
   rate_limits: RateLimitTable;

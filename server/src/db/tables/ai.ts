@@ -1,0 +1,1 @@
+export type AiTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type CreditTables = Record<never, never>;

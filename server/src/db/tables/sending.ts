@@ -1,0 +1,1 @@
+export type SendingTables = Record<never, never>;

@@ -1,0 +1,41 @@
+import type { User } from '@letterdone/core';
+import { convertUserRow, findOrCreateUser, UNKNOWN_REGION, updateUser } from '../auth/users';
+import type { ServerContext } from '../context';
+import type { ProviderIdentity } from './id-tokens';
+
+/** No sign-in by mail reaches this user, so claiming someone's address gains nothing. */
+async function createUnverifiedUser(
+  { db, clock }: ServerContext,
+  email: string,
+  region = UNKNOWN_REGION,
+): Promise<User> {
+  return convertUserRow(
+    await db
+      .insertInto('users')
+      .values({ email, email_verified: false, region, created_at: clock.now() })
+      .returningAll()
+      .executeTakeFirstOrThrow(),
+  );
+}
+
+/** An identity is its issuer and subject. It joins an existing user only on a verified address. */
+export async function findOrCreateIdentityUser(
+  context: ServerContext,
+  identity: ProviderIdentity,
+  region?: string,
+): Promise<User> {
+  const { issuer, subject, email } = identity;
+  const known = await context.db
+    .selectFrom('identities')
+    .select('user_id')
+    .where('issuer', '=', issuer)
+    .where('subject', '=', subject)
+    .executeTakeFirst();
+  if (known) return updateUser(context, known.user_id, { region });
+
+  const user = identity.isEmailVerified
+    ? await findOrCreateUser(context, email, region)
+    : await createUnverifiedUser(context, email, region);
+  await context.db.insertInto('identities').values({ issuer, subject, user_id: user.id }).execute();
+  return user;
+}
