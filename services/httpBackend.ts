@@ -43,7 +43,7 @@ async function sendJsonRequest(client: AxiosInstance, endpoint: Endpoint, reques
         url: buildPath(endpoint, request.params),
         params: request.query,
         data: request.body,
-        headers: getAuthorizationHeaders(),
+        headers: endpoint.access === 'public' ? {} : getAuthorizationHeaders(),
         signal,
         onUploadProgress: reportProgress,
         onDownloadProgress: reportProgress,
@@ -66,10 +66,10 @@ export function createHttpBackend(baseUrl: string): Backend {
   const client = createAxios({ baseURL: baseUrl, validateStatus: null });
 
   const jsonCalls = Object.fromEntries(
-    Object.entries(endpoints).map(([name, endpoint]) => [
+    Object.entries<Endpoint>(endpoints).map(([name, endpoint]) => [
       name,
       (request: JsonRequest = {}) =>
-        runServerCall(() => sendJsonRequest(client, endpoint, request)),
+        runServerCall(() => sendJsonRequest(client, endpoint, request), endpoint.access),
     ]),
   ) as unknown as JsonCalls;
 

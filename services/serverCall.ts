@@ -1,4 +1,4 @@
-import { ApiError, errorResponseSchema } from '@letterdone/core';
+import { ApiError, errorResponseSchema, type Endpoint } from '@letterdone/core';
 import { setOnline } from '../store/connection';
 import { getSessionToken } from '../store/session';
 import { UnreachableError } from './backend';
@@ -15,9 +15,13 @@ export function createResponseError(status: number, body: unknown): ApiError | U
 /**
  * Runs one request, and applies its outcome to the connection state and the session.
  * A result that arrives after its session has ended is discarded, so it reaches no other user.
+ * A call with `access: 'public'` belongs to no session.
  */
-export async function runServerCall<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
-  const token = getSessionToken();
+export async function runServerCall<Result>(
+  sendRequest: () => Promise<Result>,
+  access?: Endpoint['access'],
+): Promise<Result> {
+  const token = access === 'public' ? undefined : getSessionToken();
   try {
     const result = await sendRequest();
     if (token && token !== getSessionToken()) {

@@ -4,7 +4,7 @@ import { UnreachableError } from '../../services/backend';
 import { createBackgroundLoop } from '../../services/createBackgroundLoop';
 import { createHttpBackend } from '../../services/httpBackend';
 import { getServerTime } from '../../services/serverClock';
-import { startSession } from '../../services/session';
+import { expireSession, startSession } from '../../services/session';
 import { runWithStallTimeout } from '../../services/stallTimeout';
 import { useConnectionStore } from '../../store/connection';
 import { useSessionStore } from '../../store/session';
@@ -39,6 +39,22 @@ describe('the HTTP backend', () => {
     const request = respondWith(200, {});
     await backend.getUser();
     expect((await request).headers.authorization).toBe('Bearer session-token');
+  });
+
+  test('sends no bearer header to a public endpoint', async () => {
+    const request = respondWith(202, {});
+    await backend.requestEmailLink({ body: { email: 'me@home.example' } });
+    expect((await request).headers.authorization).toBeUndefined();
+  });
+
+  test('keeps the response to a sign-in during which the stored session expired', async () => {
+    const verification = backend.verifyEmailLink({
+      body: { email: 'me@home.example', code: '123456' },
+    });
+    const [, response] = await once(httpServer, 'request');
+    await expireSession('session-token');
+    response.end(JSON.stringify({ token: 'new-token' }));
+    expect(await verification).toEqual({ token: 'new-token' });
   });
 
   test('encodes path parameters and query values', async () => {

@@ -80,7 +80,7 @@ export function createMemoryServer() {
 
   for (const [name, endpoint] of Object.entries(endpoints)) {
     server.backend[name] = (request = {}) =>
-      runServerCall(() => handleCall(name, endpoint, request));
+      runServerCall(() => handleCall(name, endpoint, request), endpoint.access);
   }
   for (const createPart of PARTS) {
     const { handlers, backendMethods, ...helpers } = createPart(server);
