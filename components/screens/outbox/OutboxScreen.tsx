@@ -1,0 +1,5 @@
+import { LoadingState } from '../../ui';
+
+export function OutboxScreen() {
+  return <LoadingState />;
+}
