@@ -1,0 +1,5 @@
+import { Backdrop } from '../../ui';
+
+export function SearchScreen() {
+  return <Backdrop />;
+}

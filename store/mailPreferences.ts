@@ -1,0 +1,3 @@
+import { createPreferenceStore } from './createPreferenceStore';
+
+export const useMailPreferences = createPreferenceStore('mail', { groupsConversations: true });
