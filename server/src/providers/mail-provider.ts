@@ -1,6 +1,8 @@
 import type { Attachment, FolderRole } from '@letterdone/core';
 import type { Readable } from 'node:stream';
 import type { ParsedHeaders } from '../mime/headers';
+import type { OutgoingMessage, SendResult } from './outgoing-mail';
+import type { ProviderSearchPage, ProviderSearchQuery } from './search-query';
 
 export interface ProviderCapabilities {
   /** Whether `listMessages` and `listChanges` cover one folder or, on Gmail, the whole account. */
@@ -97,6 +99,17 @@ export interface MailProvider {
     providerIds: string[],
     targetFolderProviderId: string,
   ): Promise<Map<string, string | null>>;
+  search(query: ProviderSearchQuery, limit: number): Promise<ProviderSearchPage>;
+  /** Makes one attempt. It rejects only where the message was certainly not sent. */
+  send(message: OutgoingMessage): Promise<SendResult>;
+  /** After `send`: saves a Sent copy unless the provider saves its own. Safe to repeat. */
+  ensureSentCopy(message: OutgoingMessage, acceptedAt: Date): Promise<void>;
+  /** The Sent copy of a send, by the Message-ID of the source that `send` was given. */
+  findSentMessage(internetMessageId: string, sendStartedAt: Date): Promise<ProviderMessage | null>;
+  /** Resolves with the draft's provider id, which can change. A replaced draft may be gone. */
+  saveDraft(message: OutgoingMessage, replacedProviderId: string | null): Promise<string>;
+  /** Permanent. Does nothing where the message is gone or is not a draft. */
+  deleteDraft(providerId: string): Promise<void>;
   /** Calls `onChange` when the inbox may have changed, until `close`. False where the caller has to poll. */
   watchInbox(onChange: () => void): Promise<boolean>;
   /** Calls in flight reject at once. */

@@ -28,7 +28,11 @@ export function getListedUids(state: FolderState): number[] {
   return uids.sort((first, second) => second - first);
 }
 
-function searchUids(client: ImapFlow, query: SearchObject): Promise<number[]> {
+export function getListedCriteria(folder: SelectedFolder): SearchObject {
+  return folder.isGmailArchive ? { not: GMAIL_UNARCHIVED_QUERY } : { deleted: false };
+}
+
+export function searchUids(client: ImapFlow, query: SearchObject): Promise<number[]> {
   return runCheckedCommand(client, () => client.search(query, { uid: true }));
 }
 

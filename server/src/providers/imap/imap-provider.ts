@@ -11,6 +11,10 @@ import { listMessages } from './list-messages';
 import type { HostResolver } from './mail-hosts';
 import { moveMessages, setUnread } from './message-actions';
 import { fetchHeaders } from './message-summaries';
+import { searchMessages } from './search';
+import { sendMessage } from './send-message';
+import { appendDraft, deleteDraft, ensureSentCopy, findSentMessage } from './sent-and-drafts';
+import { openSmtpSession } from './smtp-session';
 import { fetchPreviews } from './snippets';
 
 function requirePath(folderProviderId: string | null): string {
@@ -23,6 +27,7 @@ export function createImapProvider(login: ImapLogin, resolveHost: HostResolver):
   const createClient: ImapClientFactory = async (options) =>
     createImapClient(await resolveHost(login.imap.host), login.imap, login, options);
   const connection = new ImapConnection(createClient);
+  const smtpController = new AbortController();
   let watchController: AbortController | undefined;
 
   return {
@@ -43,6 +48,25 @@ export function createImapProvider(login: ImapLogin, resolveHost: HostResolver):
       connection.run((client) => setUnread(client, providerIds, unread)),
     moveMessages: (providerIds, targetPath) =>
       connection.run((client) => moveMessages(client, providerIds, targetPath)),
+    search: (query, limit) => searchMessages(connection, query, limit),
+
+    async send(message) {
+      const host = await resolveHost(login.smtp.host);
+      const session = await openSmtpSession(host, login.smtp, login, smtpController.signal);
+      return sendMessage(session, login.address, message).finally(() => session.close());
+    },
+    ensureSentCopy: (message, acceptedAt) =>
+      ensureSentCopy(connection, login.smtp.host, message, acceptedAt),
+    findSentMessage: (internetMessageId, sendStartedAt) =>
+      connection.run((client) => findSentMessage(client, internetMessageId, sendStartedAt)),
+
+    async saveDraft(message, replacedProviderId) {
+      const providerId = await connection.run((client) => appendDraft(client, message));
+      if (replacedProviderId)
+        await connection.run((client) => deleteDraft(client, replacedProviderId));
+      return providerId;
+    },
+    deleteDraft: (providerId) => connection.run((client) => deleteDraft(client, providerId)),
 
     async watchInbox(onChange) {
       watchController?.abort();
@@ -67,6 +91,7 @@ export function createImapProvider(login: ImapLogin, resolveHost: HostResolver):
 
     close() {
       watchController?.abort();
+      smtpController.abort();
       connection.close();
       return Promise.resolve();
     },

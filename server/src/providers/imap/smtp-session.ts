@@ -1,4 +1,9 @@
-import SMTPConnection, { type SMTPError } from 'nodemailer/lib/smtp-connection';
+import type { Readable } from 'node:stream';
+import SMTPConnection, {
+  type Envelope,
+  type SentMessageInfo,
+  type SMTPError,
+} from 'nodemailer/lib/smtp-connection';
 import { ProviderError } from '../provider-error';
 import type { Credentials, MailServerAddress } from './imap-login';
 import { CertificateError, isCertificateFailure, type ResolvedHost } from './mail-hosts';
@@ -9,31 +14,34 @@ const SOCKET_TIMEOUT_MS = 120_000;
 export interface SmtpSession {
   /** The server's SIZE limit (RFC 1870), where it states one. */
   maxMessageBytes: number | null;
+  /** Rejects with nodemailer's error, which the caller has to classify. */
+  send(envelope: Envelope, content: Readable): Promise<SentMessageInfo>;
   close(): void;
 }
 
 /** Keeps only the codes, because the server's text can quote addresses. */
-function toProviderError(error: SMTPError): ProviderError {
+export function toSmtpProviderError(error: SMTPError): ProviderError {
   const { code, responseCode } = error;
   if (!responseCode && isCertificateFailure(error)) return new CertificateError();
   const isLoginRefused = code === 'EAUTH' && responseCode !== undefined && responseCode >= 500;
   if (isLoginRefused) {
     return new ProviderError('needsSignIn', `The SMTP login failed (${responseCode})`);
   }
-  return new ProviderError('unavailable', `The SMTP request failed (${responseCode ?? code})`);
+  return new ProviderError(
+    'unavailable',
+    `The SMTP request failed (${responseCode ?? code ?? 'closed'})`,
+  );
 }
 
 /** nodemailer reports a failure to the callback, as an 'error' event, or only by an 'end' event. */
-function runStep(
+function runStep<Result>(
   connection: SMTPConnection,
-  startStep: (callback: (error?: SMTPError | null) => void) => void,
-): Promise<void> {
+  startStep: (callback: (error?: SMTPError | null, result?: Result) => void) => void,
+): Promise<Result> {
   return new Promise((resolve, reject) => {
-    connection.on('error', (error: SMTPError) => reject(toProviderError(error)));
-    connection.on('end', () =>
-      reject(new ProviderError('unavailable', 'The SMTP connection ended')),
-    );
-    startStep((error) => (error ? reject(toProviderError(error)) : resolve()));
+    connection.on('error', reject);
+    connection.on('end', () => reject(new Error('The SMTP connection ended')));
+    startStep((error, result) => (error ? reject(error) : resolve(result as Result)));
   });
 }
 
@@ -49,7 +57,7 @@ export async function openSmtpSession(
   { username, password }: Credentials,
   signal: AbortSignal,
 ): Promise<SmtpSession> {
-  signal.throwIfAborted();
+  if (signal.aborted) throw new ProviderError('unavailable', 'The SMTP request was aborted');
   const connection = new SMTPConnection({
     ...resolvedHost,
     port,
@@ -71,9 +79,14 @@ export async function openSmtpSession(
       const auth = { user: username, pass: password };
       await runStep(connection, (callback) => connection.login(auth, callback));
     }
-    return { maxMessageBytes, close: () => connection.quit() };
+    return {
+      maxMessageBytes,
+      send: (envelope, content) =>
+        runStep(connection, (callback) => connection.send(envelope, content, callback)),
+      close: () => connection.quit(),
+    };
   } catch (error) {
     connection.close();
-    throw error;
+    throw toSmtpProviderError(error as SMTPError);
   }
 }

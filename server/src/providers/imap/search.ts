@@ -1,0 +1,134 @@
+import type { ImapFlow, SearchObject } from 'imapflow';
+import { randomUUID } from 'node:crypto';
+import {
+  splitSearchWords,
+  type ProviderSearchPage,
+  type ProviderSearchQuery,
+} from '../search-query';
+import { hasAttachments } from './body-structure';
+import { fetchRows } from './fetch-rows';
+import { getListedCriteria, searchUids } from './folder-state';
+import { isFolderSelected, listFolders, selectFolder, selectKnownFolder } from './folders';
+import type { ImapConnection } from './imap-connection';
+import { formatProviderId, groupByFolder, toSequenceSets } from './message-ids';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const ATTACHMENT_SCAN_BATCH_SIZE = 250;
+const MAX_ATTACHMENT_SCAN_COUNT = 5000;
+
+interface SearchHit {
+  providerId: string;
+  receivedAtMs: number;
+}
+
+/** SINCE and BEFORE compare days in the server's time zone, so these bounds are wider. */
+export function toDateCriteria({ after, before }: { after?: Date; before?: Date }): SearchObject {
+  const now = Date.now();
+  return {
+    ...(after && after.getTime() > DAY_MS && { since: new Date(after.getTime() - DAY_MS) }),
+    ...(before && before.getTime() < now && { before: new Date(before.getTime() + 2 * DAY_MS) }),
+  };
+}
+
+function toTextCriteria({ text, from = '' }: ProviderSearchQuery): SearchObject[] {
+  return [
+    ...splitSearchWords(from).map((word) => ({ from: word })),
+    ...splitSearchWords(text).map((word) => ({
+      or: [{ subject: word }, { from: word }, { to: word }, { cc: word }, { body: word }],
+    })),
+  ];
+}
+
+/** imapflow takes each search key once, so every word narrows the result in its own SEARCH. */
+async function searchAll(client: ImapFlow, base: SearchObject, textCriteria: SearchObject[]) {
+  const [firstCriteria, ...otherCriteria] = textCriteria;
+  let uids = await searchUids(client, { ...base, ...firstCriteria });
+  for (const criteria of otherCriteria) {
+    const matches: number[][] = [];
+    for (const uid of toSequenceSets(uids))
+      matches.push(await searchUids(client, { ...criteria, uid }));
+    uids = matches.flat();
+  }
+  return uids;
+}
+
+/** QQ Mail answers any text search with every message. */
+async function ignoresText(client: ImapFlow, uid: number): Promise<boolean> {
+  return (await searchUids(client, { uid, subject: randomUUID() })).length > 0;
+}
+
+/** Null where the server cannot search text. */
+async function searchFolder(
+  client: ImapFlow,
+  path: string,
+  query: ProviderSearchQuery,
+): Promise<SearchHit[] | null> {
+  const textCriteria = toTextCriteria(query);
+  // Coremail (163.com, 126.com) answers any text search with no message.
+  if (textCriteria.length > 0 && client.capabilities.has('X-CM-EXT-1')) return null;
+  const folder = await selectFolder(client, path);
+  if (folder.messageCount === 0) return [];
+
+  const baseCriteria = { ...getListedCriteria(folder), ...toDateCriteria(query) };
+  const uids = await searchAll(client, baseCriteria, textCriteria);
+  if (textCriteria.length > 0 && uids[0] && (await ignoresText(client, uids[0]))) return null;
+
+  const afterMs = query.after?.getTime() ?? -Infinity;
+  const beforeMs = query.before?.getTime() ?? Infinity;
+  const rows = await fetchRows(client, uids, { internalDate: true });
+  return rows
+    .map(({ uid, internalDate }) => ({
+      providerId: formatProviderId(folder, uid),
+      receivedAtMs: internalDate instanceof Date ? internalDate.getTime() : 0,
+    }))
+    .filter(({ receivedAtMs }) => receivedAtMs >= afterMs && receivedAtMs < beforeMs);
+}
+
+async function filterByAttachments(client: ImapFlow, hits: SearchHit[]): Promise<SearchHit[]> {
+  const matchingIds = new Set<string>();
+  for (const group of groupByFolder(hits.map((hit) => hit.providerId))) {
+    if (!isFolderSelected(client, group) && !(await selectKnownFolder(client, group))) continue;
+    for (const row of await fetchRows(client, group.uids, { bodyStructure: true })) {
+      if (hasAttachments(row.bodyStructure)) matchingIds.add(formatProviderId(group, row.uid));
+    }
+  }
+  return hits.filter((hit) => matchingIds.has(hit.providerId));
+}
+
+function toPage(hits: SearchHit[], limit: number): ProviderSearchPage {
+  const oldestMs = hits[limit - 1]?.receivedAtMs ?? -Infinity;
+  const providerIds = hits
+    .filter((hit) => hit.receivedAtMs >= oldestMs)
+    .map((hit) => hit.providerId);
+  return { providerIds, hasMore: providerIds.length < hits.length, truncated: false };
+}
+
+/** IMAP cannot search for attachments, so this reads structures until the page is full. */
+async function toAttachmentPage(connection: ImapConnection, hits: SearchHit[], limit: number) {
+  const scannedHits = hits.slice(0, MAX_ATTACHMENT_SCAN_COUNT);
+  const matches: SearchHit[] = [];
+  for (let index = 0; index < scannedHits.length; index += ATTACHMENT_SCAN_BATCH_SIZE) {
+    const batch = scannedHits.slice(index, index + ATTACHMENT_SCAN_BATCH_SIZE);
+    matches.push(...(await connection.run((client) => filterByAttachments(client, batch))));
+    const page = toPage(matches, limit);
+    if (page.hasMore) return page;
+  }
+  return { ...toPage(matches, limit), truncated: scannedHits.length < hits.length };
+}
+
+/** Takes the connection for one folder at a time, so that messages can be opened meanwhile. */
+export async function searchMessages(
+  connection: ImapConnection,
+  query: ProviderSearchQuery,
+  limit: number,
+): Promise<ProviderSearchPage> {
+  const hitLists: SearchHit[][] = [];
+  for (const { providerId: path, role } of await connection.run(listFolders)) {
+    if (role === 'trash' || role === 'spam') continue;
+    const folderHits = await connection.run((client) => searchFolder(client, path, query));
+    if (folderHits === null) return { providerIds: [], hasMore: false, truncated: true };
+    hitLists.push(folderHits);
+  }
+  const hits = hitLists.flat().sort((first, second) => second.receivedAtMs - first.receivedAtMs);
+  return query.hasAttachment ? toAttachmentPage(connection, hits, limit) : toPage(hits, limit);
+}
