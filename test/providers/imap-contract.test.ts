@@ -14,13 +14,21 @@ const PROVIDER_PROFILES = [
   'gmail',
 ];
 
-function describeContractOn(startServer) {
+const LIMITATIONS_BY_PROFILE = {
+  coremail: { lacksTextSearch: true },
+  exmail: { lacksTextSearch: true, discardsSentCopies: true },
+};
+
+function describeContractOn(startServer, limitations = {}) {
   let server;
   beforeAll(async () => {
     server = await startServer();
   });
   afterAll(() => server.stop());
-  describeProviderContract(async () => createImapFixture(await server.createMailbox()));
+  describeProviderContract(async () => ({
+    ...createImapFixture(await server.createMailbox()),
+    ...limitations,
+  }));
 }
 
 describe('imapkit', () => {
@@ -28,7 +36,7 @@ describe('imapkit', () => {
 });
 
 describe.each(PROVIDER_PROFILES)('imapkit with the %s profile', (profile) => {
-  describeContractOn(() => startImapkit({ profile }));
+  describeContractOn(() => startImapkit({ profile }), LIMITATIONS_BY_PROFILE[profile]);
 });
 
 describe.runIf(isDovecotAvailable())('Dovecot', () => {

@@ -5,6 +5,9 @@ import type { MailProvider, ProviderMessage } from '../../../server/src/provider
 /** A new, empty mailbox: the adapter under test, and what another client can do to the mail. */
 export interface ProviderFixture {
   provider: MailProvider;
+  /** The server cannot search text, which the adapter has to report as `truncated`. */
+  lacksTextSearch?: boolean;
+  discardsSentCopies?: boolean;
   /** Adds a message to the inbox, and returns the handle that the other methods take. */
   deliver(source: Buffer, options: { receivedAt?: Date; isRead?: boolean }): Promise<unknown>;
   setRead(handle: unknown, isRead: boolean): Promise<unknown>;

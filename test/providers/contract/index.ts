@@ -3,6 +3,8 @@ import { describeChanges } from './changes';
 import type { FixtureFactory } from './fixture';
 import { describeListing } from './listing';
 import { describeReading } from './reading';
+import { describeSearch } from './search';
+import { describeSending } from './sending';
 
 /** The behaviour that every MailProvider has to show. Call it inside a `describe` block. */
 export function describeProviderContract(createFixture: FixtureFactory): void {
@@ -10,4 +12,6 @@ export function describeProviderContract(createFixture: FixtureFactory): void {
   describeChanges(createFixture);
   describeReading(createFixture);
   describeActions(createFixture);
+  describeSearch(createFixture);
+  describeSending(createFixture);
 }

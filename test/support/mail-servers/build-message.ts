@@ -13,5 +13,7 @@ export function buildMessage(fields = {}): Promise<Buffer> {
     messageId: `<${randomUUID()}@sender.example>`,
     ...('html' in fields ? {} : { text: 'Test body' }),
   };
-  return new MailComposer({ newline: 'windows', ...defaults, ...fields }).compile().build();
+  const rootNode = new MailComposer({ newline: 'windows', ...defaults, ...fields }).compile();
+  rootNode.keepBcc = true;
+  return rootNode.build();
 }
