@@ -6,7 +6,7 @@ import { SwitchUserDialog } from '../components/settings/SwitchUserDialog';
 import { Backdrop, colours, ToastHost } from '../components/ui';
 import { useSignInLinkListener } from '../hooks/useSignIn';
 import { useSessionStore } from '../store/session';
-import { documentTitle, linking } from './linking';
+import { createLinking, documentTitle } from './linking';
 import { useAppFonts } from './useAppFonts';
 
 const navigationTheme = {
@@ -18,21 +18,21 @@ const navigationTheme = {
 export function AppContent() {
   const areFontsReady = useAppFonts();
   const isSessionRestored = useSessionStore((state) => state.isRestored);
-  const email = useSessionStore((state) => state.session?.user.email);
+  const user = useSessionStore((state) => state.session?.user);
   useSignInLinkListener();
 
   if (!areFontsReady || !isSessionRestored) return <Backdrop />;
   return (
     <NavigationContainer
       theme={navigationTheme}
-      linking={linking}
+      linking={createLinking(user ? 'Tabs' : 'Welcome')}
       documentTitle={documentTitle}
       onReady={hideSplashScreen}
     >
       <RootNavigator />
       {/* Keyed, so that no dialog or toast outlives its user's session. */}
-      <Fragment key={email}>
-        {email ? <SwitchUserDialog currentEmail={email} /> : null}
+      <Fragment key={user?.id}>
+        {user && <SwitchUserDialog currentUser={user} />}
         <ToastHost />
       </Fragment>
     </NavigationContainer>

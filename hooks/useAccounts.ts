@@ -1,10 +1,16 @@
-import { ApiError, type ImapAccountInput, type MailAccount } from '@letterdone/core';
+import {
+  ApiError,
+  type accountChangesSchema,
+  type ImapAccountInput,
+  type MailAccount,
+} from '@letterdone/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { backgroundLoops } from '../services/backgroundLoops';
-import { clearFileCache } from '../services/fileStore';
-import { queryClient } from '../services/queryClient';
+import type { z } from 'zod';
+import { applyRemovedAccount, applySavedAccount } from '../services/accountChanges';
 import { ACCOUNTS_QUERY_KEY } from '../services/queryKeys';
 import { useServices } from './useServices';
+
+export type AccountChanges = z.infer<typeof accountChangesSchema>;
 
 export function useAccounts() {
   const { backend } = useServices();
@@ -16,25 +22,28 @@ export function useAccounts() {
   });
 }
 
-/** Shows the new list at once, and refreshes what depends on it: mail, folders and to-do links. */
-function applyAccountListChange(updateList: (accounts: MailAccount[]) => MailAccount[]): void {
-  queryClient.setQueryData<MailAccount[]>(
-    ACCOUNTS_QUERY_KEY,
-    (accounts) => accounts && updateList(accounts),
-  );
-  void queryClient.invalidateQueries();
-  for (const loop of backgroundLoops) void loop.requestRun();
-}
-
 export function useLinkAccount() {
   const { backend } = useServices();
   return useMutation({
     mutationFn: (body: ImapAccountInput) => backend.linkAccount({ body }),
-    onSuccess: (account) =>
-      applyAccountListChange((accounts) => [
-        ...accounts.filter(({ id }) => id !== account.id),
-        account,
-      ]),
+    onSuccess: applySavedAccount,
+  });
+}
+
+export function useUpdateAccount(id: string) {
+  const { backend } = useServices();
+  return useMutation({
+    mutationFn: (body: AccountChanges) => backend.updateAccount({ params: { id }, body }),
+    onSuccess: applySavedAccount,
+  });
+}
+
+export function useUpdateAccountPassword(id: string) {
+  const { backend } = useServices();
+  return useMutation({
+    mutationFn: (password: string) =>
+      backend.reauthenticateAccount({ params: { id }, body: { password } }),
+    onSuccess: applySavedAccount,
   });
 }
 
@@ -49,11 +58,6 @@ export function useRemoveAccount() {
         if (!isAlreadyRemoved) throw error;
       }
     },
-    onSuccess: (_result, accountId) => {
-      // The removed account's mail must not stay readable in the device's caches.
-      queryClient.removeQueries({ type: 'inactive' });
-      void clearFileCache();
-      applyAccountListChange((accounts) => accounts.filter(({ id }) => id !== accountId));
-    },
+    onSuccess: (_result, accountId) => applyRemovedAccount(accountId),
   });
 }

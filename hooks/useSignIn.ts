@@ -1,19 +1,29 @@
-import { appLanguageSchema, regionSchema } from '@letterdone/core';
-import { useMutation } from '@tanstack/react-query';
-import { getLocales } from 'expo-localization';
+import { appLanguageSchema, type OAuthProvider, type Session } from '@letterdone/core';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { i18n } from '../locales';
+import type { Backend } from '../services/backend';
 import { subscribeToIncomingLinks } from '../services/incomingLinks';
 import { queryClient } from '../services/queryClient';
 import { signOut, startSession } from '../services/session';
 import { useSessionStore } from '../store/session';
 import { useSignInLinkStore } from '../store/signInLink';
+import { getDeviceRegion } from '../utils/deviceRegion';
 import { parseSignInLink, type SignInLink } from '../utils/signInLink';
 import { useServices } from './useServices';
 
-/** Undefined where the device names no country, as with `es-419`. */
-function getDeviceRegion(): string | undefined {
-  return regionSchema.safeParse(getLocales()[0].regionCode).data;
+function redeemSignInCode(backend: Backend, { email, code }: SignInLink): Promise<Session> {
+  return backend.verifyEmailLink({ body: { email, code, region: getDeviceRegion() } });
+}
+
+export function useSignInProviders(): OAuthProvider[] {
+  const { backend } = useServices();
+  const { data } = useQuery({
+    queryKey: ['signInProviders'],
+    queryFn: ({ signal }) =>
+      backend.listSignInProviders({ query: { region: getDeviceRegion() }, signal }),
+  });
+  return data?.providers ?? [];
 }
 
 export function useRequestSignInMail() {
@@ -26,14 +36,13 @@ export function useRequestSignInMail() {
   });
 }
 
-/** Exchanges a code for a session. Another user is signed out only after the code is accepted. */
-export function useVerifySignInCode() {
+/** Signs in with a code, or with the session that a code was already exchanged for. */
+export function useCompleteSignIn() {
   const { backend } = useServices();
   return useMutation({
-    mutationFn: async ({ email, code }: SignInLink) => {
-      const session = await backend.verifyEmailLink({
-        body: { email, code, region: getDeviceRegion() },
-      });
+    mutationFn: async (credential: SignInLink | Session) => {
+      const session =
+        'token' in credential ? credential : await redeemSignInCode(backend, credential);
       const isSameUser = session.user.id === useSessionStore.getState().session?.user.id;
       if (!isSameUser) await signOut(backend);
       await startSession(session);
@@ -41,6 +50,12 @@ export function useVerifySignInCode() {
       if (isSameUser) void queryClient.invalidateQueries();
     },
   });
+}
+
+/** Exchanges a code for a session without starting that session. */
+export function useRedeemSignInCode() {
+  const { backend } = useServices();
+  return useMutation({ mutationFn: (link: SignInLink) => redeemSignInCode(backend, link) });
 }
 
 /** Puts each sign-in link that opens the app into the store. */

@@ -4,8 +4,12 @@ import {
 } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { useSessionStore } from '../../store/session';
-import { AddAccountScreen } from '../screens/addAccount/AddAccountScreen';
+import { AddAccountScreen, AddImapAccountScreen } from '../screens/addAccount/AddAccountScreen';
+import { ComposeScreen } from '../screens/compose/ComposeScreen';
+import { ConsentScreen } from '../screens/consent/ConsentScreen';
 import { MessageScreen } from '../screens/message/MessageScreen';
+import { OutboxScreen } from '../screens/outbox/OutboxScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { AccountScreen } from '../screens/settings/AccountScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { StackParamList } from './routes';
@@ -30,10 +34,23 @@ export function RootNavigator() {
           <Stack.Screen name="AddAccount" component={AddAccountScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen name="Message" component={MessageScreen} />
+          <Stack.Screen name="AddImapAccount" component={AddImapAccountScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen
+            name="Compose"
+            component={ComposeScreen}
+            getId={({ params }) => params?.draftId ?? params?.mailto}
+          />
+          <Stack.Screen name="Outbox" component={OutboxScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
       )}
+      <Stack.Screen
+        name="Consent"
+        component={ConsentScreen}
+        navigationKey={userId ?? 'signedOut'}
+      />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ConsentResponse } from '../../services/consent';
+import type { ComposeRequest } from '../../utils/composeRequest';
 
 export type TabParamList = {
   Inbox: undefined;
@@ -9,10 +11,15 @@ export type TabParamList = {
 
 export type StackParamList = {
   Welcome: undefined;
+  Consent: ConsentResponse | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddAccount: undefined;
   Account: { accountId: string };
   Message: { messageId: string };
+  AddImapAccount: undefined;
+  Search: undefined;
+  Compose: ComposeRequest | undefined;
+  Outbox: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

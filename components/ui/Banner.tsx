@@ -17,7 +17,7 @@ export interface BannerProps {
   message?: string;
   tone?: keyof typeof TONES;
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; busy?: boolean; onPress: () => void };
   className?: string;
 }
 

@@ -1,5 +1,7 @@
 import accounts from './accounts.json';
 import common from './common.json';
+import compose from './compose.json';
+import consent from './consent.json';
 import errors from './errors.json';
 import mail from './mail.json';
 import settings from './settings.json';
@@ -10,6 +12,8 @@ import welcome from './welcome.json';
 export const en = {
   accounts,
   common,
+  compose,
+  consent,
   errors,
   mail,
   settings,

@@ -10,7 +10,7 @@ import { ProviderHint } from '../../settings/ProviderHint';
 import { ScreenScroll, TextButton, TextField } from '../../ui';
 import { ServerFields } from './ServerFields';
 
-interface ImapAccountFormProps {
+export interface ImapAccountFormProps {
   onLinked?: () => void;
 }
 

@@ -1,13 +1,8 @@
-import type { AccountKind, MailAccount } from '@letterdone/core';
+import type { MailAccount } from '@letterdone/core';
 import { useTranslation } from 'react-i18next';
+import { ACCOUNT_KIND_ICONS } from '../../settings/accountKindIcons';
 import { SettingsRow } from '../../settings/SettingsRow';
-import { colours, Tag, type IconName } from '../../ui';
-
-const ACCOUNT_KIND_ICONS: Record<AccountKind, IconName> = {
-  google: 'logo-google',
-  microsoft: 'logo-microsoft',
-  imap: 'mail-outline',
-};
+import { colours, Tag } from '../../ui';
 
 interface AccountRowProps {
   account: MailAccount;

@@ -2,9 +2,8 @@ import { useEffect } from 'react';
 import { useAccounts } from '../../../hooks/useAccounts';
 import { useErrorText } from '../../../hooks/useErrorText';
 import type { StackScreenProps } from '../../navigation/routes';
-import { ErrorState, LoadingState, ScreenFrame, ScreenScroll } from '../../ui';
-import { AccountConnection } from './AccountConnection';
-import { RemoveAccountButton } from './RemoveAccountButton';
+import { ErrorState, LoadingState, ScreenFrame } from '../../ui';
+import { AccountEditor } from './AccountEditor';
 
 export function AccountScreen({ navigation, route }: StackScreenProps<'Account'>) {
   const getErrorText = useErrorText();
@@ -16,7 +15,7 @@ export function AccountScreen({ navigation, route }: StackScreenProps<'Account'>
     if (isRemoved) navigation.popTo('Tabs', { screen: 'Settings' });
   }, [isRemoved, navigation]);
 
-  if (!account) {
+  if (!accounts || !account) {
     return (
       <ScreenFrame onBack={() => navigation.goBack()}>
         {error ? (
@@ -28,15 +27,11 @@ export function AccountScreen({ navigation, route }: StackScreenProps<'Account'>
     );
   }
   return (
-    <ScreenFrame
-      title={account.displayName}
-      subtitle={account.address}
+    <AccountEditor
+      key={account.id}
+      account={account}
+      otherAccounts={accounts.filter(({ id }) => id !== account.id)}
       onBack={() => navigation.goBack()}
-    >
-      <ScreenScroll>
-        <AccountConnection account={account} />
-        <RemoveAccountButton account={account} />
-      </ScreenScroll>
-    </ScreenFrame>
+    />
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSessionStore } from '../../../store/session';
+import { ConversationSetting } from '../../mail/ConversationSetting';
 import { ScreenFrame, ScreenScroll, SectionHeading } from '../../ui';
 import { AccountList } from './AccountList';
 import { SignOutRow } from './SignOutRow';
@@ -12,6 +13,8 @@ export function SettingsScreen() {
       <ScreenScroll>
         <SectionHeading title={t('sections.accounts')} />
         <AccountList />
+        <SectionHeading title={t('sections.app')} />
+        <ConversationSetting />
         <SectionHeading title={t('sections.user')} />
         <SignOutRow />
       </ScreenScroll>

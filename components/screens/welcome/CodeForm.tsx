@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useErrorText } from '../../../hooks/useErrorText';
-import { useRequestSignInMail, useVerifySignInCode } from '../../../hooks/useSignIn';
+import { useRequestSignInMail, useCompleteSignIn } from '../../../hooks/useSignIn';
 import { extractDigits } from '../../../utils/digits';
 import { AppText, Banner, TextButton, TextField } from '../../ui';
 
@@ -18,7 +18,7 @@ export function CodeForm({ email, linkCode, onChangeAddress }: CodeFormProps) {
   const { t } = useTranslation('welcome');
   const getErrorText = useErrorText();
   const mailRequest = useRequestSignInMail();
-  const { mutate: verifyCode, ...verification } = useVerifySignInCode();
+  const { mutate: verifyCode, ...verification } = useCompleteSignIn();
   const [code, setCode] = useState(linkCode ?? '');
   const [isIncomplete, setIsIncomplete] = useState(false);
 

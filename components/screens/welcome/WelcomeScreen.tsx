@@ -7,6 +7,7 @@ import { useSignInLinkHandler } from '../../../hooks/useSignIn';
 import { AppText, Backdrop } from '../../ui';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
+import { ProviderButtons } from './ProviderButtons';
 
 // Classes cannot override the intrinsic size that the browser sets inline.
 const logoStyle = { width: 84, height: 84, alignSelf: 'center' } as const;
@@ -27,7 +28,7 @@ export function WelcomeScreen() {
         >
           <View
             className="w-full max-w-md gap-2 self-center px-6 pt-6"
-            style={{ paddingBottom: bottom + 40 }}
+            style={{ paddingBottom: bottom + 24 }}
           >
             <Image source={logoImage} alt="" aria-hidden style={logoStyle} />
             <AppText role="heading" className="pt-3 text-center font-bold text-3xl">
@@ -50,6 +51,7 @@ export function WelcomeScreen() {
                   onChangeText={setEmailText}
                   onMailSent={(email) => setPendingSignIn({ email })}
                 />
+                <ProviderButtons />
               </>
             )}
           </View>
