@@ -26,6 +26,7 @@ export interface TransferTarget {
 /** The server, as the app sees it. A call rejects with core's ApiError, or with UnreachableError. */
 export interface Backend extends JsonCalls {
   getAttachmentTarget(messageId: string, attachmentId: string): TransferTarget;
+  getUploadTarget(name: string, contentType: string): TransferTarget;
 }
 
 /** No response arrived: the device is offline, the server is down, or no byte moved for 15 s. */

@@ -81,5 +81,9 @@ export function createHttpBackend(baseUrl: string): Backend {
       }),
       headers: getAuthorizationHeaders(),
     }),
+    getUploadTarget: (name, contentType) => ({
+      url: client.getUri({ url: transferEndpoints.uploadAttachment.path, params: { name } }),
+      headers: { ...getAuthorizationHeaders(), 'Content-Type': contentType },
+    }),
   };
 }

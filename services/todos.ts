@@ -4,6 +4,7 @@ import { cursorStore, todoStore, useTodoSyncStore, type DeviceTodo } from '../st
 import { createId } from '../utils/ids';
 import { createBackgroundLoop } from './createBackgroundLoop';
 import { getServerTime } from './serverClock';
+import { hasUpcomingReminder, requestReminderPermission } from './todoReminders';
 import { syncTodos } from './todoSync';
 
 const SYNC_INTERVAL_MS = 10_000;
@@ -12,7 +13,8 @@ type EditableFields = Pick<
   DeviceTodo,
   'title' | 'notes' | 'dueAt' | 'priority' | 'link' | 'waiting'
 >;
-export type NewTodo = Pick<DeviceTodo, 'title' | 'source'> & Partial<EditableFields>;
+export type NewTodo = Pick<DeviceTodo, 'title' | 'source'> &
+  Partial<EditableFields & Pick<DeviceTodo, 'id'>>;
 export type TodoChanges = Partial<EditableFields & Pick<DeviceTodo, 'done'>>;
 
 export const todoSyncLoop = createBackgroundLoop(async (context) => {
@@ -38,6 +40,7 @@ useMailRevisionStore.subscribe((state, previousState) => {
 function saveUnsentTodo({ refusalCode, ...todo }: DeviceTodo): DeviceTodo {
   const unsentTodo = { ...todo, isUnsent: true };
   void todoStore.saveRecords([unsentTodo]).then(requestTodoSync);
+  if (hasUpcomingReminder(unsentTodo)) requestReminderPermission();
   return unsentTodo;
 }
 

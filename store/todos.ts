@@ -1,5 +1,6 @@
 import type { ErrorCode, MessageHeader, Todo } from '@letterdone/core';
 import { create } from 'zustand';
+import { createPreferenceStore } from './createPreferenceStore';
 import { createRecordStore, type RecordState } from './createRecordStore';
 import { registerUserStore } from './userStores';
 
@@ -25,6 +26,12 @@ export interface SyncCursor {
 export const cursorStore = createRecordStore<SyncCursor>({
   name: 'cursors',
   isUnsent: () => false,
+});
+
+export const useTodoPreferenceStore = createPreferenceStore('todos', {
+  /** The last state of "Archive the email". */
+  shouldArchive: false,
+  hasRequestedPermission: false,
 });
 
 /** `error` is why the last sync failed, or null if it succeeded. */

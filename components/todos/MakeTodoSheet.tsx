@@ -33,7 +33,7 @@ function MakeTodoForm({ message, onClose }: MakeTodoFormProps) {
   function submitForm() {
     setWasSubmitted(true);
     if (!validTitle) return;
-    makeTodoFromMessage(message, validTitle);
+    makeTodoFromMessage(message, { title: validTitle });
     onClose();
   }
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { setTodoDone } from '../../../services/todoCommands';
+import { updateTodo } from '../../../services/todos';
 import type { DeviceTodo } from '../../../store/todos';
 import { AppText, Checkbox, mergeClasses, Panel } from '../../ui';
 import { TodoSourceLine } from './TodoSourceLine';
@@ -17,7 +17,7 @@ export const TodoRow = memo(function TodoRow({ todo }: TodoRowProps) {
         shape="circle"
         label={todo.title}
         checked={todo.done}
-        onChange={(done) => setTodoDone(todo, done)}
+        onChange={(done) => updateTodo(todo, { done })}
       />
       <View className="flex-1">
         <View className={mergeClasses('py-3 pl-1 pr-3', todo.link && 'pb-1.5')}>

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setNetworkConnected } from './device';
 import { clearAppMemory } from './app-memory';
+import { resetNotificationCentre } from './notification-centre';
 
 beforeEach(async () => {
+  resetNotificationCentre();
   setNetworkConnected(true);
   await clearAppMemory();
   await AsyncStorage.clear();

@@ -1,0 +1,22 @@
+import dayjs, { type ConfigType as DateInput } from 'dayjs';
+
+/** The local day of `date` at the local hour and minute of `time`. */
+export function combineDateAndTime(date: DateInput, time: DateInput): Date {
+  const localTime = dayjs(time);
+  return dayjs(date).startOf('day').hour(localTime.hour()).minute(localTime.minute()).toDate();
+}
+
+/** Replaces one `part` of `value` with that of `source`. A null `value` is today's midnight. */
+export function replaceDatePart(
+  value: Date | null,
+  part: 'date' | 'time',
+  source: DateInput,
+): Date {
+  const base = value ?? dayjs().startOf('day');
+  return part === 'date' ? combineDateAndTime(source, base) : combineDateAndTime(base, source);
+}
+
+/** The local day of `date` as `YYYY-MM-DD`. */
+export function toBareDate(date: DateInput): string {
+  return dayjs(date).format('YYYY-MM-DD');
+}
