@@ -34,6 +34,7 @@ const screens: PathConfigMap<StackParamList> = {
   Search: 'search',
   Compose: 'compose',
   Outbox: 'outbox',
+  TodoEdit: 'todo/:todoId?',
 };
 
 /** `initialRouteName` is the screen that Back leads to from a linked screen. */

@@ -5,19 +5,26 @@ export const TOAST_TYPE = 'card';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
 export interface ToastContent {
   title: string;
   message?: string;
   /** Defaults to `success`. */
   tone?: 'success' | 'info' | 'error';
   /** A button such as Undo. Pressing it hides the toast. */
-  action?: { label: string; onPress: () => void };
+  action?: ToastAction;
+  /** A second button, before `action`. */
+  secondaryAction?: ToastAction;
   durationMs?: number;
 }
 
 /** Shows a toast, replacing the current one. */
 export function showToast(content: ToastContent): void {
-  const needsAttention = content.action !== undefined || content.tone === 'error';
+  const needsAttention = content.action || content.secondaryAction || content.tone === 'error';
   Toast.show({
     type: TOAST_TYPE,
     props: content,

@@ -11,6 +11,7 @@ import { MessageScreen } from '../screens/message/MessageScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { AccountScreen } from '../screens/settings/AccountScreen';
+import { TodoEditScreen } from '../screens/todoEdit/TodoEditScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { StackParamList } from './routes';
 import { renderScreenLayer } from './ScreenLayer';
@@ -42,6 +43,11 @@ export function RootNavigator() {
             getId={({ params }) => params?.draftId ?? params?.mailto}
           />
           <Stack.Screen name="Outbox" component={OutboxScreen} />
+          <Stack.Screen
+            name="TodoEdit"
+            component={TodoEditScreen}
+            getId={({ params }) => params?.todoId}
+          />
         </Stack.Group>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -20,6 +20,7 @@ export type StackParamList = {
   Search: undefined;
   Compose: ComposeRequest | undefined;
   Outbox: undefined;
+  TodoEdit: { todoId?: string } | undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { hideToast, TOAST_TYPE, type ToastContent } from '../../utils/toast';
+import { hideToast, TOAST_TYPE, type ToastAction, type ToastContent } from '../../utils/toast';
 import { AppText } from './AppText';
 import { floatingStyles } from './floatingStyles';
 import { Icon } from './Icon';
@@ -14,16 +14,24 @@ const TONE_ICONS = {
   error: { name: 'alert-circle', colour: colours.danger },
 } as const;
 
-function ToastCard({ title, message, tone = 'success', action }: ToastContent) {
+function ToastButton({ label, onPress }: ToastAction) {
+  function runAction() {
+    hideToast();
+    onPress();
+  }
+  return <TextButton variant="plain" label={label} onPress={runAction} />;
+}
+
+function ToastCard({ title, message, tone = 'success', action, secondaryAction }: ToastContent) {
   return (
     <View className="w-full max-w-md px-4">
       <View
         role="alert"
-        className="min-h-12 flex-row items-center gap-2.5 rounded-2xl bg-raised pl-3.5 pr-1"
+        className="min-h-12 flex-row flex-wrap items-center justify-end rounded-2xl bg-raised pl-3.5 pr-1"
         style={floatingStyles.shadow}
       >
         <Icon size={20} {...TONE_ICONS[tone]} />
-        <View className="flex-1 py-2.5 pr-2">
+        <View className="grow basis-28 py-2.5 pl-2.5 pr-2">
           <AppText numberOfLines={3} className="font-medium text-md">
             {title}
           </AppText>
@@ -33,17 +41,8 @@ function ToastCard({ title, message, tone = 'success', action }: ToastContent) {
             </AppText>
           ) : null}
         </View>
-        {action && (
-          <TextButton
-            variant="plain"
-            label={action.label}
-            className="max-w-[45%]"
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          />
-        )}
+        {secondaryAction && <ToastButton {...secondaryAction} />}
+        {action && <ToastButton {...action} />}
       </View>
     </View>
   );
