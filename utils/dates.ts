@@ -53,6 +53,11 @@ export function formatDate(date: DateInput, now: DateInput = Date.now()): string
   return applyFormat(dayjs(date).isSame(now, 'year') ? 'weekdayDayMonth' : 'dayMonthYear', date);
 }
 
+/** "8 Jan 2027" */
+export function formatFullDate(date: DateInput): string {
+  return applyFormat('dayMonthYear', date);
+}
+
 /** The shortest form for a past time: "09:41", "Wed", "8 Jan" or "8 Jan 2025". */
 export function formatListDate(date: DateInput, now: DateInput = Date.now()): string {
   const dayOffset = getDayOffset(date, now);

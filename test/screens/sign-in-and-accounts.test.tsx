@@ -1,34 +1,18 @@
 import { ApiError, MAX_ACCOUNT_COUNT } from '@letterdone/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { createRecordStore } from '../../store/createRecordStore';
 import { createMemoryServer, renderApp, restartApp } from '../support/app';
+import { mockIncomingUrls, openTab, pressButton, typeText } from '../support/app/interactions';
 
 const EMAIL = 'ada@mail.example';
 const unsentItemStore = createRecordStore({ name: 'unsent-items', isUnsent: () => true });
-const urlListeners = new Set();
+const openUrl = mockIncomingUrls();
 let server;
 
 beforeEach(() => {
   server = createMemoryServer();
-  jest.spyOn(Linking, 'addEventListener').mockImplementation((_type, listener) => {
-    urlListeners.add(listener);
-    return { remove: () => urlListeners.delete(listener) };
-  });
+  server.flags.providers = { google: false, microsoft: false, imap: true };
 });
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons.at(-1)));
-}
-
-async function openSettings() {
-  fireEvent.press(await screen.findByLabelText('Settings'));
-}
 
 async function requestCode(email = EMAIL) {
   await renderApp(server, { session: null });
@@ -39,9 +23,7 @@ async function requestCode(email = EMAIL) {
 async function openSignInLink(email: string) {
   await server.backend.requestEmailLink({ body: { email } });
   const parameters = new URLSearchParams({ email, code: server.getSignInCode(email) });
-  await act(async () => {
-    for (const listener of urlListeners) listener({ url: `letterdone://sign-in?${parameters}` });
-  });
+  await openUrl(`letterdone://sign-in?${parameters}`);
 }
 
 describe('Welcome', () => {
@@ -114,7 +96,7 @@ describe('a sign-in link', () => {
     server.revokeSessions();
     server.addAccount({ address: 'new@work.example' });
     await openSignInLink(server.user.email);
-    await openSettings();
+    await openTab('Settings');
     expect(await screen.findByText('new@work.example')).toBeOnTheScreen();
   });
 });
@@ -133,7 +115,7 @@ describe('Add Account', () => {
 
   test("links with the provider's servers and opens the Inbox", async () => {
     await renderApp(server);
-    await openSettings();
+    await openTab('Settings');
     await pressButton('Add account');
     await fillLogin();
     await pressButton('Connect');
@@ -154,7 +136,7 @@ describe('Add Account', () => {
 
   test('asks before Back discards typed text', async () => {
     await renderApp(server);
-    await openSettings();
+    await openTab('Settings');
     await pressButton('Add account');
     await fillLogin();
     await pressButton('Back');
@@ -166,7 +148,7 @@ describe('Settings', () => {
   test('removes an account after a confirmation', async () => {
     server.addAccount({ address: 'me@work.example' });
     await renderApp(server);
-    await openSettings();
+    await openTab('Settings');
     await pressButton(/me@work.example/);
     await pressButton('Remove account');
     await pressButton('Remove');
@@ -175,12 +157,29 @@ describe('Settings', () => {
     expect(server.listAccounts()).toEqual([]);
   });
 
+  test("saves an account's name, colour and signature", async () => {
+    const account = server.addAccount({ address: 'me@work.example' });
+    await renderApp(server);
+    await openTab('Settings');
+    await pressButton(/me@work.example/);
+    await typeText('Account name', ' Studio ');
+    await typeText('Signature', 'Ada\nHarbour Yard');
+    fireEvent.press(screen.getByLabelText('Green'));
+    await pressButton('Save');
+    await screen.findByText('Account saved');
+    expect(account).toMatchObject({
+      displayName: 'Studio',
+      colour: '#34d399',
+      signature: 'Ada\nHarbour Yard',
+    });
+  });
+
   test('offers no Add account at the limit', async () => {
     for (let index = 0; index < MAX_ACCOUNT_COUNT; index++) {
       server.addAccount({ address: `user${index}@work.example` });
     }
     await renderApp(server);
-    await openSettings();
+    await openTab('Settings');
     expect(await screen.findByText(/the most accounts allowed/)).toBeOnTheScreen();
     expect(screen.queryByText('Add account')).toBeNull();
   });
@@ -188,14 +187,14 @@ describe('Settings', () => {
   test('warns of unsent work before a sign-out', async () => {
     await renderApp(server);
     await act(async () => unsentItemStore.saveRecords([{ id: 'first' }, { id: 'second' }]));
-    await openSettings();
+    await openTab('Settings');
     await pressButton(/Sign out/);
     expect(await screen.findByText("2 changes haven't been sent yet")).toBeOnTheScreen();
   });
 
   test('a sign-out outlasts a restart', async () => {
     await renderApp(server);
-    await openSettings();
+    await openTab('Settings');
     await pressButton(/Sign out/);
     await pressButton('Sign out');
     await screen.findByText('Email me a sign-in link');
