@@ -5,6 +5,7 @@ import { getSessionToken } from '../../../../store/session';
 import { isNetworkConnected } from '../device';
 import { createAccountsPart } from './accounts';
 import { createAuthPart } from './auth';
+import { createConsentPart } from './consent';
 import { createFlagsPart } from './flags';
 import { createMailPart } from './mail';
 import { createTodosPart } from './todos';
@@ -18,6 +19,7 @@ const PARTS = [
   createFlagsPart,
   createAccountsPart,
   createMailPart,
+  createConsentPart,
   createTodosPart,
 ];
 
