@@ -1,18 +1,9 @@
 import type { Database } from '../db/database';
-import { getSyncRequestState, requestSync, waitForSyncResult } from '../sync/sync-requests';
+import { syncAccount } from '../sync/sync-requests';
 
 interface SyncOutcome {
   done: boolean;
   failedAccounts: string[];
-}
-
-/** Undefined where the account is still syncing at the timeout. */
-async function syncAccount(db: Database, accountId: string) {
-  const request = await requestSync(db, accountId);
-  return waitForSyncResult(async () => {
-    const state = await getSyncRequestState(db, request);
-    return state === 'pending' ? undefined : state;
-  });
 }
 
 export async function syncUserAccounts(db: Database, userId: string): Promise<SyncOutcome> {
@@ -24,7 +15,7 @@ export async function syncUserAccounts(db: Database, userId: string): Promise<Sy
   const accountIds = accounts.map((account) => account.id);
   const states = await Promise.all(accountIds.map((accountId) => syncAccount(db, accountId)));
   return {
-    done: !states.includes(undefined),
+    done: !states.includes('pending'),
     failedAccounts: accountIds.filter((_, index) => states[index] === 'failed'),
   };
 }

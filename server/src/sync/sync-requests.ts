@@ -79,3 +79,13 @@ export async function waitForSyncResult<Result>(
   }
   return undefined;
 }
+
+/** Requests a sync and waits for it. The state is still `pending` after REQUEST_TIMEOUT_MS. */
+export async function syncAccount(db: Database, accountId: string): Promise<SyncRequestState> {
+  const request = await requestSync(db, accountId);
+  const finalState = await waitForSyncResult(async () => {
+    const state = await getSyncRequestState(db, request);
+    return state === 'pending' ? undefined : state;
+  });
+  return finalState ?? 'pending';
+}
