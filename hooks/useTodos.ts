@@ -7,15 +7,23 @@ import {
   useTodoSyncStore,
   type DeviceTodo,
 } from '../store/todos';
+import { searchTodos } from '../utils/todoSearch';
 import { useCurrentMinute } from './useCurrentMinute';
 
 export type TodoListItem =
-  | { type: 'section'; key: DueSection }
-  | { type: 'completedToggle'; key: 'completed'; count: number }
+  | { type: 'section'; key: DueSection | 'completed' }
+  | { type: 'completedToggle'; key: 'completedToggle'; count: number; isExpanded: boolean }
   | { type: 'todo'; key: string; todo: DeviceTodo };
 
-function createTodoItem(todo: DeviceTodo): TodoListItem {
-  return { type: 'todo', key: todo.id, todo };
+const todoItems = new WeakMap<DeviceTodo, TodoListItem>();
+
+/** An unchanged to-do keeps its item, so the list does not render its cell again. */
+function getTodoItem(todo: DeviceTodo): TodoListItem {
+  const cachedItem = todoItems.get(todo);
+  if (cachedItem) return cachedItem;
+  const item: TodoListItem = { type: 'todo', key: todo.id, todo };
+  todoItems.set(todo, item);
+  return item;
 }
 
 function buildOpenItems(openTodos: DeviceTodo[], now: number): TodoListItem[] {
@@ -25,35 +33,47 @@ function buildOpenItems(openTodos: DeviceTodo[], now: number): TodoListItem[] {
     const section = getDueSection(todo.dueAt, now);
     if (section !== currentSection) items.push({ type: 'section', key: section });
     currentSection = section;
-    items.push(createTodoItem(todo));
+    items.push(getTodoItem(todo));
   }
   return items;
 }
 
-function buildCompletedItems(completedTodos: DeviceTodo[], isExpanded: boolean): TodoListItem[] {
+function buildCompletedItems(
+  completedTodos: DeviceTodo[],
+  { isSearching, isExpanded }: { isSearching: boolean; isExpanded: boolean },
+): TodoListItem[] {
   if (completedTodos.length === 0) return [];
-  return [
-    { type: 'completedToggle', key: 'completed', count: completedTodos.length },
-    ...(isExpanded ? sortTodos(completedTodos).map(createTodoItem) : []),
-  ];
+  const heading: TodoListItem = isSearching
+    ? { type: 'section', key: 'completed' }
+    : { type: 'completedToggle', key: 'completedToggle', count: completedTodos.length, isExpanded };
+  return isSearching || isExpanded
+    ? [heading, ...sortTodos(completedTodos).map(getTodoItem)]
+    : [heading];
 }
 
-/** The rows of the To-Dos list: open to-dos under their sections, then the completed ones. */
-export function useTodoList(isCompletedExpanded: boolean) {
+/** The rows that match `query`: open to-dos under their sections, then the completed ones. */
+export function useTodoList(query: string, isCompletedExpanded: boolean) {
   const records = todoStore.useStore((state) => state.records);
   const now = useCurrentMinute();
   return useMemo(() => {
-    const todos = [...records.values()].filter((todo) => !todo.deleted);
+    const todos = searchTodos([...records.values()], query).filter((todo) => !todo.deleted);
     const openTodos = todos.filter((todo) => !todo.done);
     const completedTodos = todos.filter((todo) => todo.done);
-    return {
-      openCount: openTodos.length,
-      items: [
-        ...buildOpenItems(openTodos, now),
-        ...buildCompletedItems(completedTodos, isCompletedExpanded),
-      ],
-    };
-  }, [records, now, isCompletedExpanded]);
+    const items = [
+      ...buildOpenItems(openTodos, now),
+      ...buildCompletedItems(completedTodos, {
+        isSearching: query !== '',
+        isExpanded: isCompletedExpanded,
+      }),
+    ];
+    return { items, openCount: openTodos.length, now };
+  }, [records, now, query, isCompletedExpanded]);
+}
+
+/** Undefined for a to-do that is deleted or unknown. */
+export function useTodo(todoId: string | undefined): DeviceTodo | undefined {
+  const todo = todoStore.useStore((state) => (todoId ? state.records.get(todoId) : undefined));
+  return todo?.deleted ? undefined : todo;
 }
 
 /** `hasSynced` is false until this device has fetched the user's to-dos once. */

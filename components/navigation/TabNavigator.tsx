@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useNotificationPresses } from '../../hooks/useNotificationPresses';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodosScreen } from '../screens/todos/TodosScreen';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -11,6 +12,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  useNotificationPresses();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,7 +1,7 @@
 import type { MessageHeader } from '@letterdone/core';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useHasOpenTodo } from '../../hooks/useTodos';
+import { useTodoNavigation } from '../../hooks/useTodoNavigation';
+import { useOpenTodo } from '../../hooks/useTodos';
 import { makeTodoFromMessage } from '../../services/todoCommands';
 import { TextButton } from '../ui';
 
@@ -12,13 +12,18 @@ interface MakeTodoButtonProps {
 /** The main action of the Message screen. A mail that has a to-do leads to it instead. */
 export function MakeTodoButton({ message }: MakeTodoButtonProps) {
   const { t } = useTranslation('todos');
-  const navigation = useNavigation();
-  const hasOpenTodo = useHasOpenTodo(message);
+  const { openTodo } = useTodoNavigation();
+  const existingTodo = useOpenTodo(message);
 
-  if (hasOpenTodo) {
-    const showTodos = () => navigation.navigate('Tabs', { screen: 'Todos' }, { pop: true });
+  if (existingTodo) {
     return (
-      <TextButton pill variant="plain" icon="checkbox" label={t('view')} onPress={showTodos} />
+      <TextButton
+        pill
+        variant="plain"
+        icon="checkbox"
+        label={t('view')}
+        onPress={() => openTodo(existingTodo.id)}
+      />
     );
   }
   return (

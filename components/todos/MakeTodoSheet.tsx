@@ -1,9 +1,15 @@
-import { MAX_TODO_TITLE_LENGTH, todoTitleSchema, type MessageHeader } from '@letterdone/core';
+import type { MessageHeader } from '@letterdone/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EMPTY_TODO_VALUES, useTodoForm } from '../../hooks/useTodoForm';
+import { useTodoNavigation } from '../../hooks/useTodoNavigation';
 import { useOpenTodo } from '../../hooks/useTodos';
 import { getDefaultTodoTitle, makeTodoFromMessage } from '../../services/todoCommands';
-import { Banner, BottomSheet, ConfirmDialog, TextButton, TextField } from '../ui';
+import { useTodoPreferenceStore } from '../../store/todos';
+import { Banner, BottomSheet, colours, ConfirmDialog, Icon, SwitchRow, TextButton } from '../ui';
+import { DueDateField } from './DueDateField';
+import { PriorityField } from './PriorityField';
+import { TitleField } from './TitleField';
 
 interface MakeTodoSheetProps {
   /** Null hides the sheet. */
@@ -21,25 +27,30 @@ interface MakeTodoFormProps extends MakeTodoSheetProps {
 
 function MakeTodoForm({ message, onClose }: MakeTodoFormProps) {
   const { t } = useTranslation(['todos', 'common']);
+  const { openTodo } = useTodoNavigation();
   const existingTodo = useOpenTodo(message);
-  const [title, setTitle] = useState(() => getDefaultTodoTitle(message));
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const defaultTitle = getDefaultTodoTitle(message);
+  const form = useTodoForm({ ...EMPTY_TODO_VALUES, title: defaultTitle });
+  const shouldArchive = useTodoPreferenceStore((state) => state.shouldArchive);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const validTitle = todoTitleSchema.safeParse(title).data;
-  const titleError = title.trim()
-    ? t('titleTooLong', { limit: MAX_TODO_TITLE_LENGTH })
-    : t('titleRequired');
+  const canArchive = message.folder === 'inbox';
 
   function submitForm() {
-    setWasSubmitted(true);
-    if (!validTitle) return;
-    makeTodoFromMessage(message, { title: validTitle });
+    const values = form.validateValues();
+    if (!values) return;
+    makeTodoFromMessage(message, values, { shouldArchive: canArchive && shouldArchive });
     onClose();
   }
 
   function requestClose() {
-    if (title.trim() === '' || title === getDefaultTodoTitle(message)) onClose();
+    const { title } = form.values;
+    if (title.trim() === '' || title === defaultTitle) onClose();
     else setIsConfirmingDiscard(true);
+  }
+
+  function showExistingTodo(todoId: string) {
+    onClose();
+    openTodo(todoId);
   }
 
   return (
@@ -51,20 +62,35 @@ function MakeTodoForm({ message, onClose }: MakeTodoFormProps) {
       onClose={requestClose}
     >
       {existingTodo && (
-        <Banner icon="checkbox-outline" title={t('alreadyExists')} message={existingTodo.title} />
+        <Banner
+          icon="checkbox-outline"
+          title={t('alreadyExists')}
+          message={existingTodo.title}
+          action={{ label: t('view'), onPress: () => showExistingTodo(existingTodo.id) }}
+        />
       )}
-      <TextField
-        label={t('titleLabel')}
-        value={title}
-        error={wasSubmitted && !validTitle ? titleError : undefined}
-        enterKeyHint="done"
-        onChangeText={setTitle}
-        onSubmitEditing={submitForm}
+      <TitleField form={form} onSubmitEditing={submitForm} />
+      <DueDateField
+        isCompact
+        value={form.values.dueAt}
+        onChange={(dueAt) => form.changeValues({ dueAt })}
       />
+      <PriorityField
+        value={form.values.priority}
+        onChange={(priority) => form.changeValues({ priority })}
+      />
+      {canArchive && (
+        <SwitchRow
+          title={t('archiveEmail')}
+          leading={<Icon name="archive-outline" colour={colours.accent} />}
+          value={shouldArchive}
+          onChange={(value) => useTodoPreferenceStore.setState({ shouldArchive: value })}
+        />
+      )}
       <ConfirmDialog
         visible={isConfirmingDiscard}
-        title={t('discard.title')}
-        message={t('discard.message')}
+        title={t('common:discardChanges.title')}
+        message={t('common:discardChanges.message')}
         confirmLabel={t('common:discard')}
         cancelLabel={t('common:keepEditing')}
         destructive

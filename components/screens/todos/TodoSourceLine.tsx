@@ -1,45 +1,48 @@
-import type { TodoLink } from '@letterdone/core';
-import { useNavigation } from '@react-navigation/native';
+import { getReplyStatus, type TodoLink } from '@letterdone/core';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useAccounts } from '../../../hooks/useAccounts';
+import { useLinkDescription } from '../../../hooks/useLinkDescription';
+import { useTodoNavigation } from '../../../hooks/useTodoNavigation';
+import type { DeviceTodo } from '../../../store/todos';
 import { AppText, Icon } from '../../ui';
 
 /** The negative margin lets the 44 px target share the padding of the content above it. */
 const LINE_CLASSES = '-mt-4 min-h-11 max-w-full flex-row items-center gap-1.5 self-start pl-1 pr-3';
 
 interface TodoSourceLineProps {
+  todo: DeviceTodo;
   link: TodoLink;
 }
 
-/** The sender and subject of a to-do's mail, as a link to that mail. */
-export function TodoSourceLine({ link }: TodoSourceLineProps) {
+/** Opens the mail of a to-do, or the reply that its row announces. */
+export function TodoSourceLine({ todo, link }: TodoSourceLineProps) {
   const { t } = useTranslation('todos');
-  const navigation = useNavigation();
-  const account = useAccounts().data?.find(({ id }) => id === link.accountId);
-  const snapshot = {
-    sender: link.fromName || link.from || t('unknownSender'),
-    subject: link.subject || t('noSubject'),
-  };
+  const { openMessage } = useTodoNavigation();
+  const { accountColour, sender, replySender, subject, unavailableText } = useLinkDescription(
+    todo,
+    link,
+  );
+  const reply = getReplyStatus(todo) ? link.reply : null;
+  const source = { sender: reply ? replySender : sender, subject };
 
-  if (!link.available) {
+  if (unavailableText) {
     return (
-      <View className={LINE_CLASSES}>
+      <View className={`${LINE_CLASSES} pointer-events-none`}>
         <Icon name="unlink-outline" size={14} />
-        <AppText className="shrink text-xs text-muted">{t('emailUnavailable')}</AppText>
+        <AppText className="shrink text-xs text-muted">{unavailableText}</AppText>
       </View>
     );
   }
   return (
     <Pressable
       role="link"
-      aria-label={t('openEmail', snapshot)}
+      aria-label={reply ? t('openReply', source) : t('openEmail', source)}
       className={`${LINE_CLASSES} active:opacity-60`}
-      onPress={() => navigation.navigate('Message', { messageId: link.messageId })}
+      onPress={() => openMessage((reply ?? link).messageId)}
     >
-      <Icon name="mail-outline" size={14} colour={account?.colour} />
+      <Icon name="mail-outline" size={14} colour={accountColour} />
       <AppText numberOfLines={1} className="shrink text-xs text-muted">
-        {t('source', snapshot)}
+        {t('source', source)}
       </AppText>
     </Pressable>
   );

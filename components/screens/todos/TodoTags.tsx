@@ -1,9 +1,9 @@
-import { getDueSection, isBareDate } from '@letterdone/core';
+import { getDueSection, getReplyStatus, isBareDate } from '@letterdone/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import type { DeviceTodo } from '../../../store/todos';
 import { formatDateTime, formatRelativeDay, formatTime } from '../../../utils/dates';
+import { PRIORITY_STYLES, REPLY_STATUS_STYLES } from '../../todos/tagStyles';
 import { colours, Tag, type TagProps } from '../../ui';
 
 const DUE_COLOURS = {
@@ -12,11 +12,6 @@ const DUE_COLOURS = {
   upcoming: colours.secondary,
   noDate: colours.secondary,
 };
-
-const PRIORITY_STYLES = {
-  low: { icon: 'flag-outline', colour: colours.secondary },
-  high: { icon: 'flag', colour: colours.warning },
-} as const;
 
 function getDueTag(dueAt: string, isDone: boolean, now: number): TagProps {
   const section = getDueSection(dueAt, now);
@@ -29,16 +24,19 @@ function getDueTag(dueAt: string, isDone: boolean, now: number): TagProps {
 
 interface TodoTagsProps {
   todo: DeviceTodo;
+  now: number;
 }
 
-export function TodoTags({ todo }: TodoTagsProps) {
+export function TodoTags({ todo, now }: TodoTagsProps) {
   const { t } = useTranslation('todos');
-  const now = useCurrentMinute();
+  const replyStatus = getReplyStatus(todo);
 
   const tags: TagProps[] = [];
   if (todo.dueAt) tags.push(getDueTag(todo.dueAt, todo.done, now));
   if (todo.priority !== 'none')
     tags.push({ ...PRIORITY_STYLES[todo.priority], label: t(`priority.${todo.priority}`) });
+  if (replyStatus)
+    tags.push({ ...REPLY_STATUS_STYLES[replyStatus], label: t(`replyStatus.${replyStatus}`) });
   if (todo.refusalCode)
     tags.push({ icon: 'cloud-offline-outline', label: t('notSynced'), colour: colours.danger });
   if (tags.length === 0) return null;

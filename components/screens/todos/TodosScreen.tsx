@@ -1,72 +1,90 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useTodoList, type TodoListItem } from '../../../hooks/useTodos';
+import { useTodoNavigation } from '../../../hooks/useTodoNavigation';
+import { useTodoList } from '../../../hooks/useTodos';
 import { requestTodoSync } from '../../../services/todos';
-import { Banner, ScreenFrame, SectionHeading, useContentInsets } from '../../ui';
-import { CompletedToggle } from './CompletedToggle';
+import { Banner, EmptyState, IconButton, ScreenFrame } from '../../ui';
 import { EmptyTodoList } from './EmptyTodoList';
-import { TodoRow } from './TodoRow';
-
-/** By default FlashList scrolls along with its first visible row, even when a tick moves that row. */
-const FIXED_SCROLL_OFFSET = { disabled: true };
-
-const getItemKey = (item: TodoListItem) => item.key;
-const getItemType = (item: TodoListItem) => item.type;
+import { TodoList } from './TodoList';
 
 export function TodosScreen() {
   const { t } = useTranslation(['todos', 'common']);
-  const [isCompletedExpanded, setIsCompletedExpanded] = useState(false);
-  const { items, openCount } = useTodoList(isCompletedExpanded);
+  const { openNewTodo } = useTodoNavigation();
   const isOnline = useIsOnline();
-  const contentInsets = useContentInsets();
+  /** Null while the search field is closed. */
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [isCompletedExpanded, setIsCompletedExpanded] = useState(false);
+  const query = useDeferredValue(searchText?.trim() ?? '');
+  const { items, openCount, now } = useTodoList(query, isCompletedExpanded);
   useFocusEffect(requestTodoSync);
 
-  const renderItem = useCallback<ListRenderItem<TodoListItem>>(
-    ({ item }) => {
-      if (item.type === 'todo') return <TodoRow todo={item.todo} />;
-      if (item.type === 'section')
-        return <SectionHeading title={t(`sections.${item.key}`)} className="pb-1.5 pt-1" />;
+  const hasItems = items.length > 0;
+  const search =
+    searchText === null
+      ? undefined
+      : {
+          value: searchText,
+          placeholder: t('search.placeholder'),
+          onChangeText: setSearchText,
+          onClose: () => setSearchText(null),
+        };
+
+  function renderContent() {
+    if (hasItems) {
+      // The key returns the list to its top when a search starts or ends.
       return (
-        <CompletedToggle
-          count={item.count}
-          isExpanded={isCompletedExpanded}
-          onChange={setIsCompletedExpanded}
+        <TodoList
+          key={query ? 'matches' : 'all'}
+          items={items}
+          now={now}
+          onToggleCompleted={setIsCompletedExpanded}
         />
       );
-    },
-    [t, isCompletedExpanded],
-  );
+    }
+    if (query)
+      return (
+        <EmptyState
+          icon="search-outline"
+          title={t('search.emptyTitle')}
+          message={t('search.emptyMessage')}
+        />
+      );
+    return <EmptyTodoList />;
+  }
 
-  const offlineBanner = (
-    <Banner
-      tone="neutral"
-      icon="cloud-offline-outline"
-      title={t('common:offline')}
-      message={t('offlineMessage')}
-      className="mx-4 mb-2"
-    />
-  );
   return (
     <ScreenFrame
       title={t('common:tabs.todos')}
-      subtitle={items.length > 0 ? t('openCount', { count: openCount }) : undefined}
-      belowHeader={!isOnline && offlineBanner}
+      subtitle={hasItems ? t('openCount', { count: openCount }) : undefined}
+      search={search}
+      actions={
+        hasItems &&
+        !search && (
+          <IconButton
+            icon="search-outline"
+            label={t('search.placeholder')}
+            onPress={() => setSearchText('')}
+          />
+        )
+      }
+      belowHeader={
+        !isOnline && (
+          <Banner
+            tone="neutral"
+            icon="cloud-offline-outline"
+            title={t('common:offline')}
+            message={t('offlineMessage')}
+            className="mx-4 mb-2"
+          />
+        )
+      }
+      mainAction={
+        <IconButton variant="primary" icon="add" label={t('new')} onPress={openNewTodo} />
+      }
     >
-      {items.length === 0 ? (
-        <EmptyTodoList />
-      ) : (
-        <FlashList
-          data={items}
-          renderItem={renderItem}
-          keyExtractor={getItemKey}
-          getItemType={getItemType}
-          maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-          contentContainerStyle={contentInsets}
-        />
-      )}
+      {renderContent()}
     </ScreenFrame>
   );
 }

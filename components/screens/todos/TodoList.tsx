@@ -1,0 +1,65 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TodoListItem } from '../../../hooks/useTodos';
+import type { DeviceTodo } from '../../../store/todos';
+import { SectionHeading, useContentInsets } from '../../ui';
+import { CompletedToggle } from './CompletedToggle';
+import { RescheduleSheet } from './RescheduleSheet';
+import { TodoRow } from './TodoRow';
+
+/** By default FlashList scrolls along with its first visible row, even when a tick moves that row. */
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+const getItemKey = (item: TodoListItem) => item.key;
+const getItemType = (item: TodoListItem) => item.type;
+
+interface TodoListProps {
+  items: TodoListItem[];
+  /** The minute for which `items` were grouped. */
+  now: number;
+  onToggleCompleted: (isExpanded: boolean) => void;
+}
+
+export function TodoList({ items, now, onToggleCompleted }: TodoListProps) {
+  const { t } = useTranslation('todos');
+  const contentInsets = useContentInsets();
+  const [reschedulingTodo, setReschedulingTodo] = useState<DeviceTodo | null>(null);
+
+  const renderItem = useCallback<ListRenderItem<TodoListItem>>(
+    ({ item }) => {
+      switch (item.type) {
+        case 'todo':
+          return <TodoRow todo={item.todo} now={now} onReschedule={setReschedulingTodo} />;
+        case 'section':
+          return <SectionHeading title={t(`sections.${item.key}`)} className="pb-1.5 pt-1" />;
+        case 'completedToggle':
+          return (
+            <CompletedToggle
+              count={item.count}
+              isExpanded={item.isExpanded}
+              onChange={onToggleCompleted}
+            />
+          );
+      }
+    },
+    [t, now, onToggleCompleted],
+  );
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+        contentContainerStyle={contentInsets}
+        keyboardShouldPersistTaps="handled"
+      />
+      {reschedulingTodo && (
+        <RescheduleSheet todo={reschedulingTodo} onClose={() => setReschedulingTodo(null)} />
+      )}
+    </>
+  );
+}
