@@ -82,3 +82,13 @@ export async function parseSimplifiedBody(source: Buffer): Promise<MessageBody> 
     simplified: true,
   };
 }
+
+/** For editing as plain text. It prefers the plain alternative, which spells out the links. */
+export async function parseDraftBody(source: Buffer): Promise<MessageBody> {
+  const { html, text, files } = await parseMessageParts(source);
+  return {
+    ...readBodyHeaders(readHeaderFields(source)),
+    ...createPlainContent(text.trim() === '' ? extractText(html) : text, files),
+    simplified: html !== '',
+  };
+}

@@ -19,6 +19,7 @@ export interface MimeProcessor {
   parseBody(source: Buffer, options: BodyOptions): Promise<MessageBody>;
   /** Text and attachments only, for a message on which `parseBody` failed. */
   parseSimplifiedBody(source: Buffer): Promise<MessageBody>;
+  parseDraftBody(source: Buffer): Promise<MessageBody>;
   extractAttachment(source: Buffer, attachmentId: string): Promise<ExtractedAttachment | null>;
   close(): Promise<void>;
 }
@@ -61,6 +62,7 @@ export function createMimeProcessor(workerUrl: URL, timeoutMs = TASK_TIMEOUT_MS)
     startThread: () => void getPool(),
     parseBody: (source, options) => runTask(source, { type: 'parseBody', options }),
     parseSimplifiedBody: (source) => runTask(source, { type: 'parseSimplifiedBody' }),
+    parseDraftBody: (source) => runTask(source, { type: 'parseDraftBody' }),
     extractAttachment: (source, attachmentId) =>
       runTask(source, { type: 'extractAttachment', attachmentId }),
     async close() {

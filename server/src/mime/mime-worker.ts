@@ -1,11 +1,12 @@
 import type { MessageBody } from '@letterdone/core';
 import type { MessagePort } from 'node:worker_threads';
-import { parseBody, parseSimplifiedBody, type BodyOptions } from './message-body';
+import { parseBody, parseDraftBody, parseSimplifiedBody, type BodyOptions } from './message-body';
 import { parseMessageParts } from './message-parts';
 
 export type MimeOperation =
   | { type: 'parseBody'; options: BodyOptions }
   | { type: 'parseSimplifiedBody' }
+  | { type: 'parseDraftBody' }
   | { type: 'extractAttachment'; attachmentId: string };
 
 export interface MimeTask {
@@ -38,6 +39,8 @@ export default function runMimeTask(
       return parseBody(source, operation.options);
     case 'parseSimplifiedBody':
       return parseSimplifiedBody(source);
+    case 'parseDraftBody':
+      return parseDraftBody(source);
     case 'extractAttachment':
       return extractAttachment(source, operation.attachmentId);
   }

@@ -1,0 +1,95 @@
+import type { OutgoingContent } from '@letterdone/core';
+import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/database';
+import type { DraftRow } from '../../db/tables/sending';
+import { requestSync } from '../../sync/sync-requests';
+import { buildMessage, createInternetMessageId } from '../build-message';
+import { encryptContent } from '../stored-content';
+import { validateContent } from '../validate-content';
+import { queueVersionDeletion, runDraftDeletions } from './draft-deletions';
+import { computeSourceHash } from './source-hash';
+
+const INDEX_POLL_INTERVAL_MS = 50;
+const MAX_INDEX_POLL_COUNT = 60;
+
+/** Of parallel saves the last one stays. Where the draft was deleted meanwhile, none does. */
+function replaceVersion(db: Database, newVersion: DraftRow): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    const oldVersion = await transaction
+      .selectFrom('drafts')
+      .select(['account_id', 'provider_id'])
+      .where('user_id', '=', newVersion.user_id)
+      .where('id', '=', newVersion.id)
+      .forUpdate()
+      .executeTakeFirst();
+    await queueVersionDeletion(transaction, oldVersion ?? newVersion);
+    if (!oldVersion) return;
+    await transaction
+      .updateTable('drafts')
+      .set(newVersion)
+      .where('user_id', '=', newVersion.user_id)
+      .where('id', '=', newVersion.id)
+      .execute();
+  });
+}
+
+/** Null where sync takes too long, as during an account's first sync. */
+async function waitForMessageId(
+  db: Database,
+  accountId: string,
+  providerId: string,
+): Promise<string | null> {
+  await requestSync(db, accountId);
+  for (let pollCount = 0; pollCount < MAX_INDEX_POLL_COUNT; pollCount++) {
+    await setTimeout(INDEX_POLL_INTERVAL_MS);
+    const message = await db
+      .selectFrom('messages')
+      .select('id')
+      .where('account_id', '=', accountId)
+      .where('provider_id', '=', providerId)
+      .executeTakeFirst();
+    if (message) return message.id;
+  }
+  return null;
+}
+
+/** Saves the new version before it deletes the old one. Returns its message id, once indexed. */
+export async function saveDraft(
+  context: ServerContext,
+  userId: string,
+  draftId: string,
+  content: OutgoingContent,
+): Promise<string | null> {
+  const { db, clock, secrets, accountProviders } = context;
+  const account = await validateContent(context, userId, content);
+  const row = { user_id: userId, id: draftId, account_id: account.id, saved_at: clock.now() };
+  await db
+    .insertInto('drafts')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+  const internetMessageId = createInternetMessageId(randomUUID(), account);
+  const message = await buildMessage(context, account, content, {
+    internetMessageId,
+    date: row.saved_at,
+  });
+  const providerId = await accountProviders.withProvider(account.id, (provider) =>
+    provider.saveDraft(message, null),
+  );
+  // Without the hash, reopening parses the draft, so a failed fetch does not fail the save.
+  const sourceHash = await accountProviders
+    .withProvider(account.id, (provider) => provider.fetchMessage(providerId))
+    .then((fetched) => fetched && computeSourceHash(context.mime, fetched))
+    .catch(() => null);
+  await replaceVersion(db, {
+    ...row,
+    provider_id: providerId,
+    source_hash: sourceHash,
+    encrypted_content: encryptContent(secrets, draftId, content),
+  });
+  await runDraftDeletions(context, userId);
+  return waitForMessageId(db, account.id, providerId);
+}

@@ -1,0 +1,35 @@
+import type { Attachment } from '@letterdone/core';
+import type { ServerContext } from '../../context';
+import type { MessageRow } from '../../db/tables/mail-index';
+import { streamAttachment } from '../../reading/attachments';
+import { hashValues } from '../../sync/store/message-identity';
+import { storeUpload } from './store-upload';
+
+/** Copies attachments of `message` from its provider into uploads, and returns their ids. */
+export async function copyAttachments(
+  context: ServerContext,
+  message: MessageRow,
+  attachments: Attachment[],
+): Promise<string[]> {
+  const uploadIds: string[] = [];
+  for (const attachment of attachments) {
+    // A draft that another client edits can keep its ids while its attachments change.
+    const sourceKey = hashValues(message.id, message.provider_id, attachment);
+    const earlierCopy = await context.db
+      .selectFrom('uploads')
+      .select('id')
+      .where('user_id', '=', message.user_id)
+      .where('source_key', '=', sourceKey)
+      .where('is_complete', '=', true)
+      .executeTakeFirst();
+    if (earlierCopy) {
+      uploadIds.push(earlierCopy.id);
+      continue;
+    }
+    await streamAttachment(context, message, attachment.id, async (content) => {
+      const upload = await storeUpload(context, message.user_id, { ...content, sourceKey });
+      uploadIds.push(upload.id);
+    });
+  }
+  return uploadIds;
+}
