@@ -10,6 +10,14 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
 ];
 
+/** Jest 29 cannot resolve the wildcard exports of chrono-node, so Node resolves them. */
+const CHRONO_LOCALE_PATHS = Object.fromEntries(
+  ['de', 'en', 'es', 'fr', 'ja'].map((language) => [
+    `^chrono-node/${language}$`,
+    require.resolve(`chrono-node/${language}`),
+  ]),
+);
+
 function createProject(platform, testDirectories) {
   return {
     preset: `jest-expo/${platform}`,
@@ -22,6 +30,7 @@ function createProject(platform, testDirectories) {
     ],
     setupFilesAfterEnv: ['<rootDir>/test/support/app/lifecycle.ts'],
     moduleNameMapper: {
+      ...CHRONO_LOCALE_PATHS,
       '\\.css$': '<rootDir>/test/support/app/empty-stylesheet.ts',
       // Metro resolves this entry to src/, and Jest would load a second copy of the library.
       '^react-native-gesture-handler/ReanimatedSwipeable$':
