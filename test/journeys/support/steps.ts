@@ -27,13 +27,14 @@ export function openTab(page: Page, name: 'Inbox' | 'To-Dos' | 'Settings') {
 }
 
 export function getMessageRow(page: Page, subject: string) {
-  return page.getByTestId('message-row').filter({ hasText: subject });
+  return page.getByTestId('message-row').filter({ hasText: subject, visible: true });
 }
 
 /** The rows' texts from top to bottom. The list recycles rows, so their DOM order is arbitrary. */
 export function getMessageRowTexts(page: Page): Promise<string[]> {
   return page
     .getByTestId('message-row')
+    .filter({ visible: true })
     .evaluateAll((rows) =>
       rows
         .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)

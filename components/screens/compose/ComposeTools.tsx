@@ -1,0 +1,14 @@
+import type { DraftEditor } from '../../../services/draftEditor';
+import { ReplyReminder } from '../../todos/ReplyReminder';
+
+interface ComposeToolsProps {
+  editor: DraftEditor;
+}
+
+/** The controls below the draft. */
+export function ComposeTools({ editor }: ComposeToolsProps) {
+  const remindAt = editor.useEditorState((state) => state.draft.remindAt);
+  return (
+    <ReplyReminder value={remindAt} onChange={(value) => editor.updateDraft({ remindAt: value })} />
+  );
+}

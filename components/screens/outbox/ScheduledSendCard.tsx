@@ -1,0 +1,49 @@
+import type { ScheduledSend } from '@letterdone/core';
+import { useTranslation } from 'react-i18next';
+import { draftSyncLoop } from '../../../services/draftSync';
+import { cancelScheduledSend } from '../../../services/scheduledSends';
+import { pendingCancellations } from '../../../store/outbox';
+import { formatDateTime } from '../../../utils/dates';
+import { showToast } from '../../../utils/toast';
+import { useOpenCompose } from '../../compose/useOpenCompose';
+import { OutboxCard, type OutboxAction } from './OutboxCard';
+
+interface ScheduledSendCardProps {
+  send: ScheduledSend;
+}
+
+export function ScheduledSendCard({ send }: ScheduledSendCardProps) {
+  const { t } = useTranslation('compose', { keyPrefix: 'outbox' });
+  const openCompose = useOpenCompose();
+  const isCancelling = pendingCancellations.useStore(({ records }) => records.has(send.id));
+  const hasFailed = send.state === 'failed';
+
+  async function moveToDrafts() {
+    if (!(await cancelScheduledSend(send.id))) return;
+    showToast({ title: t('movedToDrafts') });
+    void draftSyncLoop.requestRun();
+  }
+
+  async function editSend() {
+    if (await cancelScheduledSend(send.id)) openCompose({ draftId: send.id });
+  }
+
+  const actions: OutboxAction[] = [
+    { name: hasFailed ? 'dismiss' : 'cancel', onPress: () => void moveToDrafts() },
+    { name: 'edit', onPress: () => void editSend() },
+  ];
+  const sendTime = hasFailed ? undefined : formatDateTime(send.sendAt);
+
+  return (
+    <OutboxCard
+      recipientLabels={send.recipients}
+      subject={send.subject}
+      accountId={send.accountId}
+      state={send.state}
+      errorCode={send.errorCode}
+      rejected={send.rejected}
+      note={isCancelling ? t('cancelling') : sendTime}
+      actions={isCancelling || send.state === 'sending' ? [] : actions}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type { OutboxItem } from '../utils/outboxRules';
+import { createRecordStore } from './createRecordStore';
+
+export const outboxItems = createRecordStore<OutboxItem>({
+  name: 'outbox',
+  isUnsent: ({ state }) => state !== 'sent',
+});
+
+/** The scheduled sends that the user has cancelled, until the server has returned their content. */
+export const pendingCancellations = createRecordStore<{ id: string }>({
+  name: 'sendCancellations',
+  isUnsent: () => true,
+});
+
+/** Does nothing if the item has been removed. */
+export async function updateOutboxItem(id: string, changes: Partial<OutboxItem>): Promise<void> {
+  const item = outboxItems.getRecord(id);
+  if (item) await outboxItems.saveRecords([{ ...item, ...changes }]);
+}

@@ -1,0 +1,53 @@
+import { STATUS_BY_ERROR_CODE, type ErrorCode } from '@letterdone/core';
+import type { Draft } from './drafts';
+
+export const UNDO_SEND_DELAY_MS = 5000;
+const MINUTE_MS = 60_000;
+const RETRY_DELAYS_MS = [1 * MINUTE_MS, 5 * MINUTE_MS, 15 * MINUTE_MS];
+
+export interface OutboxItem {
+  /** The idempotency key of the send. */
+  id: string;
+  draft: Draft;
+  /** The time for Send later. The server holds the message once it has accepted it. */
+  sendAt: string | null;
+  /** `sending` lasts from the request until its answer, also across a restart or a lost connection. */
+  state: 'queued' | 'sending' | 'sent' | 'failed';
+  /** The number of failed attempts. */
+  attempts: number;
+  lastError: ErrorCode | null;
+  /** Recipients that the provider refused while it accepted the others. */
+  rejected: string[];
+  queuedAt: number;
+  /** When a pending item is tried next, or a sent one is removed. */
+  dueAt: number;
+}
+
+/** The changes to `item` after the server answered an attempt with `errorCode`. */
+export function getFailureChanges(
+  item: OutboxItem,
+  errorCode: ErrorCode,
+  now: number,
+): Partial<OutboxItem> {
+  // Like time offline, waiting for the user to sign in again uses up no attempt.
+  if (errorCode === 'needs_reauth')
+    return { state: 'queued', lastError: errorCode, dueAt: now + MINUTE_MS };
+
+  const isTransient = STATUS_BY_ERROR_CODE[errorCode] >= 500 || errorCode === 'rate_limited';
+  const delayMs = isTransient ? RETRY_DELAYS_MS[item.attempts] : undefined;
+  const failure = { attempts: item.attempts + 1, lastError: errorCode };
+  return delayMs === undefined
+    ? { ...failure, state: 'failed' }
+    : { ...failure, state: 'queued', dueAt: now + delayMs };
+}
+
+/** Whether the item stays as it is until the user acts on it. */
+export function needsUserAction({
+  state,
+  rejected,
+}: {
+  state: string;
+  rejected: string[];
+}): boolean {
+  return state === 'failed' || rejected.length > 0;
+}
