@@ -51,7 +51,7 @@ export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'test-results/', 'playwright-report/']),
   js.configs.recommended,
   expoConfig,
-  { files: ['**/*.{ts,tsx}'], extends: [tseslint.configs.recommended] },
+  { files: ['**/*.{ts,tsx,mts}'], extends: [tseslint.configs.recommended] },
   enableTypedRules(APP_SOURCE, 'tsconfig.json'),
   enableTypedRules(NODE_SOURCE, 'tsconfig.node.json', ['dev/app/**']),
   {
@@ -66,7 +66,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/no-unused-vars': [
         'error',

@@ -42,6 +42,8 @@ export interface ServerContext extends ServerParts {
 export interface Feature {
   routes: Route[];
   jobs?: RecurringJob[];
+  /** The feature's sections of GET /me/export, by name. */
+  exportUserData?(userId: string): Promise<Record<string, unknown>>;
   /** Waits for work that outlives its request. Called after the last request has ended. */
   close?(): Promise<void>;
 }

@@ -29,7 +29,7 @@ export function createServerParts(settings: Settings, options: PartOptions): Ser
     clock: systemClock,
     pool,
     db: createDatabase(pool),
-    secrets: createSecrets(settings.SECRET_KEY),
+    secrets: createSecrets(settings.SECRET_KEY, settings.PREVIOUS_SECRET_KEY),
     flagRules: readFlagRules(settings.FLAGS_FILE),
     mailer: createSmtpMailer(settings),
     model: createLanguageModel(settings),

@@ -1,13 +1,14 @@
-import { once } from 'node:events';
-import http from 'node:http';
 import { createAccountProviders } from './accounts/account-providers';
 import { findSessionUser } from './auth/sessions';
 import type { ServerContext, ServerParts } from './context';
 import { createFeatures } from './features';
 import { createHttpApp } from './http/create-http-app';
+import { startListener } from './http/listener';
 import { createRateLimiter } from './http/rate-limiter';
 import type { Route } from './http/route';
 import { startJobRunner, type RecurringJob } from './jobs/job-runner';
+import { createMetrics, type Metrics } from './monitoring/metrics';
+import { createMonitoringApp } from './monitoring/monitoring-app';
 import { startSyncWorker } from './sync/sync-worker';
 
 export interface Server {
@@ -20,11 +21,7 @@ export interface Server {
   stop(): Promise<void>;
 }
 
-interface RunningService {
-  stop(): Promise<void>;
-}
-
-async function startApi(context: ServerContext, routes: Route[]): Promise<RunningService> {
+function startApi(context: ServerContext, routes: Route[], metrics: Metrics | undefined) {
   const { settings, pool, logger, webApp } = context;
   const app = createHttpApp({
     routes,
@@ -37,40 +34,43 @@ async function startApi(context: ServerContext, routes: Route[]): Promise<Runnin
       maxCalls: settings.RATE_LIMIT_PER_MINUTE,
       windowSeconds: 60,
     }),
-  });
-  // An upload on a slow connection may take longer than Node's default of five minutes.
-  const listener = http.createServer(
-    { requestTimeout: 30 * 60_000, keepAliveTimeout: 65_000 },
-    app,
-  );
-  await once(listener.listen(settings.PORT, settings.HOST), 'listening');
-  return {
-    async stop() {
-      // close() skips a keep-alive connection that becomes idle later.
-      const idleTimer = setInterval(() => listener.closeIdleConnections(), 50);
-      await once(listener.close(), 'close');
-      clearInterval(idleTimer);
+    onRequestEnd(request) {
+      logger.info(request, 'request');
+      metrics?.recordRequest(request);
     },
-  };
+  });
+  return startListener(app, settings.HOST, settings.PORT);
 }
 
 export function createServer(parts: ServerParts): Server {
+  const { settings } = parts;
   const context: ServerContext = { ...parts, accountProviders: createAccountProviders(parts) };
   const features = createFeatures(context);
   const routes = features.flatMap((feature) => feature.routes);
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
-  const services: RunningService[] = [];
+  const services: { stop(): Promise<void> }[] = [];
 
   return {
     context,
     routes,
     jobs,
     async start() {
-      if (parts.settings.ROLE !== 'api') {
+      let metrics: Metrics | undefined;
+      if (settings.METRICS_PORT) {
+        metrics = createMetrics(parts.db);
+        services.push(
+          await startListener(
+            createMonitoringApp(parts, metrics),
+            settings.METRICS_HOST,
+            settings.METRICS_PORT,
+          ),
+        );
+      }
+      if (settings.ROLE !== 'api') {
         services.push(await startSyncWorker(context));
         services.push(await startJobRunner(parts.pool, jobs, parts.logger));
       }
-      if (parts.settings.ROLE !== 'worker') services.push(await startApi(context, routes));
+      if (settings.ROLE !== 'worker') services.push(await startApi(context, routes, metrics));
     },
     async stop() {
       for (const service of services.splice(0).reverse()) await service.stop();

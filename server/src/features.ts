@@ -4,6 +4,7 @@ import { createAuthFeature } from './auth/routes';
 import { createBillingFeature } from './billing/routes';
 import type { Feature, ServerContext } from './context';
 import { createCreditsFeature } from './credits/routes';
+import { createDataExportFeature } from './data-export/routes';
 import { createFlagsFeature } from './flags/routes';
 import { createMessagesFeature } from './messages/routes';
 import { createMonitoringFeature } from './monitoring/routes';
@@ -13,7 +14,7 @@ import { createSendingFeature } from './sending/routes';
 import { createTodosFeature } from './todos/routes';
 
 export function createFeatures(context: ServerContext): Feature[] {
-  return [
+  const features = [
     createMonitoringFeature(context),
     createAuthFeature(context),
     createOAuthFeature(context),
@@ -27,4 +28,5 @@ export function createFeatures(context: ServerContext): Feature[] {
     createBillingFeature(context),
     createAiFeature(context),
   ];
+  return [...features, createDataExportFeature(context, features)];
 }

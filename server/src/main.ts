@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { verifySecretKey } from './accounts/verify-secret-key';
 import { closeServerParts, createServerParts } from './create-parts';
 import { createServer } from './create-server';
 import { migrateDatabase } from './db/migrate';
@@ -17,6 +18,7 @@ async function runServer(): Promise<void> {
   });
   if (settings.ROLE !== 'worker') parts.mime.startThread();
   await migrateDatabase(parts.db);
+  await verifySecretKey(parts);
   const server = createServer(parts);
   await server.start();
   parts.logger.info(

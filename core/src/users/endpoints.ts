@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailAddressSchema, type Endpoint } from '../api';
+import { emailAddressSchema, timestampSchema, type Endpoint } from '../api';
 import {
   aiLanguageSchema,
   appLanguageSchema,
@@ -45,6 +45,12 @@ export const userEndpoints = {
       .object({ region: regionSchema, aiLanguage: aiLanguageSchema, aiEnabled: z.boolean() })
       .partial(),
     response: userSchema,
+  },
+  exportUserData: {
+    method: 'GET',
+    path: '/me/export',
+    summary: 'Get all that the user has stored, apart from mail, which stays at its provider',
+    response: z.looseObject({ exportedAt: timestampSchema, user: userSchema }),
   },
   deleteUser: { method: 'DELETE', path: '/me', summary: 'Erase the user and all of their data' },
 } as const satisfies Record<string, Endpoint>;

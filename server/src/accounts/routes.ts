@@ -15,12 +15,14 @@ export function createAccountsFeature(context: ServerContext): Feature {
     maxCalls: 60,
     windowSeconds: 3600,
   });
+  const listAccounts = async (userId: string) => ({
+    accounts: (await listAccountRows(db, userId)).map(convertAccountRow),
+  });
 
   return {
+    exportUserData: listAccounts,
     routes: [
-      defineRoute(endpoints.listAccounts, async ({ user }) => ({
-        accounts: (await listAccountRows(db, user.id)).map(convertAccountRow),
-      })),
+      defineRoute(endpoints.listAccounts, ({ user }) => listAccounts(user.id)),
       defineRoute(endpoints.linkAccount, async ({ user, body }) => {
         await connectionTestsPerUser.countCall(user.id);
         return convertAccountRow(await linkAccount(context, user, body));

@@ -1,7 +1,7 @@
 import { ApiError, type Endpoint, type User } from '@letterdone/core';
+import compression from 'compression';
 import express, { type Request, type RequestHandler, type Router } from 'express';
 import { promisify } from 'node:util';
-import type { Logger } from '../runtime/logger';
 import { readBearerToken } from './bearer-token';
 import type { RateLimiter } from './rate-limiter';
 import type { Route } from './route';
@@ -10,11 +10,26 @@ const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
 
 const readJsonBody = promisify(express.json({ limit: MAX_JSON_BODY_BYTES }));
 
+// Event streams and files are left alone: compression would buffer the one and hide the size of the other.
+const compressJson = compression({
+  filter: (_request, response) =>
+    !response.get('Content-Disposition') &&
+    Boolean(response.get('Content-Type')?.startsWith('application/json')),
+});
+
+export interface RequestSummary {
+  method: string;
+  /** The route's pattern and never the URL, which holds ids and search words. */
+  path: string;
+  status: number;
+  durationMs: number;
+}
+
 export interface ApiRouterOptions {
   routes: Route[];
   findSessionUser: (token: string) => Promise<User | null>;
   userRateLimiter: RateLimiter;
-  logger: Logger;
+  onRequestEnd: (request: RequestSummary) => void;
 }
 
 async function authenticateUser(options: ApiRouterOptions, request: Request): Promise<User> {
@@ -25,13 +40,12 @@ async function authenticateUser(options: ApiRouterOptions, request: Request): Pr
   return user;
 }
 
-/** Logs the route's pattern and never the URL, which holds ids and search words. */
-function createRequestLogger(logger: Logger, { method, path }: Endpoint): RequestHandler {
+function createRequestTimer(options: ApiRouterOptions, { method, path }: Endpoint): RequestHandler {
   return (_request, response, next) => {
     const startTime = performance.now();
     response.once('close', () => {
       const durationMs = Math.round(performance.now() - startTime);
-      logger.info({ method, path, status: response.statusCode, durationMs }, 'request');
+      options.onRequestEnd({ method, path, status: response.statusCode, durationMs });
     });
     next();
   };
@@ -56,7 +70,8 @@ export function createApiRouter(options: ApiRouterOptions): Router {
     const method = route.endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
     router[method](
       route.endpoint.path,
-      createRequestLogger(options.logger, route.endpoint),
+      createRequestTimer(options, route.endpoint),
+      compressJson,
       createRouteHandler(options, route),
     );
   }

@@ -2,6 +2,7 @@ import { ApiError } from '@letterdone/core';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import type { Logger } from '../runtime/logger';
 import { createApiRouter, type ApiRouterOptions } from './api-router';
 import { createErrorHandler } from './error-handler';
 import { createWebAppRouter } from './web-app-router';
@@ -18,6 +19,7 @@ export interface WebApp {
 interface HttpAppOptions extends ApiRouterOptions {
   webApp: WebApp;
   trustedProxies: string[];
+  logger: Logger;
 }
 
 export function createHttpApp(options: HttpAppOptions): Express {

@@ -16,9 +16,25 @@ function deriveKey(secretKey: Buffer, purpose: string): Buffer {
   return Buffer.from(hkdfSync('sha256', secretKey, '', `letterdone ${purpose}`, 32));
 }
 
-/** Ciphertext layout: IV, authentication tag, encrypted bytes. */
-export function createSecrets(secretKey: Buffer): Secrets {
+function decryptWithKey(key: Buffer, ciphertext: Buffer, associatedData: string): Buffer {
+  const decipher = createDecipheriv(CIPHER, key, ciphertext.subarray(0, IV_BYTES), {
+    authTagLength: TAG_BYTES,
+  })
+    .setAAD(Buffer.from(associatedData))
+    .setAuthTag(ciphertext.subarray(IV_BYTES, IV_BYTES + TAG_BYTES));
+  return Buffer.concat([
+    decipher.update(ciphertext.subarray(IV_BYTES + TAG_BYTES)),
+    decipher.final(),
+  ]);
+}
+
+/**
+ * Ciphertext layout: IV, authentication tag, encrypted bytes. `previousSecretKey` only decrypts,
+ * while a key rotation is under way.
+ */
+export function createSecrets(secretKey: Buffer, previousSecretKey?: Buffer): Secrets {
   const encryptionKey = deriveKey(secretKey, 'encryption');
+  const previousKey = previousSecretKey && deriveKey(previousSecretKey, 'encryption');
   const hmacKey = deriveKey(secretKey, 'hmac');
   return {
     encrypt(plaintext, associatedData) {
@@ -28,15 +44,12 @@ export function createSecrets(secretKey: Buffer): Secrets {
       return Buffer.concat([iv, cipher.getAuthTag(), ...encrypted]);
     },
     decrypt(ciphertext, associatedData) {
-      const decipher = createDecipheriv(CIPHER, encryptionKey, ciphertext.subarray(0, IV_BYTES), {
-        authTagLength: TAG_BYTES,
-      })
-        .setAAD(Buffer.from(associatedData))
-        .setAuthTag(ciphertext.subarray(IV_BYTES, IV_BYTES + TAG_BYTES));
-      return Buffer.concat([
-        decipher.update(ciphertext.subarray(IV_BYTES + TAG_BYTES)),
-        decipher.final(),
-      ]);
+      try {
+        return decryptWithKey(encryptionKey, ciphertext, associatedData);
+      } catch (error) {
+        if (!previousKey) throw error;
+        return decryptWithKey(previousKey, ciphertext, associatedData);
+      }
     },
     computeHmac: (text) => createHmac('sha256', hmacKey).update(text).digest(),
   };

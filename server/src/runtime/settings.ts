@@ -13,17 +13,24 @@ const listSchema = z
 const secretKeySchema = z
   .base64()
   .transform((text) => Buffer.from(text, 'base64'))
-  .refine((key) => key.length === 32, 'must be 32 bytes in base64 (openssl rand -base64 32)');
+  // 32 random bytes have about 30 distinct values; a placeholder has a few.
+  .refine(
+    (key) => key.length === 32 && new Set(key).size > 4,
+    'must be 32 random bytes in base64 (openssl rand -base64 32)',
+  );
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   SECRET_KEY: secretKeySchema,
+  PREVIOUS_SECRET_KEY: secretKeySchema.optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   ROLE: z.enum(['all', 'api', 'worker']).default('all'),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: z.coerce.number().int().min(1).max(65535).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(5).default(12),
   TRUSTED_PROXIES: listSchema,
@@ -37,6 +44,7 @@ const settingsSchema = z.object({
   PLAN_ALLOWANCE: z.coerce.number().int().min(0).max(1_000_000_000).default(500),
   GOOGLE_CLIENT_ID: z.string().optional(),
   GOOGLE_CLIENT_SECRET: z.string().optional(),
+  GMAIL_QUOTA_PER_MINUTE: z.coerce.number().int().min(2500).default(6000),
   MICROSOFT_CLIENT_ID: z.string().optional(),
   MICROSOFT_CLIENT_SECRET: z.string().optional(),
 });
