@@ -42,12 +42,12 @@ export function hasStatus(error: unknown, ...statuses: number[]): error is Vendo
   return error instanceof VendorError && error.status !== null && statuses.includes(error.status);
 }
 
-/** Resolves with null where `request` rejects with a 404. */
+/** Resolves with null where `request` rejects with a permanent 404. */
 export async function allowNotFound<Result>(request: Promise<Result>): Promise<Result | null> {
   try {
     return await request;
   } catch (error) {
-    if (hasStatus(error, 404)) return null;
+    if (hasStatus(error, 404) && error.kind === 'refused') return null;
     throw error;
   }
 }
