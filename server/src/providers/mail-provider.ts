@@ -2,7 +2,7 @@ import type { Attachment, FolderRole } from '@letterdone/core';
 import type { Readable } from 'node:stream';
 import type { ParsedHeaders } from '../mime/headers';
 import type { OutgoingMessage, SendResult } from './outgoing-mail';
-import type { ProviderSearchPage, ProviderSearchQuery } from './search-query';
+import type { FolderPageQuery, ProviderSearchPage, ProviderSearchQuery } from './search-query';
 
 export interface ProviderCapabilities {
   /** Whether `listMessages` and `listChanges` cover one folder or, on Gmail, the whole account. */
@@ -40,7 +40,9 @@ export interface MessagePreview {
 export interface MessageListPage {
   messages: ProviderMessage[];
   nextPageToken: string | null;
-  /** Where `listChanges` starts. Set on the first page where possible, at the latest on the last. */
+  /** Where listing has a quota: `listMessages` rejects as `throttled` for this long. */
+  nextPageDelayMs?: number;
+  /** Where `listChanges` starts. A later page's cursor replaces an earlier one. */
   changeCursor: string | null;
 }
 
@@ -100,6 +102,8 @@ export interface MailProvider {
     targetFolderProviderId: string,
   ): Promise<Map<string, string | null>>;
   search(query: ProviderSearchQuery, limit: number): Promise<ProviderSearchPage>;
+  /** Only where listing a whole mailbox costs too much: older mail is then indexed on demand. */
+  listMessageIds?(query: FolderPageQuery, limit: number): Promise<ProviderSearchPage>;
   /** Makes one attempt. It rejects only where the message was certainly not sent. */
   send(message: OutgoingMessage): Promise<SendResult>;
   /** After `send`: saves a Sent copy unless the provider saves its own. Safe to repeat. */

@@ -15,7 +15,10 @@ export interface ProviderAdapters {
 export function createProviderAdapters(settings: Settings, vendors: Vendors): ProviderAdapters {
   return {
     imap: createImapAdapter({ hostAllowlist: settings.MAIL_HOST_ALLOWLIST }),
-    google: createGmailAdapter({ apiOrigin: vendors.google.apiOrigin }),
+    google: createGmailAdapter({
+      apiOrigin: vendors.google.apiOrigin,
+      quotaUnitsPerMinute: settings.GMAIL_QUOTA_PER_MINUTE,
+    }),
     microsoft: createGraphAdapter({ apiOrigin: vendors.microsoft.apiOrigin }),
   };
 }

@@ -12,6 +12,13 @@ export interface ProviderSearchQuery {
   before?: Date;
 }
 
+export interface FolderPageQuery {
+  folderProviderId: string;
+  /** Exclusive. */
+  before: Date;
+  filter: 'all' | 'unread' | 'attachments';
+}
+
 export interface ProviderSearchPage {
   /**
    * Newest first. A page exceeds its limit rather than end among hits of the same second, so the
@@ -21,6 +28,20 @@ export interface ProviderSearchPage {
   hasMore: boolean;
   /** The provider left out hits that no later page returns. */
   truncated: boolean;
+}
+
+export interface SearchHit {
+  providerId: string;
+  receivedAtMs: number;
+}
+
+/** `hits` are newest first. */
+export function createSearchPage(hits: SearchHit[], limit: number): ProviderSearchPage {
+  const oldestMs = hits[limit - 1]?.receivedAtMs ?? -Infinity;
+  const providerIds = hits
+    .filter((hit) => hit.receivedAtMs >= oldestMs)
+    .map((hit) => hit.providerId);
+  return { providerIds, hasMore: providerIds.length < hits.length, truncated: false };
 }
 
 /** Splits at whitespace and control characters. */

@@ -38,7 +38,7 @@ export async function openMailbox(createFixture: FixtureFactory) {
     do {
       const page = await provider.listMessages(getScope(folderId), pageToken);
       for (const message of page.messages) messagesById.set(message.providerId, message);
-      cursor ??= page.changeCursor;
+      cursor = page.changeCursor ?? cursor;
       pageToken = page.nextPageToken;
     } while (pageToken !== null);
 

@@ -2,7 +2,7 @@ import { MimeNode } from '@zone-eu/mailsplit';
 import { pipeline, Readable, type Transform } from 'node:stream';
 import type { AttachmentContent } from '../mail-provider';
 import { ProviderError } from '../provider-error';
-import { describeAttachment, listBodyParts, type BodyPart } from './body-structure';
+import { describeAttachment, listBodyParts, type BodyPart } from '../parts/body-structure';
 import { fetchRow } from './fetch-rows';
 import { INTERACTIVE, type ImapConnection } from './imap-connection';
 import { parseProviderId, type MessageLocation } from './message-ids';

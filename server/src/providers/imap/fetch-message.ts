@@ -1,37 +1,13 @@
 import type { ImapFlow } from 'imapflow';
 import type { FetchedMessage } from '../mail-provider';
-import {
-  describeAttachment,
-  getHeaderSection,
-  listBodyParts,
-  type BodyPart,
-} from './body-structure';
+import { getHeaderSection, type BodyPart } from '../parts/body-structure';
+import { buildReducedSource, planReducedSource } from '../parts/reduced-source';
 import { fetchRow } from './fetch-rows';
 import { parseProviderId, type MessageLocation } from './message-ids';
-import { buildReducedSource } from './reduced-source';
 import { splitSourcePrefix } from './source-sections';
 
 /** Covers all of most messages, and the text of nearly all that have large attachments. */
 const SOURCE_PREFIX_BYTES = 256 * 1024;
-/** Text and inline images beyond this total are offered as attachments. */
-const MAX_DISPLAYED_BYTES = 12 * 1024 * 1024;
-const MAX_DISPLAYED_PART_COUNT = 100;
-
-function selectDisplayedParts(parts: BodyPart[]): BodyPart[] {
-  const candidates = [
-    ...parts.filter((part) => part.role === 'text'),
-    ...parts.filter((part) => part.role === 'inlineImage'),
-  ];
-  const displayedParts: BodyPart[] = [];
-  let remainingBytes = MAX_DISPLAYED_BYTES;
-  for (const part of candidates.slice(0, MAX_DISPLAYED_PART_COUNT)) {
-    const { size = 0 } = part.node;
-    if (size > remainingBytes) continue;
-    displayedParts.push(part);
-    remainingBytes -= size;
-  }
-  return displayedParts;
-}
 
 /** The message's header and the `parts`, by section. Only what `sourcePrefix` lacks is fetched. */
 async function loadSections(
@@ -77,13 +53,8 @@ export async function fetchMessage(
     return { source, detachedAttachments: [] };
   }
 
-  const parts = listBodyParts(bodyStructure).filter((part) => part.role !== 'alternativeBody');
-  const displayedParts = selectDisplayedParts(parts);
+  const { displayedParts, detachedAttachments } = planReducedSource(bodyStructure);
   const sections = await loadSections(client, location, displayedParts, source);
   if (!sections) return null;
-  const detachedParts = parts.filter((part) => !displayedParts.includes(part));
-  return {
-    source: buildReducedSource(bodyStructure, sections),
-    detachedAttachments: detachedParts.map(describeAttachment),
-  };
+  return { source: buildReducedSource(bodyStructure, sections), detachedAttachments };
 }

@@ -1,7 +1,7 @@
 import type { FetchMessageObject, FetchQueryObject, ImapFlow } from 'imapflow';
 import { INDEXED_HEADER_FIELDS, parseHeaders } from '../../mime/headers';
 import type { ProviderMessage } from '../mail-provider';
-import { hasAttachments } from './body-structure';
+import { hasAttachments } from '../parts/body-structure';
 import { fetchRows } from './fetch-rows';
 import { selectKnownFolder } from './folders';
 import {

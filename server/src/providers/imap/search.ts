@@ -1,11 +1,13 @@
 import type { ImapFlow, SearchObject } from 'imapflow';
 import { randomUUID } from 'node:crypto';
 import {
+  createSearchPage,
   splitSearchWords,
   type ProviderSearchPage,
   type ProviderSearchQuery,
+  type SearchHit,
 } from '../search-query';
-import { hasAttachments } from './body-structure';
+import { hasAttachments } from '../parts/body-structure';
 import { fetchRows } from './fetch-rows';
 import { getListedCriteria, searchUids } from './folder-state';
 import { isFolderSelected, listFolders, selectFolder, selectKnownFolder } from './folders';
@@ -15,11 +17,6 @@ import { formatProviderId, groupByFolder, toSequenceSets } from './message-ids';
 const DAY_MS = 24 * 60 * 60 * 1000;
 const ATTACHMENT_SCAN_BATCH_SIZE = 250;
 const MAX_ATTACHMENT_SCAN_COUNT = 5000;
-
-interface SearchHit {
-  providerId: string;
-  receivedAtMs: number;
-}
 
 /** SINCE and BEFORE compare days in the server's time zone, so these bounds are wider. */
 export function toDateCriteria({ after, before }: { after?: Date; before?: Date }): SearchObject {
@@ -95,14 +92,6 @@ async function filterByAttachments(client: ImapFlow, hits: SearchHit[]): Promise
   return hits.filter((hit) => matchingIds.has(hit.providerId));
 }
 
-function toPage(hits: SearchHit[], limit: number): ProviderSearchPage {
-  const oldestMs = hits[limit - 1]?.receivedAtMs ?? -Infinity;
-  const providerIds = hits
-    .filter((hit) => hit.receivedAtMs >= oldestMs)
-    .map((hit) => hit.providerId);
-  return { providerIds, hasMore: providerIds.length < hits.length, truncated: false };
-}
-
 /** IMAP cannot search for attachments, so this reads structures until the page is full. */
 async function toAttachmentPage(connection: ImapConnection, hits: SearchHit[], limit: number) {
   const scannedHits = hits.slice(0, MAX_ATTACHMENT_SCAN_COUNT);
@@ -110,10 +99,10 @@ async function toAttachmentPage(connection: ImapConnection, hits: SearchHit[], l
   for (let index = 0; index < scannedHits.length; index += ATTACHMENT_SCAN_BATCH_SIZE) {
     const batch = scannedHits.slice(index, index + ATTACHMENT_SCAN_BATCH_SIZE);
     matches.push(...(await connection.run((client) => filterByAttachments(client, batch))));
-    const page = toPage(matches, limit);
+    const page = createSearchPage(matches, limit);
     if (page.hasMore) return page;
   }
-  return { ...toPage(matches, limit), truncated: scannedHits.length < hits.length };
+  return { ...createSearchPage(matches, limit), truncated: scannedHits.length < hits.length };
 }
 
 /** Takes the connection for one folder at a time, so that messages can be opened meanwhile. */
@@ -130,5 +119,7 @@ export async function searchMessages(
     hitLists.push(folderHits);
   }
   const hits = hitLists.flat().sort((first, second) => second.receivedAtMs - first.receivedAtMs);
-  return query.hasAttachment ? toAttachmentPage(connection, hits, limit) : toPage(hits, limit);
+  return query.hasAttachment
+    ? toAttachmentPage(connection, hits, limit)
+    : createSearchPage(hits, limit);
 }

@@ -1,7 +1,7 @@
 import type { FetchMessageObject, ImapFlow } from 'imapflow';
 import { createSnippet, SNIPPET_HTML_BYTES, SNIPPET_TEXT_BYTES } from '../../mime/snippet';
 import type { MessagePreview } from '../mail-provider';
-import { hasAttachments, listBodyParts, type BodyPart } from './body-structure';
+import { hasAttachments, listBodyParts, type BodyPart } from '../parts/body-structure';
 import { fetchRows } from './fetch-rows';
 import { isFolderSelected, selectKnownFolder } from './folders';
 import { formatProviderId, groupByFolder } from './message-ids';

@@ -1,5 +1,5 @@
 import { Splitter, type MimeNode, type SplitterChunk } from '@zone-eu/mailsplit';
-import { getContentSection, getHeaderSection } from './body-structure';
+import { getContentSection, getHeaderSection } from '../parts/body-structure';
 
 function getPartNumber({ root, partNr }: Pick<MimeNode, 'root' | 'partNr'>): string | undefined {
   return root ? undefined : (partNr || []).filter((item) => item !== 'TEXT').join('.');
