@@ -1,8 +1,14 @@
 import { messagePageSchema } from '@letterdone/core';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { linkMailbox, listMessages, postAction, syncMail } from '../support/mail-account';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import {
+  linkMailbox,
+  listAllPages,
+  listMessages,
+  postAction,
+  syncMail,
+} from '../support/mail-account';
 import { startImapkit } from '../support/mail-servers';
 import { startTestServer } from '../support/test-server';
 
@@ -31,16 +37,8 @@ async function createAccount(messages, existingClient?) {
   return { client, mailbox, account, ids: headers.map((header) => header.id) };
 }
 
-async function listAllSubjects(client, query: string) {
-  const subjects = [];
-  let cursorParameter = '';
-  do {
-    const { body } = await client.get(`/messages?${query}${cursorParameter}`);
-    subjects.push(...body.messages.map((message) => message.subject));
-    cursorParameter = body.nextCursor && `&cursor=${body.nextCursor}`;
-  } while (cursorParameter);
-  return subjects;
-}
+const listAllSubjects = async (client, query: string, path = '/messages') =>
+  (await listAllPages(client, `${path}?${query}`)).map((message) => message.subject);
 
 describe('GET /messages', () => {
   test('returns the header fields', async () => {
@@ -186,6 +184,197 @@ describe('POST /messages/actions', () => {
   });
 });
 
+test('GET /threads/:id lists the messages of all folders, oldest first', async () => {
+  const messageId = '<root@sender.example>';
+  const { client, mailbox } = await createAccount([{ messageId, date: getDate(1) }]);
+  await mailbox.append('Sent', { inReplyTo: messageId, date: getDate(2) });
+  await syncMail(client);
+  const [{ threadId }] = await listMessages(client);
+  expect((await client.get(`/threads/${threadId}`)).body.messages).toMatchObject([
+    { folder: 'inbox' },
+    { folder: 'sent' },
+  ]);
+});
+
+describe('POST /folders', () => {
+  test('a repeated request creates one folder', async () => {
+    const { client, account, mailbox } = await createAccount([]);
+    const body = { id: randomUUID(), accountId: account.id, name: 'Büro' };
+    const responses = await Promise.all([
+      client.post('/folders', body),
+      client.post('/folders', body),
+    ]);
+    expect(responses).toMatchObject(Array(2).fill({ status: 201, body }));
+    await syncMail(client);
+    expect(await mailbox.listFolders()).toContain('Büro');
+  });
+
+  test('a taken name gives the existing folder', async () => {
+    const { client, account } = await createAccount([]);
+    const response = await client.post('/folders', {
+      id: randomUUID(),
+      accountId: account.id,
+      name: 'archive',
+    });
+    expect(response.body).toMatchObject({ name: 'Archive', role: 'archive' });
+  });
+});
+
+describe('snooze', () => {
+  const HOUR_MS = 3_600_000;
+
+  /** Snoozes the older of two messages, after marking it read. */
+  async function createSnoozedMessage() {
+    const fixture = await createAccount([
+      { subject: 'snoozed', date: getDate(1) },
+      { subject: 'newer', date: getDate(2) },
+    ]);
+    const until = new Date(server.clock.now().getTime() + HOUR_MS).toISOString();
+    await postAction(fixture.client, 'read', [fixture.ids[1]]);
+    await postAction(fixture.client, 'snooze', [fixture.ids[1]], { until });
+    return { ...fixture, until };
+  }
+
+  function runJobAfter(durationMs: number) {
+    server.clock.advance(durationMs);
+    return server.runJob('return-snoozed-messages');
+  }
+
+  test('lists the message under Snoozed until its time', async () => {
+    const { client, until } = await createSnoozedMessage();
+    await runJobAfter(HOUR_MS / 2);
+    expect(await listSubjects(client)).toEqual(['newer']);
+    expect(await listMessages(client, { folder: 'snoozed' })).toMatchObject([
+      { snoozedUntil: until },
+    ]);
+  });
+
+  test('returns the message to the top, unread', async () => {
+    const { client, mailbox } = await createSnoozedMessage();
+    await runJobAfter(HOUR_MS);
+    await syncMail(client);
+    expect(await listMessages(client)).toMatchObject([
+      { subject: 'snoozed', unread: true, snoozedUntil: null },
+      {},
+    ]);
+    expect((await mailbox.list('INBOX'))[0].flags).toEqual([]);
+  });
+
+  test('unsnooze restores the earlier position and flag', async () => {
+    const { client, ids } = await createSnoozedMessage();
+    await postAction(client, 'unsnooze', [ids[1]]);
+    expect(await listMessages(client)).toMatchObject([{}, { subject: 'snoozed', unread: false }]);
+  });
+
+  test('ends when another client archives the message', async () => {
+    const { client, mailbox } = await createSnoozedMessage();
+    await syncMail(client);
+    await mailbox.move('INBOX', 1, 'Archive');
+    await syncMail(client);
+    await runJobAfter(HOUR_MS);
+    expect(await listMessages(client, { folder: 'archive' })).toMatchObject([
+      { unread: false, sortedAt: getDate(1).toISOString() },
+    ]);
+  });
+});
+
+describe('GET /search', () => {
+  let client;
+  let secondAccount;
+
+  const search = (query) => listAllSubjects(client, `${new URLSearchParams(query)}`, '/search');
+
+  beforeAll(async () => {
+    const attachments = [{ filename: 'notes.txt', content: 'notes' }];
+    const first = await createAccount([
+      { subject: 'Café menu', from: 'Zoë Müller <zoe@sender.example>', date: getDate(1) },
+      { subject: '100% "done"', attachments, date: getDate(2) },
+      { subject: '来週の会議について', date: getDate(3) },
+      ...['a', 'b', 'c'].map((subject) => ({ subject, text: 'The budget', date: getDate(5) })),
+    ]);
+    client = first.client;
+    await first.mailbox.append('Trash', { subject: 'Deleted budget' });
+    await first.mailbox.append('Junk', { subject: 'Spam budget' });
+    const messages = [
+      { subject: 'Budget', date: getDate(4) },
+      { subject: 'd', text: 'budget', date: getDate(6) },
+    ];
+    secondAccount = (await createAccount(messages, client)).account;
+    await syncMail(client);
+  });
+
+  test.each([
+    [{ q: 'CAFE' }, ['Café menu']],
+    [{ q: 'menu mull' }, ['Café menu']],
+    [{ q: '%' }, ['100% "done"']],
+    [{ q: '“done”' }, ['100% "done"']],
+    [{ q: '会議' }, ['来週の会議について']],
+    [{ q: 'budget' }, ['Budget']],
+    [{ from: 'zoe muller' }, ['Café menu']],
+    [{ from: 'menu' }, []],
+    [{ hasAttachment: true }, ['100% "done"']],
+    [{ after: '2026-01-02', before: '2026-01-03' }, ['100% "done"']],
+  ])('the index answers %j', async (query, expectedSubjects) => {
+    expect(await search({ ...query, scope: 'index' })).toEqual(expectedSubjects);
+  });
+
+  test.each([1, 2, 50])('merges body matches by date in pages of %i', async (limit) => {
+    expect(await search({ q: 'budget', limit })).toEqual(['d', 'c', 'b', 'a', 'Budget']);
+  });
+
+  test('filters by account', async () => {
+    expect(await search({ q: 'budget', accountId: secondAccount.id })).toEqual(['d', 'Budget']);
+  });
+
+  test('names a failed account, and still shows its index matches', async () => {
+    vi.spyOn(server.context.accountProviders, 'withProvider').mockRejectedValueOnce(
+      new Error('Injected'),
+    );
+    const { body } = await client.get(`/search?q=budget&accountId=${secondAccount.id}`);
+    expect(body).toMatchObject({
+      messages: [{ subject: 'Budget' }],
+      failedAccounts: [secondAccount.id],
+    });
+  });
+
+  test('names an account that cut its results short', async () => {
+    const page = { providerIds: [], hasMore: false, truncated: true };
+    vi.spyOn(server.context.accountProviders, 'withProvider').mockResolvedValueOnce(page);
+    const { body } = await client.get(`/search?q=budget&accountId=${secondAccount.id}`);
+    expect(body.truncatedAccounts).toEqual([secondAccount.id]);
+  });
+});
+
+describe('GET /contacts', () => {
+  let client;
+
+  beforeAll(async () => {
+    const senders = [
+      'Zoë Müller <Zoe@sender.example>',
+      'zoe@sender.example',
+      'no-reply@shop.example',
+    ];
+    const fixture = await createAccount(senders.map((from) => ({ from })));
+    client = fixture.client;
+    await fixture.mailbox.append('Sent', { to: 'Ben <ben@sender.example>' });
+    await fixture.mailbox.append('Junk', { from: 'spammer@sender.example' });
+    await syncMail(client);
+  });
+
+  test('lists recipients before senders, without spam and no-reply addresses', async () => {
+    expect((await client.get('/contacts')).body.contacts).toEqual([
+      { address: 'ben@sender.example', name: 'Ben' },
+      { address: 'zoe@sender.example', name: 'Zoë Müller' },
+    ]);
+  });
+
+  test('matches a name without its accents', async () => {
+    expect((await client.get('/contacts?q=mull')).body.contacts).toMatchObject([
+      { name: 'Zoë Müller' },
+    ]);
+  });
+});
+
 describe('GET /status', () => {
   test('counts the unread messages of each inbox', async () => {
     const { client, account, ids } = await createAccount([{}, {}, {}]);
@@ -212,16 +401,21 @@ describe('GET /status', () => {
 
 test("another user's ids are not found", async () => {
   const owner = await createAccount([{}]);
-  const { client, ids } = await createAccount([{}]);
+  const { client, account, ids } = await createAccount([{}]);
+  const [{ threadId }] = await listMessages(owner.client);
   const [folder] = (await owner.client.get('/folders')).body.folders;
   const responses = await Promise.all([
     client.get(`/messages/${owner.ids[0]}/header`),
     client.get(`/messages?accountId=${owner.account.id}`),
     client.get(`/messages?folder=${folder.id}`),
     client.get(`/folders?accountId=${owner.account.id}`),
+    client.get(`/threads/${threadId}`),
+    client.get(`/search?accountId=${owner.account.id}`),
+    client.post('/folders', { id: randomUUID(), accountId: owner.account.id, name: 'New' }),
+    client.post('/folders', { id: folder.id, accountId: account.id, name: 'New' }),
     postAction(client, 'archive', [...ids, ...owner.ids]),
     postAction(client, 'move', ids, { folder: folder.id }),
   ]);
-  expect(responses.map((response) => response.status)).toEqual(Array(6).fill(404));
+  expect(responses.map((response) => response.status)).toEqual(Array(10).fill(404));
   expect(await listMessages(client)).toHaveLength(1);
 });

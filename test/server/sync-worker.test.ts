@@ -281,6 +281,26 @@ test('an endless backfill lets actions and new mail through', async () => {
   await expect.poll(() => listMessages(client)).toMatchObject([{ subject: 'new' }]);
 });
 
+test('a search hit that is not indexed yet gets its lasting id', async () => {
+  overrides.watchInbox = () => Promise.resolve(true);
+  const { mailbox } = await createAccount([]);
+  await mailbox.append('INBOX', { text: 'The budget' });
+  const { body } = await client.get('/search?q=budget');
+  await syncMail(client);
+  expect(await listIds('inbox')).toEqual([body.messages[0].id]);
+});
+
+test('the purge leaves no row of a deleted message', async () => {
+  const { mailbox } = await createAccount();
+  await mailbox.expunge('INBOX', 1);
+  await syncMail(client);
+  server.clock.advance(31 * 24 * 3_600_000);
+  await server.runJob('purge-mail-index');
+  for (const table of ['messages', 'search_entries', 'folder_entries']) {
+    expect(await server.db.selectFrom(table).selectAll().execute()).toEqual([]);
+  }
+});
+
 describe('account ownership', () => {
   test('a second worker takes half of the accounts', async () => {
     await createAccount();

@@ -31,3 +31,16 @@ export async function listMessages(client, query = {}) {
 export function postAction(client, action: string, messageIds: string[], fields = {}) {
   return client.post('/messages/actions', { id: randomUUID(), action, messageIds, ...fields });
 }
+
+/** Follows `nextCursor` to the end. `path` has a query string, such as `/search?q=plan`. */
+export async function listAllPages(client, path: string) {
+  const messages = [];
+  let cursorParameter = '';
+  do {
+    const response = await client.get(path + cursorParameter);
+    expect(response).toMatchObject({ status: 200 });
+    messages.push(...response.body.messages);
+    cursorParameter = response.body.nextCursor && `&cursor=${response.body.nextCursor}`;
+  } while (cursorParameter);
+  return messages;
+}

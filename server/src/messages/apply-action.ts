@@ -1,12 +1,21 @@
-import { ApiError, type MessageAction } from '@letterdone/core';
+import { ApiError, type AccountFeature, type MessageAction, type User } from '@letterdone/core';
+import { getAccountRow } from '../accounts/account-queries';
+import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../db/database';
 import type { MessageActionRow } from '../db/tables/mail-index';
+import { requireAccountFeature } from '../flags/flags';
 import { lockAccounts } from '../sync/account-state';
 import { findMessageStates, saveMessageStates } from '../sync/store/message-states';
 import { toAnyOf } from '../sync/store/sql-values';
 import { notifyQueuedWork } from '../sync/sync-requests';
 import { getUserFolder, isFolderRole } from './folders';
 import { planOperation } from './plan-operation';
+
+const FEATURE_BY_ACTION: Partial<Record<MessageAction['action'], AccountFeature>> = {
+  snooze: 'snooze',
+  label: 'labels',
+  unlabel: 'labels',
+};
 
 type NewAction = Pick<
   MessageActionRow,
@@ -63,12 +72,13 @@ async function applyInAccount(
 
 /** Commits the index change with its queue entries. Messages that are gone by now are skipped. */
 export function applyMessageAction(
-  db: Database,
-  userId: string,
+  context: ServerContext,
+  user: User,
   request: MessageAction,
 ): Promise<void> {
+  const userId = user.id;
   const messageIds = [...new Set(request.messageIds)];
-  return db.transaction().execute(async (transaction) => {
+  return context.db.transaction().execute(async (transaction) => {
     const rows = await transaction
       .selectFrom('messages')
       .select(['id', 'account_id', 'presence'])
@@ -89,6 +99,11 @@ export function applyMessageAction(
       await getUserFolder(transaction, userId, request.folder);
     }
     for (const accountId of accountIds) {
+      const feature = FEATURE_BY_ACTION[request.action];
+      if (feature) {
+        const { kind } = await getAccountRow(transaction, userId, accountId);
+        requireAccountFeature(context, user, kind, feature);
+      }
       const accountRows = availableRows.filter((row) => row.account_id === accountId);
       await applyInAccount(
         transaction,

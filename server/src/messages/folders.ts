@@ -1,24 +1,10 @@
 import { ApiError, folderRoleSchema, type Folder, type FolderRole } from '@letterdone/core';
 import { sql } from 'kysely';
+import { getAccountRow } from '../accounts/account-queries';
 import type { Database } from '../db/database';
 
 export function isFolderRole(folderReference: string): folderReference is FolderRole {
   return folderRoleSchema.safeParse(folderReference).success;
-}
-
-export async function assertUserAccount(
-  db: Database,
-  userId: string,
-  accountId: string,
-): Promise<void> {
-  await db
-    .selectFrom('mail_accounts')
-    .select('id')
-    .where('id', '=', accountId)
-    .where('user_id', '=', userId)
-    .executeTakeFirstOrThrow(
-      () => new ApiError('not_found', `Account ${accountId} does not exist`),
-    );
 }
 
 export function selectUserFolders(db: Database, userId: string) {
@@ -46,6 +32,15 @@ export async function listUserFolders(
     .orderBy(sql`array_position(${folderRoleSchema.options}::text[], folders.role)`)
     .orderBy(sql`lower(folders.name)`);
   if (!accountId) return query.execute();
-  await assertUserAccount(db, userId, accountId);
+  await getAccountRow(db, userId, accountId);
   return query.where('folders.account_id', '=', accountId).execute();
+}
+
+export async function hasLabels(db: Database, accountId: string): Promise<boolean> {
+  const state = await db
+    .selectFrom('sync_states')
+    .select('has_labels')
+    .where('account_id', '=', accountId)
+    .executeTakeFirst();
+  return state?.has_labels ?? false;
 }

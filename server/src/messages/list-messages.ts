@@ -1,9 +1,11 @@
 import type { endpoints, Folder, MessagePage, ParsedRequest } from '@letterdone/core';
 import { sql, type RawBuilder } from 'kysely';
+import { getAccountRow } from '../accounts/account-queries';
 import type { Database } from '../db/database';
-import type { MessageRow } from '../db/tables/mail-index';
-import { assertUserAccount, getUserFolder, isFolderRole, selectUserFolders } from './folders';
+import type { ListFilter, MessageRow } from '../db/tables/mail-index';
+import { getUserFolder, isFolderRole, selectUserFolders } from './folders';
 import { toMessageHeaders } from './message-headers';
+import { loadPageWithinHorizons } from './older-mail';
 import { decodePageCursor, encodePageCursor } from './page-cursor';
 import { addThreadSummaries } from './threads';
 
@@ -14,7 +16,7 @@ async function findListedFolders(
   userId: string,
   { folder, accountId }: ListQuery,
 ): Promise<Folder[]> {
-  if (accountId) await assertUserAccount(db, userId, accountId);
+  if (accountId) await getAccountRow(db, userId, accountId);
   const role = folder === 'snoozed' ? 'inbox' : folder;
   if (!isFolderRole(role)) {
     const userFolder = await getUserFolder(db, userId, folder);
@@ -84,16 +86,26 @@ async function loadPageRows(
   return rows;
 }
 
+function getListFilter({ unread, hasAttachment }: ListQuery): ListFilter {
+  if (unread) return 'unread';
+  return hasAttachment ? 'attachments' : 'all';
+}
+
 export async function listMessages(
   db: Database,
   userId: string,
   query: ListQuery,
 ): Promise<MessagePage> {
   const folderIds = (await findListedFolders(db, userId, query)).map((folder) => folder.id);
-  const rows = await loadPageRows(db, folderIds, query, query.limit + 1);
-  const pageRows = rows.slice(0, query.limit);
-  const lastRow = rows.length > query.limit ? pageRows.at(-1) : undefined;
-  const headers = await toMessageHeaders(db, pageRows);
+  const { rows, hasMore } = await loadPageWithinHorizons(db, {
+    // Every snoozed message is indexed.
+    folderIds: query.folder === 'snoozed' ? [] : folderIds,
+    filter: getListFilter(query),
+    limit: query.limit,
+    loadRows: () => loadPageRows(db, folderIds, query, query.limit + 1),
+  });
+  const lastRow = hasMore ? rows.at(-1) : undefined;
+  const headers = await toMessageHeaders(db, rows);
   const view = { folderIds, snoozed: query.folder === 'snoozed' };
   return {
     messages: query.group === 'thread' ? await addThreadSummaries(db, headers, view) : headers,

@@ -28,7 +28,7 @@ function toMessageHeader(row: MessageRow, knownFolders: FolderRow[]): MessageHea
     date: date.toISOString(),
     receivedAt: row.received_at.toISOString(),
     sortedAt: row.sorted_at.toISOString(),
-    snoozedUntil: row.snoozed_until?.toISOString() ?? null,
+    snoozedUntil: role === 'inbox' && row.snoozed_until ? row.snoozed_until.toISOString() : null,
     unread: row.unread,
     hasAttachments: row.has_attachments,
     labels: folders.filter((folder) => folder.is_label).map((folder) => folder.name),

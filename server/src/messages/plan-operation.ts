@@ -2,7 +2,7 @@ import { ApiError, type FolderRole, type MessageAction } from '@letterdone/core'
 import type { DatabaseTransaction } from '../db/database';
 import type { ActionOperation, FolderRow } from '../db/tables/mail-index';
 import { listFolderRows } from '../sync/store/folders';
-import { isFolderRole } from './folders';
+import { hasLabels, isFolderRole } from './folders';
 
 const FOLDER_NAME_BY_ROLE: Record<FolderRole, string> = {
   inbox: 'INBOX',
@@ -40,12 +40,8 @@ async function planMove(
 ): Promise<ActionOperation> {
   const folders = await listFolderRows(transaction, accountId);
   const target = await resolveFolder(transaction, accountId, folders, reference);
-  const { has_labels } = await transaction
-    .selectFrom('sync_states')
-    .select('has_labels')
-    .where('account_id', '=', accountId)
-    .executeTakeFirstOrThrow();
-  const keepsLabels = has_labels && target.role !== 'trash' && target.role !== 'spam';
+  const keepsLabels =
+    target.role !== 'trash' && target.role !== 'spam' && (await hasLabels(transaction, accountId));
   const labels = keepsLabels
     ? folders.filter(({ is_label, role }) => is_label || role === 'sent')
     : [];
@@ -85,6 +81,8 @@ export async function planOperation(
     case 'unlabel':
       return planLabelChange(transaction, accountId, request.folder, request.action === 'label');
     case 'snooze':
+      // Snoozed mail waits in the provider's inbox, and only our lists hide it.
+      return planMove(transaction, accountId, 'inbox');
     case 'unsnooze':
       return { type: 'none' };
   }

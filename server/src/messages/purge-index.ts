@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 
 /** For this long, a repeated action is recognised and a restored message gets its id back. */
@@ -6,9 +7,11 @@ const RETENTION_MS = 30 * 24 * 60 * 60_000;
 export async function purgeMailIndex(db: Database, now: Date): Promise<void> {
   const cutoff = new Date(now.getTime() - RETENTION_MS);
   await db.deleteFrom('message_actions').where('finished_at', '<', cutoff).execute();
-  await db
-    .deleteFrom('messages')
-    .where('presence', '=', 'gone')
-    .where('presence_changed_at', '<', cutoff)
-    .execute();
+  await sql`
+    with purged as (
+      delete from messages where presence = 'gone' and presence_changed_at < ${cutoff}
+      returning account_id, received_at, id
+    )
+    delete from search_entries where (account_id, received_at, message_id) in (select * from purged)
+  `.execute(db);
 }

@@ -1,6 +1,9 @@
-import type { MessageHeader } from '@letterdone/core';
+import { ApiError, type MessageHeader } from '@letterdone/core';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { toMessageHeaders } from './message-headers';
+
+const MAX_THREAD_MESSAGE_COUNT = 1000;
 
 type ThreadSummary = NonNullable<MessageHeader['thread']>;
 
@@ -29,4 +32,24 @@ export async function addThreadSummaries(
   `.execute(db);
   const summaries = new Map(rows.map(({ threadId, ...summary }) => [threadId, summary]));
   return headers.map((header) => ({ ...header, thread: summaries.get(header.threadId) }));
+}
+
+/** The thread's newest messages in every folder, oldest first. */
+export async function listThreadMessages(
+  db: Database,
+  userId: string,
+  threadId: string,
+): Promise<MessageHeader[]> {
+  const rows = await db
+    .selectFrom('messages')
+    .selectAll()
+    .where('thread_id', '=', threadId)
+    .where('user_id', '=', userId)
+    .where('presence', '<>', 'gone')
+    .orderBy('received_at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(MAX_THREAD_MESSAGE_COUNT)
+    .execute();
+  if (rows.length === 0) throw new ApiError('not_found', `Thread ${threadId} does not exist`);
+  return toMessageHeaders(db, rows.reverse());
 }

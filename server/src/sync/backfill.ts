@@ -1,8 +1,11 @@
 import type { MessageListPage } from '../providers/mail-provider';
 import { prepareMessages, skipIfRefused } from './check-scope';
-import { listScopes, saveScopeProgress, type SyncScope } from './store/scopes';
+import { listScopes, saveScopeProgress, type ScopeProgress, type SyncScope } from './store/scopes';
 import { storeMessages } from './store/store-messages';
-import type { AccountSync } from './sync-context';
+import { isIndexedLazily, type AccountSync } from './sync-context';
+
+/** The first sync of a lazily indexed account ends here, or where its quota would delay it. */
+const LAZY_LISTING_COUNT = 300;
 
 function needsFirstPage(scope: SyncScope): boolean {
   return scope.page_token === null && scope.folder_role !== null;
@@ -17,20 +20,37 @@ export async function findScopeToList(sync: AccountSync): Promise<SyncScope | un
   return unlisted.find(needsFirstPage) ?? unlisted[0];
 }
 
+function advanceProgress(
+  progress: ScopeProgress,
+  page: MessageListPage,
+  isLazy: boolean,
+): ScopeProgress {
+  const next: ScopeProgress = {
+    change_cursor: page.changeCursor ?? progress.change_cursor,
+    page_token: page.nextPageToken,
+    listing_done: page.nextPageToken === null,
+    listed_count: progress.listed_count + page.messages.length,
+    horizon_at: null,
+  };
+  if (!isLazy || next.listing_done) return next;
+
+  const times = page.messages.map((message) => message.receivedAt.getTime());
+  // The next page can start with a message of the same millisecond.
+  const horizonAt = times.length > 0 ? new Date(Math.min(...times) + 1) : progress.horizon_at;
+  const isDone = next.listed_count >= LAZY_LISTING_COUNT || Boolean(page.nextPageDelayMs);
+  return { ...next, horizon_at: horizonAt, listing_done: isDone };
+}
+
 async function storePage(
   sync: AccountSync,
   scopeId: string,
   page: MessageListPage,
-  changeCursor: string | null,
+  progress: ScopeProgress,
 ): Promise<void> {
   const messages = await prepareMessages(sync, page.messages, 'newestFirst', [scopeId]);
   await sync.runTransaction(async (transaction) => {
     await storeMessages(transaction, sync.account.id, messages);
-    await saveScopeProgress(transaction, scopeId, {
-      change_cursor: changeCursor,
-      page_token: page.nextPageToken,
-      listing_done: page.nextPageToken === null,
-    });
+    await saveScopeProgress(transaction, scopeId, progress);
   });
 }
 
@@ -46,20 +66,18 @@ export function listScopePages(
   const fetchPage = (pageToken: string | null) =>
     sync.provider.listMessages(scope.folder_provider_id, pageToken);
 
-  async function fetchNextPage({
-    nextPageToken,
-  }: MessageListPage): Promise<MessageListPage | null> {
-    if (nextPageToken === null || needsFirstPage(scope) || shouldPause()) return null;
-    return fetchPage(nextPageToken);
+  async function fetchNextPage(progress: ScopeProgress): Promise<MessageListPage | null> {
+    if (progress.listing_done || needsFirstPage(scope) || shouldPause()) return null;
+    return fetchPage(progress.page_token);
   }
 
   return skipIfRefused(sync, scope, async () => {
-    let changeCursor = scope.change_cursor;
+    let progress: ScopeProgress = scope;
     let page: MessageListPage | null = await fetchPage(scope.page_token);
     while (page) {
-      changeCursor ??= page.changeCursor;
-      const fetching: Promise<MessageListPage | null> = fetchNextPage(page);
-      const storing = storePage(sync, scope.id, page, changeCursor);
+      progress = advanceProgress(progress, page, isIndexedLazily(sync));
+      const fetching = fetchNextPage(progress);
+      const storing = storePage(sync, scope.id, page, progress);
       // Neither may still be running when the other's error is thrown.
       await Promise.allSettled([fetching, storing]);
       await storing;

@@ -1,16 +1,8 @@
 import { sql } from 'kysely';
 import { checkScope } from './check-scope';
-import { storeFolders } from './store/folders';
 import { includesInbox, listScopes } from './store/scopes';
 import type { AccountSync } from './sync-context';
-
-export async function syncFolders(sync: AccountSync): Promise<void> {
-  const { provider, account } = sync;
-  const folders = await provider.listFolders();
-  await sync.runTransaction((transaction) =>
-    storeFolders(transaction, account.id, folders, provider.capabilities),
-  );
-}
+import { syncFolders } from './sync-folders';
 
 export async function checkInbox(sync: AccountSync): Promise<void> {
   const scope = (await listScopes(sync.db, sync.account.id)).find(includesInbox);

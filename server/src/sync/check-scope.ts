@@ -1,23 +1,28 @@
-import type { DatabaseTransaction } from '../db/database';
 import type { ProviderChange, ProviderMessage } from '../providers/mail-provider';
-import { createChangeSet, type ChangeSet } from './change-set';
+import { createChangeSet } from './change-set';
 import { getErrorKind } from './retry-policy';
-import { getFolderIds, listFolderRows } from './store/folders';
+import { resetListHorizons } from './store/horizons';
 import type { DiscoveryOrder } from './store/message-identity';
 import { createFoundMessage, type FoundMessage } from './store/message-rows';
-import { findMessageStates, saveMessageStates, type MessageState } from './store/message-states';
-import { markScopeUnconfirmed } from './store/presence';
+import {
+  findMessageStates,
+  findUnknownProviderIds,
+  type MessageState,
+} from './store/message-states';
 import {
   findScope,
   includesInbox,
   listScopes,
+  restartListing,
   saveScopeProgress,
   type SyncScope,
 } from './store/scopes';
+import { storeUpdatesAndRemovals } from './store/store-changes';
 import { storeMessages } from './store/store-messages';
-import type { AccountSync } from './sync-context';
+import { isIndexedLazily, type AccountSync } from './sync-context';
+import { loadFoldersFor } from './sync-folders';
 
-const HEADER_BATCH_SIZE = 500;
+export const HEADER_BATCH_SIZE = 50;
 
 /** Runs `operation`. A folder that the provider refuses to open is skipped, unless it is the inbox. */
 export async function skipIfRefused(
@@ -34,18 +39,19 @@ export async function skipIfRefused(
   }
 }
 
-/** Checks the folders that hold the present ones of `states`. A no-op with an account-wide scope. */
+/** Checks the scopes that hold the present ones of `states`. */
 export async function checkFoldersOf(
   sync: AccountSync,
   states: MessageState[],
   activeScopeIds: string[] = [],
 ): Promise<void> {
-  const folderIds = new Set<string | null>(
+  const folderIds = new Set(
     states.flatMap((state) => (state.presence === 'present' ? state.provider_folder_ids : [])),
   );
   if (folderIds.size === 0) return;
   for (const scope of await listScopes(sync.db, sync.account.id)) {
-    if (folderIds.has(scope.folder_id)) await checkScope(sync, scope.id, activeScopeIds);
+    if (scope.folder_id && !folderIds.has(scope.folder_id)) continue;
+    await checkScope(sync, scope.id, activeScopeIds);
   }
 }
 
@@ -62,51 +68,42 @@ export async function prepareMessages(
 ): Promise<FoundMessage[]> {
   if (sources.length === 0) return [];
   const { db, account } = sync;
-  const folders = await listFolderRows(db, account.id);
+  const folders = await loadFoldersFor(sync, sources);
   const uniqueSources = new Map(sources.map((source) => [source.providerId, source]));
   const messages = [...uniqueSources.values()].map((source) =>
-    createFoundMessage(sync, source, getFolderIds(folders, source.folderProviderIds), order),
+    createFoundMessage(sync, source, folders, order),
   );
 
   const fingerprints = messages.map(({ row }) => row.fingerprint);
-  const duplicates = await findMessageStates(db, account.id, 'fingerprint', fingerprints);
+  const states = await findMessageStates(db, account.id, 'fingerprint', fingerprints);
+  const duplicates = states.filter((state) => !uniqueSources.has(state.provider_id ?? ''));
   await checkFoldersOf(sync, duplicates, activeScopeIds);
-  return messages;
+  // Microsoft still returns a purged message, in a hidden folder.
+  return messages.filter(({ row }) => row.folder_ids.length > 0);
 }
 
-/** Returns the updated provider ids that the index does not have. */
-async function storeUpdatesAndRemovals(
-  transaction: DatabaseTransaction,
-  accountId: string,
-  scope: SyncScope,
-  { updated, removed }: ChangeSet,
+/** Returns the provider ids that it stored. */
+export async function addMessages(
+  sync: AccountSync,
+  sources: ProviderMessage[],
+  activeScopeIds: string[] = [],
 ): Promise<string[]> {
-  const providerIds = [...updated.keys(), ...removed];
-  const states = await findMessageStates(transaction, accountId, 'provider_id', providerIds);
-  const folders = await listFolderRows(transaction, accountId);
-  const unknownIds = new Set(updated.keys());
-  const changedStates: MessageState[] = [];
+  const messages = await prepareMessages(sync, sources, 'oldestFirst', activeScopeIds);
+  if (messages.length === 0) return [];
+  await sync.runTransaction((transaction) => storeMessages(transaction, sync.account.id, messages));
+  return messages.map(({ source }) => source.providerId);
+}
 
-  for (const state of states) {
-    if (state.presence !== 'present' || state.provider_id === null) continue;
-    unknownIds.delete(state.provider_id);
-    if (removed.has(state.provider_id)) {
-      // Where ids survive a move, the destination folder may have reported the message first.
-      const isStillInScope =
-        !scope.folder_id || state.provider_folder_ids.includes(scope.folder_id);
-      if (isStillInScope) changedStates.push({ ...state, presence: 'missing' });
-      continue;
-    }
-    const { unread = state.provider_unread, folderProviderIds } =
-      updated.get(state.provider_id) ?? {};
-    if (unread === state.provider_unread && !folderProviderIds) continue;
-    const folderIds = folderProviderIds
-      ? getFolderIds(folders, folderProviderIds)
-      : state.provider_folder_ids;
-    changedStates.push({ ...state, provider_unread: unread, provider_folder_ids: folderIds });
+export async function indexUnknownMessages(
+  sync: AccountSync,
+  providerIds: string[],
+  activeScopeIds: string[] = [],
+): Promise<void> {
+  const unknownIds = await findUnknownProviderIds(sync.db, sync.account.id, providerIds);
+  while (unknownIds.length > 0) {
+    const sources = await sync.provider.fetchHeaders(unknownIds.splice(0, HEADER_BATCH_SIZE));
+    await addMessages(sync, sources, activeScopeIds);
   }
-  await saveMessageStates(transaction, accountId, changedStates);
-  return [...unknownIds];
 }
 
 /** Removals go first, so that an added message can take over the id of a removed one. */
@@ -116,33 +113,21 @@ async function applyChanges(
   changes: ProviderChange[],
   activeScopeIds: string[],
 ): Promise<void> {
-  async function addMessages(sources: ProviderMessage[]): Promise<void> {
-    const messages = await prepareMessages(sync, sources, 'oldestFirst', activeScopeIds);
-    if (messages.length === 0) return;
-    await sync.runTransaction((transaction) =>
-      storeMessages(transaction, sync.account.id, messages),
-    );
-  }
-
+  const accountId = sync.account.id;
   const changeSet = createChangeSet(changes);
   if (changeSet.updated.size > 0 || changeSet.removed.size > 0) {
+    await loadFoldersFor(sync, [...changeSet.updated.values()]);
     const unknownIds = await sync.runTransaction((transaction) =>
-      storeUpdatesAndRemovals(transaction, sync.account.id, scope, changeSet),
+      storeUpdatesAndRemovals(transaction, accountId, scope, changeSet),
     );
-    // Until the listing is done, an unknown message is one that it has yet to reach.
-    while (scope.listing_done && unknownIds.length > 0) {
-      await addMessages(await sync.provider.fetchHeaders(unknownIds.splice(0, HEADER_BATCH_SIZE)));
+    if (scope.horizon_at && unknownIds.length > HEADER_BATCH_SIZE) {
+      // Fetching a bulk change to old mail would use up the quota. Scrolling finds it instead.
+      await sync.runTransaction((transaction) => resetListHorizons(transaction, accountId));
+    } else if (scope.listing_done) {
+      await indexUnknownMessages(sync, unknownIds, activeScopeIds);
     }
   }
-  await addMessages([...changeSet.added.values()]);
-}
-
-function restartListing(sync: AccountSync, scope: SyncScope): Promise<void> {
-  return sync.runTransaction(async (transaction) => {
-    await markScopeUnconfirmed(transaction, sync.account.id, scope.folder_id);
-    const progress = { change_cursor: null, page_token: null, listing_done: false };
-    await saveScopeProgress(transaction, scope.id, progress);
-  });
+  await addMessages(sync, [...changeSet.added.values()], activeScopeIds);
 }
 
 /** Applies the scope's changes. The cursor is saved last: after a crash, they are applied again. */
@@ -159,7 +144,11 @@ export async function checkScope(
     let cursor = scope.change_cursor;
     while (cursor !== null) {
       const page = await sync.provider.listChanges(scope.folder_provider_id, cursor);
-      if (page.status === 'cursorExpired') return restartListing(sync, scope);
+      if (page.status === 'cursorExpired') {
+        return sync.runTransaction((transaction) =>
+          restartListing(transaction, sync.account.id, scope, isIndexedLazily(sync)),
+        );
+      }
       await applyChanges(sync, scope, page.changes, [...activeScopeIds, scopeId]);
       if (page.cursor !== cursor) {
         await sync.runTransaction((transaction) =>

@@ -1,6 +1,5 @@
 import type { ActionOperation, MessageActionRow } from '../db/tables/mail-index';
 import { ProviderError } from '../providers/provider-error';
-import { syncFolders } from './check-account';
 import { checkFoldersOf } from './check-scope';
 import { applyOperation } from './store/action-queue';
 import { listFolderRows } from './store/folders';
@@ -12,6 +11,7 @@ import {
   type MessageState,
 } from './store/message-states';
 import type { AccountSync } from './sync-context';
+import { syncFolders } from './sync-folders';
 
 type MessageOperation = Extract<ActionOperation, { type: 'setUnread' | 'move' | 'setLabel' }>;
 
@@ -128,6 +128,9 @@ export async function executeAction(sync: AccountSync, action: MessageActionRow)
   const results = located.map((state) => getResultingState(state, operation, providerIdChanges));
   await saveResultingStates(sync, results);
   // A cursor that holds the old flag would not notice another client changing it back.
-  if (operation.type === 'setUnread') await checkFoldersOf(sync, results);
+  // With labels, only the provider knows which of them a move has left.
+  if (operation.type === 'setUnread' || sync.provider.capabilities.labels) {
+    await checkFoldersOf(sync, results);
+  }
   return providerIdChanges.size === remaining.length;
 }

@@ -30,3 +30,8 @@ export interface AccountSync extends Pick<SyncContext, 'db' | 'clock' | 'logger'
     operation: (transaction: DatabaseTransaction) => Promise<Result>,
   ): Promise<Result>;
 }
+
+/** Whether the provider's quota allows indexing old mail only as the user asks for it. */
+export function isIndexedLazily({ provider }: AccountSync): boolean {
+  return provider.listMessageIds !== undefined;
+}

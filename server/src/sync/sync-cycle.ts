@@ -5,6 +5,8 @@ import { checkAllFolders, checkInbox } from './check-account';
 import { addJitter, getErrorKind } from './retry-policy';
 import { runPendingActions } from './run-actions';
 import { fillPreviews } from './previews';
+import { serveNextIndexRequest } from './serve-index-requests';
+import { refreshStaleMessages } from './stale-messages';
 import { hasUnlocatedMessages, markUnlocatedMessagesGone } from './store/presence';
 import type { AccountSync } from './sync-context';
 
@@ -41,7 +43,7 @@ export class SyncCycle {
     this.onInboxChange = onInboxChange;
   }
 
-  /** An action or a sync request was stored. */
+  /** An action, a sync request or an index request was stored. */
   markWorkQueued(): void {
     this.isWorkQueued = true;
   }
@@ -70,6 +72,7 @@ export class SyncCycle {
     this.requestNumber = requestNumber;
 
     await this.runActions();
+    if (await serveNextIndexRequest(this.sync)) this.markWorkQueued();
     if (performance.now() >= this.fullCheckTime) await this.checkAllFolders();
     await this.checkInboxIfDue();
   }
@@ -164,6 +167,6 @@ export class SyncCycle {
     const hasMorePreviews = await fillPreviews(sync, shouldPause);
     if (!this.isSuccessRecorded) await recordSyncSuccess(sync, this.requestNumber);
     this.isSuccessRecorded = true;
-    return hasMorePreviews;
+    return hasMorePreviews || shouldPause() || refreshStaleMessages(sync);
   }
 }

@@ -29,7 +29,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       folder_id uuid unique references folders on delete cascade,
       change_cursor text,
       page_token text,
-      listing_done boolean not null default false
+      listing_done boolean not null default false,
+      listed_count integer not null default 0,
+      horizon_at timestamptz
     );
     create index on sync_scopes (account_id);
 
@@ -43,6 +45,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       presence text not null check (presence in ('present', 'unconfirmed', 'missing', 'gone')),
       presence_changed_at timestamptz,
       copied_at timestamptz,
+      is_stale boolean not null,
       folder_ids uuid[] not null,
       unread boolean not null,
       sorted_at timestamptz(3) not null,
@@ -67,6 +70,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index messages_not_present on messages (account_id, presence) where presence <> 'present';
     create index messages_without_snippet on messages (account_id, received_at)
       where snippet is null and presence = 'present';
+    create index messages_stale on messages (account_id, received_at) where is_stale;
     create index messages_snoozed on messages (snoozed_until) where snoozed_until is not null;
 
     create table folder_entries (
@@ -92,6 +96,40 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       thread_id uuid not null,
       subject_hash text,
       primary key (account_id, key_hash)
+    );
+
+    create table search_entries (
+      account_id uuid not null references mail_accounts on delete cascade,
+      received_at timestamptz(3) not null,
+      message_id uuid not null,
+      search_text text collate "C" not null,
+      primary key (account_id, received_at, message_id)
+    );
+
+    create table contacts (
+      account_id uuid not null references mail_accounts on delete cascade,
+      address text collate "C" not null,
+      name text not null,
+      search_text text collate "C" not null,
+      sent_count integer not null,
+      received_count integer not null,
+      last_message_at timestamptz not null,
+      primary key (account_id, address)
+    );
+
+    create table list_horizons (
+      folder_id uuid not null references folders on delete cascade,
+      list_filter text not null check (list_filter in ('all', 'unread', 'attachments')),
+      horizon_at timestamptz not null,
+      primary key (folder_id, list_filter)
+    );
+
+    create table index_requests (
+      account_id uuid not null references mail_accounts on delete cascade,
+      request_hash text not null,
+      request jsonb not null,
+      created_at timestamptz not null default now(),
+      primary key (account_id, request_hash)
     );
 
     create table message_actions (

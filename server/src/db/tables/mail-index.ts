@@ -36,6 +36,9 @@ interface SyncScopeTable {
   change_cursor: string | null;
   page_token: string | null;
   listing_done: Generated<boolean>;
+  listed_count: Generated<number>;
+  /** In a lazily indexed account: mail that arrived before this time may not be indexed. */
+  horizon_at: Date | null;
 }
 
 /**
@@ -60,6 +63,8 @@ interface MessageTable {
   presence_changed_at: Date | null;
   /** Set where the message appeared as a copy of an indexed one, which may be half of a move. */
   copied_at: Date | null;
+  /** The provider id is valid, but the message's changes were lost with an expired cursor. */
+  is_stale: boolean;
   /** `folder_ids` and `unread` are the provider's state with the pending actions applied. */
   folder_ids: string[];
   unread: boolean;
@@ -105,6 +110,49 @@ interface ThreadKeyTable {
 }
 export type ThreadKeyRow = Selectable<ThreadKeyTable>;
 
+/** Narrow and never updated, so that a search can scan an account quickly. */
+interface SearchEntryTable {
+  account_id: string;
+  received_at: Date;
+  message_id: string;
+  /** Folded. The first line is the sender, and the rest the subject and the recipients. */
+  search_text: string;
+}
+
+interface ContactTable {
+  account_id: string;
+  /** Lower case. */
+  address: string;
+  name: string;
+  search_text: string;
+  sent_count: number;
+  received_count: number;
+  last_message_at: Date;
+}
+export type ContactRow = Selectable<ContactTable>;
+
+export type ListFilter = 'all' | 'unread' | 'attachments';
+
+/** How far past its account's horizon one list has been indexed. */
+interface ListHorizonTable {
+  folder_id: string;
+  list_filter: ListFilter;
+  horizon_at: Date;
+}
+
+export type IndexRequest =
+  | { type: 'messages'; providerIds: string[] }
+  /** `horizonMs` keeps the request for the next page from merging with the one being served. */
+  | { type: 'olderMail'; folderId: string; filter: ListFilter; horizonMs: number };
+
+/** The account's worker deletes a row once it has served it. */
+interface IndexRequestTable {
+  account_id: string;
+  request_hash: string;
+  request: IndexRequest;
+  created_at: Generated<Date>;
+}
+
 /** What an action asks of the provider. */
 export type ActionOperation =
   | { type: 'setUnread'; unread: boolean }
@@ -136,5 +184,9 @@ export interface MailIndexTables {
   messages: MessageTable;
   folder_entries: FolderEntryTable;
   thread_keys: ThreadKeyTable;
+  search_entries: SearchEntryTable;
+  contacts: ContactTable;
+  list_horizons: ListHorizonTable;
+  index_requests: IndexRequestTable;
   message_actions: MessageActionTable;
 }

@@ -18,9 +18,9 @@ export interface ThreadAssignment {
 
 export function getMessageKeys({ providerThreadId, headers }: ProviderMessage): MessageKey[] {
   const toReferenceKey = (id: string) => ({ key_hash: hashValues(id), subject_hash: null });
-  if (providerThreadId) return [toReferenceKey(providerThreadId)];
   const { referenceIds, internetMessageId, subject } = headers;
   const keys: MessageKey[] = referenceIds.map(toReferenceKey);
+  if (providerThreadId) keys.push(toReferenceKey(providerThreadId));
   if (internetMessageId) {
     keys.push({ key_hash: hashValues(internetMessageId), subject_hash: hashValues(subject) });
   }

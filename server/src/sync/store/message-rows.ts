@@ -1,5 +1,5 @@
 import { removeUnstorableCharacters, truncateText } from '@letterdone/core';
-import type { MessageRow } from '../../db/tables/mail-index';
+import type { FolderRow, MessageRow } from '../../db/tables/mail-index';
 import type { ProviderMessage } from '../../providers/mail-provider';
 import type { AccountSync } from '../sync-context';
 import { createFingerprint, createMessageId, type DiscoveryOrder } from './message-identity';
@@ -13,6 +13,7 @@ export const MAX_STORED_TIME_MS = Date.UTC(9999, 0);
 /** A message from the provider, and the row that it gets unless the index already has one. */
 export interface FoundMessage {
   source: ProviderMessage;
+  folderRoles: FolderRow['role'][];
   row: Omit<MessageRow, 'thread_id'>;
 }
 
@@ -34,10 +35,14 @@ function getArrivalTime(reportedTime: Date | null, now: Date): Date {
 export function createFoundMessage(
   { account, clock }: Pick<AccountSync, 'account' | 'clock'>,
   source: ProviderMessage,
-  folderIds: string[],
+  accountFolders: FolderRow[],
   order: DiscoveryOrder,
 ): FoundMessage {
   const { headers, snippet } = source;
+  const folders = accountFolders.filter(
+    ({ provider_id }) => provider_id && source.folderProviderIds.includes(provider_id),
+  );
+  const folderIds = folders.map((folder) => folder.id);
   const sentAt = toStorableDate(headers.sentAt);
   const receivedAt = getArrivalTime(toStorableDate(source.receivedAt) ?? sentAt, clock.now());
   const row: FoundMessage['row'] = {
@@ -50,6 +55,7 @@ export function createFoundMessage(
     presence: 'present',
     presence_changed_at: null,
     copied_at: null,
+    is_stale: false,
     folder_ids: folderIds,
     unread: source.unread,
     sorted_at: receivedAt,
@@ -69,5 +75,5 @@ export function createFoundMessage(
     received_at: receivedAt,
     has_attachments: source.hasAttachments,
   };
-  return { source, row };
+  return { source, row, folderRoles: folders.map((folder) => folder.role) };
 }

@@ -47,6 +47,18 @@ export async function findMessageStates(
   return rows;
 }
 
+/** Those of `providerIds` that no present message has. */
+export async function findUnknownProviderIds(
+  db: Database,
+  accountId: string,
+  providerIds: string[],
+): Promise<string[]> {
+  const states = await findMessageStates(db, accountId, 'provider_id', providerIds);
+  const presentStates = states.filter((state) => state.presence === 'present');
+  const knownIds = new Set(presentStates.map((state) => state.provider_id));
+  return providerIds.filter((providerId) => !knownIds.has(providerId));
+}
+
 export function getProviderState(state: MessageState): MailboxState {
   return { folderIds: state.provider_folder_ids, unread: state.provider_unread };
 }

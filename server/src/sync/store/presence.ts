@@ -15,21 +15,6 @@ export async function hasUnlocatedMessages(db: Database, accountId: string): Pro
   return rows.length > 0;
 }
 
-/** The scope's provider ids may have changed. Its messages stay listed while it is listed again. */
-export async function markScopeUnconfirmed(
-  transaction: DatabaseTransaction,
-  accountId: string,
-  folderId: string | null,
-): Promise<void> {
-  await transaction
-    .updateTable('messages')
-    .set({ presence: 'unconfirmed', presence_changed_at: sql`now()` })
-    .where('account_id', '=', accountId)
-    .where('presence', '=', 'present')
-    .where(isInScope(folderId))
-    .execute();
-}
-
 /**
  * A client without MOVE copies a message and then deletes the original. Where sync ran in
  * between, the original takes over the copy's location. Mail to oneself is no such pair.

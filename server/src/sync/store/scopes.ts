@@ -1,6 +1,8 @@
 import type { FolderRole } from '@letterdone/core';
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../db/database';
+import { resetListHorizons } from './horizons';
+import { isInScope } from './presence';
 
 /** Null stands for the user's own folders. */
 const SYNC_ORDER = ['inbox', 'sent', 'drafts', 'archive', null, 'trash', 'spam'];
@@ -14,9 +16,14 @@ export interface SyncScope {
   change_cursor: string | null;
   page_token: string | null;
   listing_done: boolean;
+  listed_count: number;
+  horizon_at: Date | null;
 }
 
-type ScopeProgress = Pick<SyncScope, 'change_cursor' | 'page_token' | 'listing_done'>;
+export type ScopeProgress = Pick<
+  SyncScope,
+  'change_cursor' | 'page_token' | 'listing_done' | 'listed_count' | 'horizon_at'
+>;
 
 export function includesInbox(scope: SyncScope): boolean {
   return scope.folder_id === null || scope.folder_role === 'inbox';
@@ -26,7 +33,8 @@ function selectScopes(db: Database) {
   return db
     .selectFrom('sync_scopes')
     .leftJoin('folders', 'folders.id', 'sync_scopes.folder_id')
-    .select(['sync_scopes.id', 'folder_id', 'change_cursor', 'page_token', 'listing_done'])
+    .select(['sync_scopes.id', 'folder_id', 'change_cursor', 'page_token'])
+    .select(['listing_done', 'listed_count', 'horizon_at'])
     .select(['folders.provider_id as folder_provider_id', 'folders.role as folder_role']);
 }
 
@@ -62,4 +70,26 @@ export async function addMissingScopes(
     select ${accountId}::uuid, unnest(${folderIds}::uuid[])
     except select account_id, folder_id from sync_scopes where account_id = ${accountId}
   `.execute(transaction);
+}
+
+/**
+ * After an expired cursor. The scope's messages stay listed. The new listing confirms them or,
+ * where it is lazy and will not reach them all, they are refreshed one batch at a time.
+ */
+export async function restartListing(
+  transaction: DatabaseTransaction,
+  accountId: string,
+  scope: SyncScope,
+  isLazy: boolean,
+): Promise<void> {
+  await transaction
+    .updateTable('messages')
+    .set(isLazy ? { is_stale: true } : { presence: 'unconfirmed', presence_changed_at: sql`now()` })
+    .where('account_id', '=', accountId)
+    .where('presence', '=', 'present')
+    .where(isInScope(scope.folder_id))
+    .execute();
+  await resetListHorizons(transaction, accountId);
+  const progress = { change_cursor: null, page_token: null, listing_done: false, listed_count: 0 };
+  await saveScopeProgress(transaction, scope.id, progress);
 }

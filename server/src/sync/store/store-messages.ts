@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/database';
+import { storeContacts } from './contacts';
 import { rebuildFolderEntries } from './folder-entries';
 import { findMovedMessage } from './message-identity';
 import type { FoundMessage } from './message-rows';
@@ -9,6 +10,7 @@ import {
   saveMessageStates,
   type MessageState,
 } from './message-states';
+import { insertSearchEntries } from './search-entries';
 import { toRecordset } from './sql-values';
 import { storeThreads } from './threads';
 
@@ -64,7 +66,7 @@ function matchByFingerprint(messages: FoundMessage[], states: MessageState[]): M
 }
 
 /** An empty snippet is fetched again: the message may have moved during the last attempt. */
-async function updatePreviews(
+async function refreshMatchedRows(
   transaction: DatabaseTransaction,
   rows: FoundMessage['row'][],
 ): Promise<void> {
@@ -77,9 +79,13 @@ async function updatePreviews(
   await sql`
     update messages set
       snippet = coalesce(found.snippet, nullif(messages.snippet, '')),
-      has_attachments = found.has_attachments
+      has_attachments = case
+        when found.snippet is null then messages.has_attachments else found.has_attachments
+      end,
+      is_stale = false
     from ${toRecordset('messages', previews)} as found
-    where messages.id = found.id and (found.snippet is not null or messages.snippet = '')
+    where messages.id = found.id
+      and (found.snippet is not null or messages.snippet = '' or messages.is_stale)
   `.execute(transaction);
 }
 
@@ -97,6 +103,8 @@ async function insertMessages(
   );
   const messageIds = rows.map((row) => row.id);
   await rebuildFolderEntries(transaction, accountId, messageIds);
+  await insertSearchEntries(transaction, accountId, messages);
+  await storeContacts(transaction, accountId, messages);
 }
 
 /** Duplicates that the first sync finds are old, and not the first half of a move. */
@@ -122,7 +130,7 @@ export async function storeMessages(
   const moved = matchByFingerprint(known.unmatched, candidates);
 
   const matchedRows = [...known.matchedRows, ...moved.matchedRows];
-  await updatePreviews(transaction, matchedRows);
+  await refreshMatchedRows(transaction, matchedRows);
   await saveMessageStates(transaction, accountId, matchedRows);
   await insertMessages(transaction, accountId, moved.unmatched);
 

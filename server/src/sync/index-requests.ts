@@ -1,0 +1,42 @@
+import type { Database } from '../db/database';
+import type { IndexRequest } from '../db/tables/mail-index';
+import { hashValues } from './store/message-identity';
+import { notifyQueuedWork, waitForSyncResult } from './sync-requests';
+
+/**
+ * Asks the account's worker to index mail that an API request needs. The API does not do it
+ * itself, because its write could overtake the worker's record of a move. Equal requests merge.
+ */
+export async function queueIndexRequest(
+  db: Database,
+  accountId: string,
+  request: IndexRequest,
+): Promise<void> {
+  await db
+    .insertInto('index_requests')
+    .values({ account_id: accountId, request_hash: hashValues(request), request })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await notifyQueuedWork(db, accountId);
+}
+
+/** Queues `request` and returns whether the worker carried it out before the timeout. */
+export async function runIndexRequest(
+  db: Database,
+  accountId: string,
+  request: IndexRequest,
+): Promise<boolean> {
+  await queueIndexRequest(db, accountId, request);
+  const isDone = await waitForSyncResult(async () => {
+    const queued = await db
+      .selectFrom('index_requests')
+      .innerJoin('mail_accounts', 'mail_accounts.id', 'index_requests.account_id')
+      .select('status')
+      .where('account_id', '=', accountId)
+      .where('request_hash', '=', hashValues(request))
+      .executeTakeFirst();
+    if (!queued) return true;
+    return queued.status === 'needsReauth' ? false : undefined;
+  });
+  return isDone ?? false;
+}
