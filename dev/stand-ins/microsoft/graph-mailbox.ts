@@ -43,7 +43,6 @@ export class GraphMailbox {
   faults: GraphFault[] = [];
   latencyMs = 0;
   maxPageSize = 1000;
-  maxSearchHitCount = 1000;
   /** Whether `$search` returns immutable ids where the request prefers them. */
   searchAppliesIdType = false;
   /** Starts each delta round with an empty page, and sends each of its events twice. */

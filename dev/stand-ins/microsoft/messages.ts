@@ -1,4 +1,5 @@
 import type { Message } from '@microsoft/microsoft-graph-types';
+import { isUtf8 } from 'node:buffer';
 import {
   GraphError,
   prefersImmutableIds,
@@ -28,6 +29,12 @@ export function getPreferredId(call: GraphCall, message: StoredMessage): string 
   return prefersImmutableIds(call) ? message.immutableId : message.restId;
 }
 
+/** imapkit gives an RFC 2231 file name as one character for each UTF-8 byte. */
+function decodeFileName(name: string): string {
+  const bytes = Buffer.from(name, 'latin1');
+  return isUtf8(bytes) && bytes.toString('latin1') === name ? bytes.toString() : name;
+}
+
 /** imapkit's resource, with the preferred ids and with extended properties. */
 export async function describeMessage(
   call: GraphCall,
@@ -45,6 +52,7 @@ export async function describeMessage(
   const id = getPreferredId(call, message);
   for (const attachment of body.attachments ?? []) {
     attachment.id = attachment.id?.replace(message.restId, id);
+    attachment.name = decodeFileName(attachment.name ?? '');
   }
   const properties = (body.internetMessageHeaders ?? []).flatMap(({ name, value }) => {
     const propertyId = PROPERTY_IDS_BY_HEADER.get(name?.toLowerCase() ?? '');

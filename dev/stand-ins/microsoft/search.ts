@@ -61,7 +61,7 @@ async function searchMessages(call: GraphCall, search: string): Promise<MessageP
   }
   const isMatch = parseSearch(search);
   const { body } = await call.callImapkit<MessagePage>(`${path}?$top=1000`);
-  const hits = body.value.filter(isMatch).slice(0, mailbox.maxSearchHitCount);
+  const hits = body.value.filter(isMatch);
 
   const startIndex = Number(query.get('$skiptoken'));
   const endIndex = startIndex + Number(query.get('$top'));
