@@ -1,7 +1,10 @@
 import type { BackgroundLoop } from './createBackgroundLoop';
+import { draftSyncLoop } from './draftSync';
 import { mailActionLoop } from './mailActionQueue';
 import { mailStatusLoop } from './mailStatus';
 import { connectionProbeLoop } from './network';
+import { outboxLoop } from './outboxLoop';
+import { sendCancellationLoop } from './scheduledSends';
 import { reminderLoop } from './todoReminders';
 import { todoSyncLoop } from './todos';
 
@@ -12,4 +15,7 @@ export const backgroundLoops: BackgroundLoop[] = [
   reminderLoop,
   mailActionLoop,
   mailStatusLoop,
+  outboxLoop,
+  draftSyncLoop,
+  sendCancellationLoop,
 ];

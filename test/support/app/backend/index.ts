@@ -8,6 +8,7 @@ import { createAuthPart } from './auth';
 import { createConsentPart } from './consent';
 import { createFlagsPart } from './flags';
 import { createMailPart } from './mail';
+import { createSendingPart } from './sending';
 import { createTodosPart } from './todos';
 
 /**
@@ -21,6 +22,7 @@ const PARTS = [
   createMailPart,
   createConsentPart,
   createTodosPart,
+  createSendingPart,
 ];
 
 /** Copies `value` as a JSON request or response would. */
