@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { showErrorToast } from '../services/errorText';
 import { refreshMail } from '../services/mailStatus';
 import { useMailStatusStore } from '../store/mailStatus';
-import { applyActionToUnreadCounts } from '../utils/mailActions';
+import { applyActionToUnreadCounts } from '../utils/listChanges';
 import { usePendingMailActions } from './usePendingMailActions';
 import { useServices } from './useServices';
 

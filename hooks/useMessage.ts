@@ -2,26 +2,21 @@ import type { MessageHeader } from '@letterdone/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 import { showErrorToast } from '../services/errorText';
-import { enqueueMailActions } from '../services/mailActionQueue';
+import { runMailAction } from '../services/mailActionQueue';
 import { createBodyQuery, fetchBodyWithRemoteContent } from '../services/messageBodies';
-import { listCachedHeaders } from '../services/messageLists';
-import { HEADERS_QUERY_KEY } from '../services/queryKeys';
+import { createHeaderQuery } from '../services/messageHeaders';
 import { applyActionToHeader } from '../utils/mailActions';
+import { omitThread } from '../utils/messageFilter';
 import { usePendingMailActions } from './usePendingMailActions';
 import { useServices } from './useServices';
 
-/** One header with the pending actions applied. A cached list supplies it for the first render. */
+/** One header with the pending actions applied. */
 export function useMessageHeader(messageId: string) {
   const { backend } = useServices();
   const pendingActions = usePendingMailActions();
-  const { data, error, refetch } = useQuery({
-    queryKey: [...HEADERS_QUERY_KEY, messageId],
-    queryFn: ({ signal }) => backend.getMessageHeader({ params: { id: messageId }, signal }),
-    initialData: () => listCachedHeaders().find((header) => header.id === messageId),
-    initialDataUpdatedAt: 0,
-  });
+  const { data, error, refetch } = useQuery(createHeaderQuery(backend, messageId));
   const header = useMemo(
-    () => data && pendingActions.reduce(applyActionToHeader, data),
+    () => data && pendingActions.reduce(applyActionToHeader, omitThread(data)),
     [data, pendingActions],
   );
   return { header, error, refetch };
@@ -40,12 +35,12 @@ export function useRemoteContent(messageId: string) {
   });
 }
 
-/** Marks a message read once for each opening, so that "Mark unread" is not reverted. */
-export function useMarkReadOnOpen(header: MessageHeader): void {
-  const markedMessageId = useRef<string>(null);
+/** Marks each of `headers` read once for each opening, so that "Mark unread" is not reverted. */
+export function useMarkReadOnOpen(headers: MessageHeader[]): void {
+  const seenIds = useRef(new Set<string>());
   useEffect(() => {
-    if (markedMessageId.current === header.id) return;
-    markedMessageId.current = header.id;
-    if (header.unread) enqueueMailActions([{ operation: { action: 'read' }, rows: [header] }]);
-  }, [header]);
+    const unreadHeaders = headers.filter(({ id, unread }) => unread && !seenIds.current.has(id));
+    for (const { id } of headers) seenIds.current.add(id);
+    if (unreadHeaders.length > 0) runMailAction({ action: 'read' }, unreadHeaders);
+  }, [headers]);
 }

@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useMemo, useState } from 'react';
-import { fetchListPage } from '../services/messageLists';
+import { useMemo, useState } from 'react';
+import { createProvisionalPages, fetchListPage } from '../services/messageLists';
 import { getListQueryKey, MAIL_QUERY_KEY } from '../services/queryKeys';
 import type { MessageFilter } from '../utils/messageFilter';
 import { applyActionToPages, findDueCursor, listRows } from '../utils/messagePages';
@@ -12,6 +12,8 @@ const POSITION_STEP_ROW_COUNT = 10;
 const LOOKAHEAD_ROW_COUNT = 45;
 const RETRY_INTERVAL_MS = 5000;
 
+export type MessageListState = ReturnType<typeof useMessageList>;
+
 /**
  * An endless list with the pending actions applied. A refetch loads only the first page; each later
  * page is loaded, or loaded again, when it nears the viewport.
@@ -20,7 +22,8 @@ export function useMessageList(filter: MessageFilter) {
   const { backend } = useServices();
   const queryClient = useQueryClient();
   const pendingActions = usePendingMailActions();
-  const [position, setPosition] = useState(0);
+  const [scrollState, setScrollState] = useState({ filter, position: 0 });
+  const position = scrollState.filter === filter ? scrollState.position : 0;
 
   const listQuery = useQuery({
     queryKey: getListQueryKey(filter),
@@ -36,7 +39,7 @@ export function useMessageList(filter: MessageFilter) {
     () =>
       pendingActions.reduce(
         (result, action) => applyActionToPages(result, action, filter),
-        serverPages ?? [],
+        serverPages ?? createProvisionalPages(filter),
       ),
     [serverPages, pendingActions, filter],
   );
@@ -59,14 +62,14 @@ export function useMessageList(filter: MessageFilter) {
     gcTime: 0,
   });
 
-  const setFirstVisibleIndex = useCallback(
-    (index: number) => setPosition(index - (index % POSITION_STEP_ROW_COUNT)),
-    [],
-  );
+  const setFirstVisibleIndex = (index: number) => {
+    const nextPosition = index - (index % POSITION_STEP_ROW_COUNT);
+    if (nextPosition !== position) setScrollState({ filter, position: nextPosition });
+  };
 
   return {
     rows,
-    isLoaded: serverPages !== undefined,
+    isLoaded: serverPages !== undefined || rows.length > 0,
     error: listQuery.error,
     refetch: listQuery.refetch,
     hasMoreRows: Boolean(pages.at(-1)?.end),

@@ -1,3 +1,4 @@
+import { folderRoleSchema, messageActionSchema, type MessageHeader } from '@letterdone/core';
 import { i18n } from '../locales';
 import { useMailStatusStore } from '../store/mailStatus';
 import {
@@ -5,12 +6,14 @@ import {
   pendingMailActions,
   type PendingMailAction,
 } from '../store/pendingMailActions';
+import { formatDateTime } from '../utils/dates';
 import { createId } from '../utils/ids';
+import { applyActionToUnreadCounts } from '../utils/listChanges';
 import {
-  applyActionToUnreadCounts,
-  createActionRequest,
-  invertAction,
+  createMailActions,
+  invertActions,
   type MailAction,
+  type MailOperation,
 } from '../utils/mailActions';
 import { showToast } from '../utils/toast';
 import { isPermanentRefusal, type Backend } from './backend';
@@ -20,16 +23,26 @@ import { applyActionToCaches } from './messageLists';
 import { queryClient } from './queryClient';
 import { MAIL_QUERY_KEY } from './queryKeys';
 
+/** Creates the action's new folder, if it has one. Repeating the creation changes nothing. */
+async function prepareRequest(backend: Backend, action: PendingMailAction) {
+  const { id, accountId, messageIds, operation } = action;
+  const request = { ...operation, id, messageIds };
+  if ('customFolder' in request && request.customFolder?.isNew) {
+    const body = { id: request.folder, accountId, name: request.customFolder.name };
+    request.folder = (await backend.createFolder({ body })).id;
+  }
+  return messageActionSchema.parse(request);
+}
+
 /** Resolves to whether the server accepted `action`. Rejects when a retry may succeed. */
 async function sendAction(backend: Backend, action: PendingMailAction): Promise<boolean> {
-  const body = createActionRequest(action.id, action);
   try {
-    await backend.applyMessageAction({ body });
+    await backend.applyMessageAction({ body: await prepareRequest(backend, action) });
     return true;
   } catch (error) {
     if (!isPermanentRefusal(error)) throw error;
     // The message was deleted elsewhere, so there is nothing left to change or to report.
-    if (error.code === 'not_found' && body.messageIds.length === 1) return true;
+    if (error.code === 'not_found' && action.messageIds.length === 1) return false;
     showToast({
       tone: 'error',
       title: i18n.t('mail:actionFailed.title', { count: action.rows.length }),
@@ -65,7 +78,7 @@ export const mailActionLoop = createBackgroundLoop(async ({ backend, signal }) =
 });
 
 /** Shows the result of `actions` at once, and stores them until the server acknowledges them. */
-export function enqueueMailActions(actions: MailAction[]): void {
+function enqueueMailActions(actions: MailAction[]): void {
   const lastSequenceNumber = listPendingActions().at(-1)?.sequenceNumber ?? 0;
   void pendingMailActions.saveRecords(
     actions.map((action, index) => ({
@@ -77,10 +90,28 @@ export function enqueueMailActions(actions: MailAction[]): void {
   void mailActionLoop.requestRun();
 }
 
-export function runUndoableAction(action: MailAction): void {
-  enqueueMailActions([action]);
+/** Applies `operation` to `rows`, and returns the function that undoes it. */
+export function runMailAction(operation: MailOperation, rows: MessageHeader[]): () => void {
+  const actions = createMailActions(operation, rows);
+  enqueueMailActions(actions);
+  return () => enqueueMailActions(invertActions(actions));
+}
+
+function getDestinationName(operation: MailOperation): string | undefined {
+  if (!('folder' in operation)) return undefined;
+  const role = folderRoleSchema.safeParse(operation.folder).data;
+  return role ? i18n.t(`mail:folder.${role}`) : operation.customFolder?.name;
+}
+
+/** Applies `operation` to `rows`, and confirms it with a toast that offers Undo. */
+export function runUndoableAction(operation: MailOperation, rows: MessageHeader[]): void {
+  const undoAction = runMailAction(operation, rows);
   showToast({
-    title: i18n.t(`mail:actionDone.${action.operation.action}`, { count: action.rows.length }),
-    action: { label: i18n.t('undo'), onPress: () => enqueueMailActions(invertAction(action)) },
+    title: i18n.t(`mail:actionDone.${operation.action}`, {
+      count: rows.length,
+      folder: getDestinationName(operation),
+      time: operation.action === 'snooze' ? formatDateTime(operation.until) : undefined,
+    }),
+    action: { label: i18n.t('undo'), onPress: undoAction },
   });
 }

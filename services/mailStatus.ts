@@ -4,6 +4,7 @@ import { shallow } from 'zustand/shallow';
 import { i18n } from '../locales';
 import { useMailRevisionStore, useMailStatusStore } from '../store/mailStatus';
 import { pendingMailActions } from '../store/pendingMailActions';
+import { joinAccountNames } from '../utils/people';
 import { showToast } from '../utils/toast';
 import type { Backend } from './backend';
 import { createBackgroundLoop } from './createBackgroundLoop';
@@ -30,11 +31,8 @@ function reportFailedActions(failedActions: MailStatus['failedActions']): void {
 
 function reportFailedAccounts(accountIds: string[]): void {
   const accounts = queryClient.getQueryData<MailAccount[]>(ACCOUNTS_QUERY_KEY) ?? [];
-  const names = accounts
-    .filter(({ id }) => accountIds.includes(id))
-    .map((account) => account.displayName);
-  if (names.length === 0) return;
-  showToast({ tone: 'error', title: i18n.t('mail:refreshFailed', { accounts: names.join(', ') }) });
+  const names = joinAccountNames(accounts, accountIds);
+  if (names) showToast({ tone: 'error', title: i18n.t('mail:refreshFailed', { accounts: names }) });
 }
 
 /** Refetches the mail queries that a screen observes, and marks the others stale. */

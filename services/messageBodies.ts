@@ -1,22 +1,12 @@
 import { messageBodySchema, type MessageBody } from '@letterdone/core';
 import { queryOptions } from '@tanstack/react-query';
 import type { Backend } from './backend';
-import { readCachedText, writeCachedText } from './fileStore';
+import { readCachedJson, writeCachedJson } from './cachedJson';
 
 const BODY_GC_TIME_MS = 5 * 60_000;
 
 function getCacheKey(messageId: string): string {
   return `bodies/${messageId}`;
-}
-
-async function readCachedBody(messageId: string): Promise<MessageBody | null> {
-  try {
-    const json = await readCachedText(getCacheKey(messageId));
-    return json === null ? null : messageBodySchema.parse(JSON.parse(json));
-  } catch {
-    // An unreadable or partly written entry is a cache miss.
-    return null;
-  }
 }
 
 async function fetchBody(backend: Backend, id: string, images?: 'show'): Promise<MessageBody> {
@@ -25,10 +15,10 @@ async function fetchBody(backend: Backend, id: string, images?: 'show'): Promise
 }
 
 async function loadBody(backend: Backend, messageId: string): Promise<MessageBody> {
-  const cachedBody = await readCachedBody(messageId);
+  const cachedBody = await readCachedJson(getCacheKey(messageId), messageBodySchema);
   if (cachedBody) return cachedBody;
   const body = await fetchBody(backend, messageId);
-  void writeCachedText(getCacheKey(messageId), JSON.stringify(body));
+  void writeCachedJson(getCacheKey(messageId), body);
   return body;
 }
 

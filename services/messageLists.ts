@@ -1,11 +1,18 @@
-import type { MessageHeader } from '@letterdone/core';
+import type { MessageHeader, SearchPage } from '@letterdone/core';
+import type { InfiniteData } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
-import { applyActionToHeader, type MailAction } from '../utils/mailActions';
-import type { MessageFilter } from '../utils/messageFilter';
-import { applyActionToPages, mergePage, type ListPage } from '../utils/messagePages';
+import { applyActionToHeader, applyActionToHeaders, type MailAction } from '../utils/mailActions';
+import { matchesCriteria, type MessageFilter } from '../utils/messageFilter';
+import { applyActionToPages, listRows, mergePage, type ListPage } from '../utils/messagePages';
 import type { Backend } from './backend';
 import { queryClient } from './queryClient';
-import { getListQueryKey, HEADERS_QUERY_KEY, LISTS_QUERY_KEY } from './queryKeys';
+import {
+  getListQueryKey,
+  HEADERS_QUERY_KEY,
+  LISTS_QUERY_KEY,
+  SEARCH_QUERY_KEY,
+  THREADS_QUERY_KEY,
+} from './queryKeys';
 
 const PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 200;
@@ -36,6 +43,13 @@ export async function fetchListPage(
   return { pages: mergePage(getCachedPages(filter), { cursor, generation }, response) };
 }
 
+/** Approximates a narrowed list from the cached list of its whole folder. */
+export function createProvisionalPages(filter: MessageFilter): ListPage[] {
+  const folderRows = listRows(getCachedPages({ folder: filter.folder, group: filter.group }));
+  const rows = folderRows.filter((row) => matchesCriteria(row, filter));
+  return [{ cursor: null, rows, end: null, generation: 0 }];
+}
+
 /** Most recently updated first. */
 function listCachedLists(): { filter: MessageFilter; pages: ListPage[] }[] {
   return queryClient
@@ -53,7 +67,20 @@ export function listCachedHeaders(): MessageHeader[] {
   return listCachedLists().flatMap(({ pages }) => pages.flatMap((page) => page.rows));
 }
 
-/** Writes an acknowledged action into each cached list and header that it affects. */
+/** The headers of the cached lists, conversations and recent searches, with duplicates. */
+export function listSearchableHeaders(): MessageHeader[] {
+  const threads = queryClient.getQueriesData<MessageHeader[]>({ queryKey: THREADS_QUERY_KEY });
+  const searches = queryClient.getQueriesData<InfiniteData<SearchPage>>({
+    queryKey: SEARCH_QUERY_KEY,
+  });
+  return [
+    ...listCachedHeaders(),
+    ...threads.flatMap(([, headers]) => headers ?? []),
+    ...searches.flatMap(([, data]) => data?.pages ?? []).flatMap((page) => page.messages),
+  ];
+}
+
+/** Writes an acknowledged action into each cached query that it affects. */
 export function applyActionToCaches(action: MailAction): void {
   for (const { filter, pages } of listCachedLists()) {
     const changedPages = applyActionToPages(pages, action, filter);
@@ -63,5 +90,20 @@ export function applyActionToCaches(action: MailAction): void {
   queryClient.setQueriesData<MessageHeader>(
     { queryKey: HEADERS_QUERY_KEY },
     (header) => header && applyActionToHeader(header, action),
+  );
+  queryClient.setQueriesData<MessageHeader[]>(
+    { queryKey: THREADS_QUERY_KEY },
+    (headers) => headers && applyActionToHeaders(headers, action),
+  );
+  queryClient.setQueriesData<InfiniteData<SearchPage>>(
+    { queryKey: SEARCH_QUERY_KEY },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          messages: applyActionToHeaders(page.messages, action),
+        })),
+      },
   );
 }

@@ -1,9 +1,8 @@
 import { createTodoLink, createTodoTitle, type MessageHeader } from '@letterdone/core';
 import { i18n } from '../locales';
 import type { DeviceTodo } from '../store/todos';
-import { invertAction, type MailAction } from '../utils/mailActions';
 import { showToast } from '../utils/toast';
-import { enqueueMailActions } from './mailActionQueue';
+import { runMailAction } from './mailActionQueue';
 import { createTodo, deleteTodo, restoreTodo, updateTodo, type TodoChanges } from './todos';
 
 /** The subject, or a phrase with the sender where the subject is empty. */
@@ -28,12 +27,11 @@ export function makeTodoFromMessage(
     source: 'fromEmail',
     link: createTodoLink(message),
   });
-  const archiveAction: MailAction = { operation: { action: 'archive' }, rows: [message] };
-  if (shouldArchive) enqueueMailActions([archiveAction]);
+  const undoArchive = shouldArchive ? runMailAction({ action: 'archive' }, [message]) : undefined;
 
   function undoChanges() {
     deleteTodo(todo);
-    if (shouldArchive) enqueueMailActions(invertAction(archiveAction));
+    undoArchive?.();
   }
 
   showToast({

@@ -1,4 +1,9 @@
-import type { MessageHeader } from '@letterdone/core';
+import type { FolderRole, MessageHeader } from '@letterdone/core';
+
+export type StandardFolder = FolderRole | 'snoozed';
+
+export const QUICK_FILTERS = ['unread', 'hasAttachment'] as const;
+export type QuickFilter = (typeof QUICK_FILTERS)[number];
 
 /** Identifies one list of messages. The fields are those of the GET /messages query. */
 export interface MessageFilter {
@@ -15,12 +20,17 @@ export function getListedFolder(header: MessageHeader): string {
   return header.snoozedUntil ? 'snoozed' : header.folder;
 }
 
-export function matchesFilter(header: MessageHeader, filter: MessageFilter): boolean {
+/** Whether the message is in Trash or Spam, which labels and search leave out. */
+export function isDiscarded({ folder }: MessageHeader): boolean {
+  return folder === 'trash' || folder === 'spam';
+}
+
+/** Checks each part of `filter` apart from its folder. */
+export function matchesCriteria(row: MessageHeader, filter: MessageFilter): boolean {
   return (
-    getListedFolder(header) === filter.folder &&
-    (!filter.accountId || header.accountId === filter.accountId) &&
-    (!filter.unread || header.unread) &&
-    (!filter.hasAttachment || header.hasAttachments)
+    (!filter.accountId || row.accountId === filter.accountId) &&
+    (!filter.unread || getRowUnreadIds(row).length > 0) &&
+    (!filter.hasAttachment || row.hasAttachments)
   );
 }
 
@@ -41,4 +51,21 @@ export function getRowKey(row: MessageHeader): string {
 /** The messages that an action on `row` applies to. */
 export function getRowMessageIds(row: MessageHeader): string[] {
   return row.thread?.messageIds ?? [row.id];
+}
+
+export function getRowUnreadIds(row: MessageHeader): string[] {
+  return row.thread?.unreadMessageIds ?? (row.unread ? [row.id] : []);
+}
+
+/** Keeps the first header of each id. */
+export function removeDuplicateHeaders(headers: MessageHeader[]): MessageHeader[] {
+  const headersById = new Map<string, MessageHeader>();
+  for (const header of headers) if (!headersById.has(header.id)) headersById.set(header.id, header);
+  return [...headersById.values()];
+}
+
+/** The row's own message, without the summary of its conversation. */
+export function omitThread(row: MessageHeader): MessageHeader {
+  const { thread, ...header } = row;
+  return thread ? header : row;
 }

@@ -1,7 +1,8 @@
 import type { MessageHeader, MessagePage } from '@letterdone/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
-import { applyActionToRows, type MailAction } from './mailActions';
+import { applyActionToRows } from './listChanges';
+import type { MailAction } from './mailActions';
 import { compareNewestFirst, getRowKey, type MessageFilter, type SortKey } from './messageFilter';
 
 /**

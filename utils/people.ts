@@ -1,7 +1,14 @@
-import type { MessageHeader } from '@letterdone/core';
+import type { MailAccount, MessageHeader } from '@letterdone/core';
 
 export function getSenderName(header: Pick<MessageHeader, 'from' | 'fromName'>): string {
   return header.fromName || header.from;
+}
+
+export function joinAccountNames(accounts: MailAccount[], accountIds: string[]): string {
+  return accounts
+    .filter(({ id }) => accountIds.includes(id))
+    .map(({ displayName }) => displayName)
+    .join(', ');
 }
 
 /** The first letters of the first two words of a name, or of an address's local part. */

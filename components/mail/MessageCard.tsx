@@ -1,28 +1,47 @@
 import type { MessageHeader } from '@letterdone/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isOutgoing } from '../../utils/conversations';
 import { formatListDate } from '../../utils/dates';
+import { getRowUnreadIds } from '../../utils/messageFilter';
 import { getInitials, getSenderName } from '../../utils/people';
 import { TodoBadge } from '../todos/TodoBadge';
-import { AppText, Icon, ListRow, mergeClasses, Tile, type ListRowProps } from '../ui';
+import { AppText, colours, Icon, ListRow, mergeClasses, Tile, type ListRowProps } from '../ui';
 import { AccountTag } from './AccountTag';
+import { MessageTags } from './MessageTags';
 
 interface MessageCardProps extends ListRowProps {
   message: MessageHeader;
+  /** Makes the row a checkbox. */
+  isSelected?: boolean;
 }
 
 /** The three lines of a list row. The user's own mail shows its recipients instead of its sender. */
-export function MessageCard({ message, contentClassName, ...rowProps }: MessageCardProps) {
+export function MessageCard({
+  message,
+  isSelected,
+  contentClassName,
+  ...rowProps
+}: MessageCardProps) {
   const { t } = useTranslation('mail');
-  const { unread } = message;
-  const isOutgoing = message.folder === 'sent' || message.folder === 'drafts';
-  const name = isOutgoing ? message.to.join(', ') : getSenderName(message);
+  const unread = getRowUnreadIds(message).length > 0;
+  const messageCount = message.thread?.messageCount ?? 1;
+  const name = isOutgoing(message) ? message.to.join(', ') : getSenderName(message);
   const recipientsTitle = name ? t('row.to', { recipients: name }) : t('row.noRecipients');
 
   return (
     <ListRow
-      leading={<Tile initials={getInitials(name)} />}
-      contentClassName={mergeClasses('items-start py-2.5', contentClassName)}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      className={isSelected ? 'border-accent/60 bg-accent-strong/20' : undefined}
+      leading={
+        isSelected ? (
+          <Tile icon="checkmark" iconColour={colours.white} className="bg-accent-strong" />
+        ) : (
+          <Tile initials={getInitials(name)} />
+        )
+      }
+      contentClassName={mergeClasses('items-start py-2.5 web:select-none', contentClassName)}
       {...rowProps}
     >
       <View className="flex-row items-center gap-1.5">
@@ -33,9 +52,20 @@ export function MessageCard({ message, contentClassName, ...rowProps }: MessageC
             className="h-2 w-2 rounded-full bg-accent"
           />
         )}
-        <AppText numberOfLines={1} className={unread ? 'flex-1 font-bold' : 'flex-1 font-medium'}>
-          {isOutgoing ? recipientsTitle : name || t('unknownSender')}
-        </AppText>
+        <View className="flex-1 flex-row items-baseline gap-1.5">
+          <AppText numberOfLines={1} className={unread ? 'shrink font-bold' : 'shrink font-medium'}>
+            {isOutgoing(message) ? recipientsTitle : name || t('unknownSender')}
+          </AppText>
+          {messageCount > 1 && (
+            <AppText
+              role="img"
+              aria-label={t('row.messageCount', { count: messageCount })}
+              className="text-xs text-muted"
+            >
+              {messageCount}
+            </AppText>
+          )}
+        </View>
         <TodoBadge message={message} />
         {message.hasAttachments && <Icon name="attach" size={16} label={t('row.hasAttachments')} />}
         <AppText className="text-xs text-muted">{formatListDate(message.receivedAt)}</AppText>
@@ -49,6 +79,7 @@ export function MessageCard({ message, contentClassName, ...rowProps }: MessageC
         </AppText>
         <AccountTag accountId={message.accountId} />
       </View>
+      <MessageTags message={message} />
     </ListRow>
   );
 }

@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Banner } from '../ui';
 
-export function OfflineBanner() {
+interface OfflineBannerProps {
+  /** What the screen can still do. */
+  message?: string;
+}
+
+export function OfflineBanner({ message }: OfflineBannerProps) {
   const { t } = useTranslation(['mail', 'common']);
   if (useIsOnline()) return null;
   return (
@@ -10,7 +15,7 @@ export function OfflineBanner() {
       tone="neutral"
       icon="cloud-offline-outline"
       title={t('common:offline')}
-      message={t('offlineMessage')}
+      message={message ?? t('offlineMessage')}
       className="mx-4 mb-2"
     />
   );

@@ -28,6 +28,7 @@ export interface SwipeAction {
 interface SwipeRowProps {
   /** The item's identity. A recycled row does not inherit the swipe of its previous item. */
   itemKey: string;
+  enabled: boolean;
   /** A swipe to the right, which slides the row out. */
   rightSwipe: SwipeAction;
   /** A swipe to the left, after which the row returns. */
@@ -41,7 +42,7 @@ function playThresholdHaptic(): void {
 }
 
 /** Unlike ReanimatedSwipeable, this needs no remount to be recycled, and mounts no idle panels. */
-export function SwipeRow({ itemKey, rightSwipe, leftSwipe, children }: SwipeRowProps) {
+export function SwipeRow({ itemKey, enabled, rightSwipe, leftSwipe, children }: SwipeRowProps) {
   const { width: windowWidth } = useWindowDimensions();
   const [swipedItemKey, setSwipedItemKey] = useState<string | null>(null);
   const isSwiping = swipedItemKey === itemKey;
@@ -57,6 +58,7 @@ export function SwipeRow({ itemKey, rightSwipe, leftSwipe, children }: SwipeRowP
   }
 
   const pan = Gesture.Pan()
+    .enabled(enabled)
     .withTestId(`swipe-${itemKey}`)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])

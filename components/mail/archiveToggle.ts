@@ -1,4 +1,5 @@
 import type { MessageHeader } from '@letterdone/core';
+import { isDiscarded } from '../../utils/messageFilter';
 
 const ARCHIVE = {
   labelKey: 'action.archive',
@@ -12,7 +13,9 @@ const MOVE_TO_INBOX = {
   operation: { action: 'move', folder: 'inbox' },
 } as const;
 
-/** Archive, or its opposite for a message that has already been filed away. */
-export function getArchiveToggle(header: MessageHeader) {
-  return ['archive', 'trash', 'spam'].includes(header.folder) ? MOVE_TO_INBOX : ARCHIVE;
+/** Archive, or its opposite when all of `rows` are already archived or discarded. */
+export function getArchiveToggle(rows: MessageHeader[]) {
+  return rows.every((row) => row.folder === 'archive' || isDiscarded(row))
+    ? MOVE_TO_INBOX
+    : ARCHIVE;
 }

@@ -1,8 +1,9 @@
-import type { FolderRole } from '@letterdone/core';
+import type { StandardFolder } from '../../utils/messageFilter';
 import type { IconName } from '../ui';
 
-export const FOLDER_ICONS: Record<FolderRole, IconName> = {
+export const FOLDER_ICONS: Record<StandardFolder, IconName> = {
   inbox: 'mail-outline',
+  snoozed: 'time-outline',
   sent: 'paper-plane-outline',
   archive: 'archive-outline',
   drafts: 'document-text-outline',

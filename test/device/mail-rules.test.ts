@@ -1,11 +1,14 @@
 import fc from 'fast-check';
 import { sanitizeFileName } from '../../utils/files';
 import { splitLinks } from '../../utils/links';
-import { applyActionToUnreadCounts, invertAction } from '../../utils/mailActions';
+import { applyActionToUnreadCounts } from '../../utils/listChanges';
+import { createMailActions, invertActions } from '../../utils/mailActions';
+import { createSearchQuery, mergeSearchResults, searchHeaders } from '../../utils/mailSearch';
 import { compareNewestFirst } from '../../utils/messageFilter';
 import { applyActionToPages, findDueCursor, listRows, mergePage } from '../../utils/messagePages';
 import { getInitials } from '../../utils/people';
 import { splitQuotation } from '../../utils/quotations';
+import { listTimePresets } from '../../utils/timePresets';
 import { createHeader } from '../support/message-header';
 
 fc.configureGlobal({ seed: 1, numRuns: 200 });
@@ -14,25 +17,27 @@ const INBOX = { folder: 'inbox' };
 const WHOLE_LIST = { startIndex: 0, endIndex: Infinity };
 
 const headerArbitrary = fc
-  .record({ id: fc.uuid(), second: fc.nat(30), unread: fc.boolean() })
+  .record({ id: fc.uuid(), second: fc.nat(30), unread: fc.boolean(), labels: fc.subarray(['Tax']) })
   .map(({ second, ...fields }) =>
     createHeader({ ...fields, receivedAt: new Date(second * 1000).toISOString() }),
   );
 const mailboxArbitrary = fc
   .uniqueArray(headerArbitrary, { selector: ({ id }) => id, maxLength: 40, size: 'max' })
   .map((rows) => rows.sort(compareNewestFirst));
+const operationArbitrary = fc.constantFrom(
+  ...['archive', 'trash', 'spam', 'read', 'unread'].map((action) => ({ action })),
+  ...['move', 'label', 'unlabel'].map((action) => ({
+    action,
+    folder: 'label-id',
+    customFolder: { name: 'Tax', isLabel: true },
+  })),
+  { action: 'move', folder: 'sent' },
+  { action: 'snooze', until: '2030-01-01T00:00:00.000Z' },
+);
 const actionCaseArbitrary = mailboxArbitrary.chain((mailbox) =>
-  fc.record({
-    mailbox: fc.constant(mailbox),
-    action: fc.record({
-      rows: fc.subarray(mailbox),
-      operation: fc.constantFrom(
-        ...['archive', 'trash', 'spam', 'read', 'unread'].map((action) => ({ action })),
-        { action: 'move', folder: 'sent' },
-        { action: 'snooze', until: '2030-01-01T00:00:00.000Z' },
-      ),
-    }),
-  }),
+  fc
+    .tuple(operationArbitrary, fc.subarray(mailbox))
+    .map(([operation, rows]) => ({ mailbox, actions: createMailActions(operation, rows) })),
 );
 
 function createMailbox(messageCount) {
@@ -101,19 +106,19 @@ describe('list pages', () => {
 describe('an action', () => {
   test('followed by its inverse restores the list', () => {
     fc.assert(
-      fc.property(actionCaseArbitrary, ({ mailbox, action }) => {
-        expect(applyActions(fetchAllPages(mailbox), [action, ...invertAction(action)])).toEqual(
-          mailbox,
-        );
+      fc.property(actionCaseArbitrary, ({ mailbox, actions }) => {
+        expect(
+          applyActions(fetchAllPages(mailbox), [...actions, ...invertActions(actions)]),
+        ).toEqual(mailbox);
       }),
     );
   });
 
   test('changes nothing in a list that already reflects it', () => {
     fc.assert(
-      fc.property(actionCaseArbitrary, ({ mailbox, action }) => {
+      fc.property(actionCaseArbitrary, ({ mailbox, actions }) => {
         const pages = fetchAllPages(mailbox);
-        expect(applyActions(pages, [action, action])).toEqual(applyActions(pages, [action]));
+        expect(applyActions(pages, [...actions, ...actions])).toEqual(applyActions(pages, actions));
       }),
     );
   });
@@ -122,26 +127,102 @@ describe('an action', () => {
     const { accountId } = createHeader();
     const countUnread = (rows) => ({ [accountId]: rows.filter((row) => row.unread).length });
     fc.assert(
-      fc.property(actionCaseArbitrary, ({ mailbox, action }) => {
-        const expected = countUnread(applyActions(fetchAllPages(mailbox), [action]));
-        expect(applyActionToUnreadCounts(countUnread(mailbox), action)).toEqual(expected);
+      fc.property(actionCaseArbitrary, ({ mailbox, actions }) => {
+        const expected = countUnread(applyActions(fetchAllPages(mailbox), actions));
+        expect(actions.reduce(applyActionToUnreadCounts, countUnread(mailbox))).toEqual(expected);
       }),
     );
   });
 
+  test('on several accounts is one request for each', () => {
+    const rows = ['work', 'home', 'work'].map((accountId) => createHeader({ accountId }));
+    expect(createMailActions({ action: 'archive' }, rows)).toMatchObject([
+      { accountId: 'work', messageIds: [rows[0].id, rows[2].id] },
+      { accountId: 'home', messageIds: [rows[1].id] },
+    ]);
+  });
+
+  test("on a long conversation stays within the server's limit", () => {
+    const messageIds = Array.from({ length: 1500 }, (_, index) => String(index));
+    const actions = createMailActions({ action: 'archive' }, [
+      createHeader({ thread: { messageIds } }),
+    ]);
+    expect(actions.map((action) => action.messageIds.length)).toEqual([1000, 500]);
+  });
+
+  test('that reads a conversation is undone for only the messages that were unread', () => {
+    const row = createHeader({
+      id: 'new',
+      thread: { messageIds: ['old', 'new'], unreadMessageIds: ['old'] },
+    });
+    expect(invertActions(createMailActions({ action: 'read' }, [row]))).toMatchObject([
+      { operation: { action: 'unread' }, messageIds: ['old'] },
+    ]);
+  });
+
+  test('that archives snoozed mail is undone with its return time', () => {
+    const rows = [createHeader({ snoozedUntil: '2030-01-01T00:00:00.000Z' })];
+    const actions = createMailActions({ action: 'archive' }, rows);
+    expect(
+      applyActions(fetchAllPages(rows), [...actions, ...invertActions(actions)], {
+        folder: 'snoozed',
+      }),
+    ).toEqual(rows);
+  });
+
   test("adds its rows to the destination's list", () => {
     const row = createHeader();
-    const action = { operation: { action: 'archive' }, rows: [row] };
-    expect(applyActions(fetchAllPages([]), [action], { folder: 'archive' })).toEqual([
+    const actions = createMailActions({ action: 'archive' }, [row]);
+    expect(applyActions(fetchAllPages([]), actions, { folder: 'archive' })).toEqual([
       { ...row, folder: 'archive' },
     ]);
   });
 
   test("that archives leaves the row in a label's list", () => {
     const rows = createMailbox(1);
-    const action = { operation: { action: 'archive' }, rows };
-    expect(applyActions(fetchAllPages(rows), [action], { folder: 'label-id' })).toHaveLength(1);
+    const actions = createMailActions({ action: 'archive' }, rows);
+    expect(applyActions(fetchAllPages(rows), actions, { folder: 'label-id' })).toHaveLength(1);
   });
+});
+
+describe('search', () => {
+  test.each([
+    ['Café Müller', 'muller CAFE', 1],
+    ['請求書の件', '請求書', 1],
+    ['50% "off"', '50% "off"', 1],
+    ['500 copies', '50%', 0],
+  ])('of the subject %s for %s has %d matches', (subject, text, expectedCount) => {
+    expect(searchHeaders([createHeader({ subject })], createSearchQuery(text, {}))).toHaveLength(
+      expectedCount,
+    );
+  });
+
+  test('for one day covers that whole local day', () => {
+    const times = [
+      new Date(2026, 2, 8, 23, 59),
+      new Date(2026, 2, 9),
+      new Date(2026, 2, 9, 23, 59),
+      new Date(2026, 2, 10),
+    ];
+    const headers = times.map((time) => createHeader({ receivedAt: time.toISOString() }));
+    const query = createSearchQuery('', { startDate: '2026-03-09', endDate: '2026-03-09' });
+    expect(searchHeaders(headers, query)).toEqual(headers.slice(1, 3));
+  });
+
+  test('merges sources by date without duplicates, up to the next page', () => {
+    const [first, second, third, fourth] = createMailbox(4);
+    const pages = [{ messages: [first, third], nextCursor: 'next' }];
+    expect(mergeSearchResults(pages, [fourth, second, first])).toEqual([first, second, third]);
+  });
+});
+
+test('time presets are distinct, ascending and in the future', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: Date.UTC(2026, 0), max: Date.UTC(2027, 0) }), (now) => {
+      const times = [now, ...listTimePresets(now).map(({ until }) => Date.parse(until))];
+      expect(times).toEqual([...new Set(times)].sort((left, right) => left - right));
+    }),
+  );
 });
 
 describe('splitLinks', () => {

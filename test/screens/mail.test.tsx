@@ -50,6 +50,14 @@ function runRowAction(actionName) {
   });
 }
 
+async function pressTexts(...texts) {
+  for (const text of texts) fireEvent.press(await screen.findByText(text));
+}
+
+async function pressLabels(...labels) {
+  for (const label of labels) fireEvent.press(await screen.findByLabelText(label));
+}
+
 function pollStatus() {
   return act(() => mailStatusLoop.requestRun());
 }
@@ -261,5 +269,148 @@ describe('Message', () => {
       await waitFor(() => expect(File.downloadFileAsync).toHaveBeenCalledTimes(2));
       expect(shareAsync).not.toHaveBeenCalled();
     });
+  });
+});
+
+describe('a conversation', () => {
+  function addConversation() {
+    const threadId = randomUUID();
+    return [
+      { snippet: 'Question', text: 'The whole question' },
+      { snippet: 'My answer', folder: 'sent' },
+      { snippet: 'Thanks' },
+    ].map((fields) => server.addMessage({ threadId, ...fields }));
+  }
+
+  test('is one row with a count', async () => {
+    addConversation();
+    await renderApp(server);
+    expect(
+      within(await screen.findByTestId('message-row')).getByLabelText('3 messages'),
+    ).toBeOnTheScreen();
+  });
+
+  test('is one row a message with grouping off', async () => {
+    addConversation();
+    await renderApp(server);
+    await pressLabels('Settings', 'Group by conversation', 'Inbox');
+    await waitFor(() => expect(screen.getAllByTestId('message-row')).toHaveLength(2));
+  });
+
+  test('unfolds an older message on a press', async () => {
+    addConversation();
+    await renderApp(server);
+    await pressTexts('Thanks', 'Question');
+    expect(await screen.findByText('The whole question')).toBeOnTheScreen();
+  });
+
+  test("is archived without the user's own reply", async () => {
+    const messages = addConversation();
+    await renderApp(server);
+    await pressTexts('Thanks');
+    await screen.findByText('My answer');
+    await pressLabels('Archive');
+    await waitFor(() =>
+      expect(messages.map(({ id }) => server.getMessage(id).folder)).toEqual([
+        'archive',
+        'sent',
+        'archive',
+      ]),
+    );
+  });
+});
+
+describe('organizing', () => {
+  test('a long press selects several rows for one action', async () => {
+    const messages = ['One', 'Two', 'Three'].map((subject) => server.addMessage({ subject }));
+    await renderApp(server);
+    fireEvent(await screen.findByText('One'), 'longPress');
+    await pressTexts('Three');
+    await pressLabels('Delete');
+    await waitFor(() =>
+      expect(messages.map(({ id }) => server.getMessage(id).folder)).toEqual([
+        'trash',
+        'inbox',
+        'trash',
+      ]),
+    );
+  });
+
+  test('the unread filter hides read mail before the server answers', async () => {
+    server.addMessage({ subject: 'Seen' });
+    server.addMessage({ subject: 'New', unread: true });
+    await renderApp(server);
+    await screen.findByText('Seen');
+    server.suspendNextCall('listMessages');
+    await pressLabels('Filter');
+    fireEvent.press(screen.getByRole('switch', { name: 'Unread' }));
+    expect(within(await screen.findByTestId('message-row')).getByText('New')).toBeOnTheScreen();
+  });
+
+  test('a Google message gets a new label', async () => {
+    server.addAccount({ kind: 'google' });
+    const message = await openMessage();
+    await pressLabels('More actions');
+    await pressTexts('Labels', 'New label');
+    fireEvent.changeText(screen.getByPlaceholderText('Name'), ' Tax ');
+    await pressTexts('Create');
+    await waitForServerMessage(message, { folder: 'inbox', labels: ['Tax'] });
+  });
+
+  test('features that the flags forbid are not offered', async () => {
+    server.flags.accountFeatures.imap.snooze = false;
+    await openMessage();
+    await pressLabels('More actions');
+    await screen.findByText('Move to');
+    expect(screen.queryByText(/^(Snooze|Labels)$/)).toBeNull();
+  });
+
+  test("Unsubscribe opens the sender's page after a confirmation", async () => {
+    jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openMessage({ unsubscribe: { url: 'https://harbour.example/leave', mailto: null } });
+    await pressTexts('Unsubscribe');
+    fireEvent.press(
+      within(screen.getByLabelText('Unsubscribe from Harbour Properties?')).getByText(
+        'Unsubscribe',
+      ),
+    );
+    expect(Linking.openURL.mock.calls).toEqual([['https://harbour.example/leave']]);
+  });
+});
+
+describe('Search', () => {
+  async function searchFor(text) {
+    await pressLabels('Search');
+    fireEvent.changeText(screen.getByLabelText('Search mail'), text);
+    fireEvent(screen.getByLabelText('Search mail'), 'submitEditing');
+  }
+
+  test("shows the index's matches before the providers answer", async () => {
+    server.addMessage({ subject: 'Old invoice', folder: 'archive' });
+    await renderInbox();
+    const { searchMessages } = server.handlers;
+    server.handlers.searchMessages = (request) =>
+      request.query.scope === 'index' ? searchMessages(request) : new Promise(() => {});
+    await searchFor('invoice');
+    expect(await screen.findByText('Old invoice')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['failedAccounts', "Couldn't search Work"],
+    ['truncatedAccounts', 'Some results from Work are missing'],
+  ])('names the %s', async (field, expectedText) => {
+    server.searchProblems[field].push((await renderInbox()).accountId);
+    await searchFor('lease');
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('offline finds cached headers and says so', async () => {
+    await renderInbox({ subject: 'Café order' });
+    await setAirplaneMode(true);
+    await searchFor('cafe');
+    expect(
+      await screen.findByText('Searching only the mail saved on this device.'),
+    ).toBeOnTheScreen();
+    expect(await screen.findByText('Café order')).toBeOnTheScreen();
   });
 });

@@ -1,50 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
+import { useDeviceDrafts } from '../../../hooks/useDrafts';
 import { useErrorText } from '../../../hooks/useErrorText';
-import { useMessageList } from '../../../hooks/useMessageList';
-import type { MessageFilter } from '../../../utils/messageFilter';
-import { MessageList } from '../../mail/MessageList';
-import type { MessageRowHandlers } from '../../mail/MessageRow';
-import {
-  AppText,
-  colours,
-  EmptyState,
-  ErrorState,
-  ScreenScroll,
-  SkeletonRows,
-  Spinner,
-} from '../../ui';
+import type { MailboxSelection } from '../../../hooks/useMailboxSelection';
+import type { MessageListState } from '../../../hooks/useMessageList';
+import { DeviceDrafts } from '../../compose/DeviceDrafts';
+import { MessageList, type MessageListContent } from '../../mail/MessageList';
+import { AppText, colours, ErrorState, ScreenScroll, SkeletonRows, Spinner } from '../../ui';
+import { EmptyFolder } from './EmptyFolder';
 
-interface FolderMessagesProps extends MessageRowHandlers {
-  filter: MessageFilter;
-  /** Whether an account of the list is still being indexed, so that an empty list proves nothing. */
-  isFirstSync: boolean;
+interface FolderMessagesProps {
+  selection: MailboxSelection;
+  list: MessageListState;
+  content: MessageListContent;
   isRefreshing: boolean;
   onRefresh: () => void;
 }
 
 /** The messages of one folder, or its loading, error or empty state. */
 export function FolderMessages({
-  filter,
-  isFirstSync,
+  selection,
+  list,
+  content,
   isRefreshing,
   onRefresh,
-  ...rowHandlers
 }: FolderMessagesProps) {
   const getErrorText = useErrorText();
-  const list = useMessageList(filter);
-
-  if (!list.isLoaded && list.error) {
-    return <ErrorState {...getErrorText(list.error)} onRetry={() => void list.refetch()} />;
-  }
-  if (!list.isLoaded) {
-    return (
-      <ScreenScroll scrollEnabled={false} className="pt-0">
-        <SkeletonRows />
-      </ScreenScroll>
-    );
-  }
-
+  const { folder, accountId } = selection.filter;
+  const hasDeviceDrafts = useDeviceDrafts(accountId).length > 0 && folder === 'drafts';
   const refreshControl = (
     <RefreshControl
       refreshing={isRefreshing}
@@ -54,56 +37,35 @@ export function FolderMessages({
       onRefresh={onRefresh}
     />
   );
-  if (list.rows.length === 0 && !list.hasMoreRows) {
+
+  if (content.rows.length > 0 || list.hasMoreRows || hasDeviceDrafts) {
+    return (
+      <MessageList
+        {...content}
+        refreshControl={refreshControl}
+        ListHeaderComponent={hasDeviceDrafts ? <DeviceDrafts accountId={accountId} /> : null}
+        ListFooterComponent={
+          list.hasMoreRows ? <ListFooter hasFailed={list.pageError !== null} /> : null
+        }
+        onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
+          if (firstItem) list.setFirstVisibleIndex(firstItem.index ?? 0);
+        }}
+      />
+    );
+  }
+  if (list.isLoaded) {
     return (
       <ScrollView refreshControl={refreshControl} contentContainerClassName="grow">
-        <EmptyFolder isInbox={filter.folder === 'inbox'} isFirstSync={isFirstSync} />
+        <EmptyFolder selection={selection} />
       </ScrollView>
     );
   }
+  if (list.error)
+    return <ErrorState {...getErrorText(list.error)} onRetry={() => void list.refetch()} />;
   return (
-    <MessageList
-      rows={list.rows}
-      refreshControl={refreshControl}
-      ListFooterComponent={
-        list.hasMoreRows ? <ListFooter hasFailed={list.pageError !== null} /> : null
-      }
-      onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
-        if (firstItem) list.setFirstVisibleIndex(firstItem.index ?? 0);
-      }}
-      {...rowHandlers}
-    />
-  );
-}
-
-interface EmptyFolderProps {
-  isInbox: boolean;
-  isFirstSync: boolean;
-}
-
-function EmptyFolder({ isInbox, isFirstSync }: EmptyFolderProps) {
-  const { t } = useTranslation('mail', { keyPrefix: 'empty' });
-  if (isFirstSync) {
-    return (
-      <EmptyState
-        icon="cloud-download-outline"
-        title={t('syncingTitle')}
-        message={t('syncingMessage')}
-      />
-    );
-  }
-  if (isInbox) {
-    return (
-      <EmptyState
-        icon="checkmark-done"
-        iconColour={colours.success}
-        title={t('inboxTitle')}
-        message={t('inboxMessage')}
-      />
-    );
-  }
-  return (
-    <EmptyState icon="folder-open-outline" title={t('folderTitle')} message={t('folderMessage')} />
+    <ScreenScroll scrollEnabled={false} className="pt-0">
+      <SkeletonRows />
+    </ScreenScroll>
   );
 }
 

@@ -1,55 +1,46 @@
-import { folderRoleSchema, type Folder, type MailAccount } from '@letterdone/core';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { MailboxSelection } from '../../../hooks/useMailboxSelection';
+import { OutboxOptionRow } from '../../compose/OutboxOptionRow';
 import { FOLDER_ICONS } from '../../mail/folderIcons';
 import { BottomSheet, OptionRow, SectionHeading } from '../../ui';
 
 interface FolderSheetProps {
-  accounts: MailAccount[];
-  /** The folders and labels without a role, which are listed under their account. */
-  customFolders: Folder[];
-  /** A role or a folder id. */
-  selectedFolder: string;
+  selection: MailboxSelection;
   unreadCount: number;
-  onSelect: (folder: string) => void;
   onClose: () => void;
 }
 
-export function FolderSheet({
-  accounts,
-  customFolders,
-  selectedFolder,
-  unreadCount,
-  onSelect,
-  onClose,
-}: FolderSheetProps) {
+export function FolderSheet({ selection, unreadCount, onClose }: FolderSheetProps) {
+  const { accounts, standardFolders, customFolders, filter, selectFolder } = selection;
   const { t } = useTranslation('mail');
 
   function getSelectionProps(folder: string) {
     return {
-      selected: folder === selectedFolder,
+      selected: folder === filter.folder,
       onPress: () => {
         onClose();
-        onSelect(folder);
+        selectFolder(folder);
       },
     };
   }
 
   return (
     <BottomSheet visible title={t('folders')} onClose={onClose}>
-      {folderRoleSchema.options.map((role) => (
+      {standardFolders.map((name) => (
         <OptionRow
-          key={role}
-          label={t(`folder.${role}`)}
-          icon={FOLDER_ICONS[role]}
+          key={name}
+          label={t(`folder.${name}`)}
+          icon={FOLDER_ICONS[name]}
           detail={
-            role === 'inbox' && unreadCount > 0
+            name === 'inbox' && unreadCount > 0
               ? t('unreadCount', { count: unreadCount })
               : undefined
           }
-          {...getSelectionProps(role)}
+          {...getSelectionProps(name)}
         />
       ))}
+      <OutboxOptionRow onOpen={onClose} />
       {accounts.map((account) => {
         const folders = customFolders.filter(({ accountId }) => accountId === account.id);
         return (

@@ -1,94 +1,106 @@
-import type { MessageHeader } from '@letterdone/core';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useAccounts } from '../../../hooks/useAccounts';
+import { useHiddenDraftIds } from '../../../hooks/useDrafts';
 import { useMailboxSelection } from '../../../hooks/useMailboxSelection';
+import { useMailPrefetch } from '../../../hooks/useMailPrefetch';
 import { useMailRefresh, useUnreadCount } from '../../../hooks/useMailStatus';
+import { useMessageList } from '../../../hooks/useMessageList';
+import { ComposeButton } from '../../compose/ComposeButton';
+import { OutboxBanner } from '../../compose/OutboxBanner';
+import { MailListFrame } from '../../mail/MailListFrame';
 import { OfflineBanner } from '../../mail/OfflineBanner';
-import { MakeTodoSheet } from '../../todos/MakeTodoSheet';
-import { IconButton, ScreenFrame } from '../../ui';
-import { AccountChips } from './AccountChips';
+import { ReauthBanner } from '../../settings/ReauthBanner';
+import { IconButton } from '../../ui';
+import { FilterSheet } from './FilterSheet';
 import { FolderMessages } from './FolderMessages';
 import { FolderSheet } from './FolderSheet';
+import { MailboxChips } from './MailboxChips';
 
 export function InboxScreen() {
   const { t } = useTranslation(['mail', 'common']);
   const navigation = useNavigation();
-  const accounts = useAccounts().data ?? [];
-  const { filter, folder, customFolders, selectAccount, selectFolder } = useMailboxSelection();
+  const selection = useMailboxSelection();
+  const { filter, folder } = selection;
+  const list = useMessageList(filter);
+  const hiddenDraftIds = useHiddenDraftIds();
+  const rows = useMemo(
+    () => list.rows.filter(({ id }) => !hiddenDraftIds.has(id)),
+    [list.rows, hiddenDraftIds],
+  );
   const unreadCount = useUnreadCount(filter.accountId);
   const { refresh, isRefreshing } = useMailRefresh();
-  const [isFolderSheetOpen, setIsFolderSheetOpen] = useState(false);
-  const [todoMessage, setTodoMessage] = useState<MessageHeader | null>(null);
-
-  const openMessage = useCallback(
-    (message: MessageHeader) => navigation.navigate('Message', { messageId: message.id }),
-    [navigation],
-  );
+  const [openSheet, setOpenSheet] = useState<'folders' | 'filters' | null>(null);
+  useMailPrefetch(rows, folder === 'inbox');
 
   const title = typeof folder === 'string' ? t(`folder.${folder}`) : folder.name;
-  const isFirstSync = accounts.some(
-    ({ id, syncing }) => syncing && id === (filter.accountId ?? id),
-  );
+  const closeSheet = () => setOpenSheet(null);
 
   function getSubtitle() {
-    if (isFirstSync) return t('syncing');
+    if (selection.isFirstSync) return t('syncing');
     if (folder !== 'inbox') return undefined;
     return unreadCount > 0 ? t('unreadCount', { count: unreadCount }) : t('allRead');
   }
 
   return (
-    <ScreenFrame
-      title={title}
-      subtitle={getSubtitle()}
-      titleAction={{
-        label: t('switchFolder', { folder: title }),
-        onPress: () => setIsFolderSheetOpen(true),
-      }}
-      actions={
-        // A browser has no pull to refresh.
-        Platform.OS === 'web' && (
-          <IconButton
-            icon="refresh"
-            label={t('common:refresh')}
-            busy={isRefreshing}
-            onPress={refresh}
+    <>
+      <MailListFrame
+        rows={rows}
+        title={title}
+        subtitle={getSubtitle()}
+        titleAction={{
+          label: t('switchFolder', { folder: title }),
+          onPress: () => setOpenSheet('folders'),
+        }}
+        actions={
+          <>
+            {/* A browser has no pull to refresh. */}
+            {Platform.OS === 'web' && (
+              <IconButton
+                icon="refresh"
+                label={t('common:refresh')}
+                busy={isRefreshing}
+                onPress={refresh}
+              />
+            )}
+            <IconButton
+              icon="search-outline"
+              label={t('common:search')}
+              onPress={() => navigation.navigate('Search')}
+            />
+            <IconButton
+              icon="options-outline"
+              label={t('filter.title')}
+              onPress={() => setOpenSheet('filters')}
+            />
+          </>
+        }
+        belowHeader={
+          <>
+            <MailboxChips selection={selection} />
+            <OfflineBanner />
+            <ReauthBanner className="mx-4 mb-2" accountId={filter.accountId} />
+            <OutboxBanner />
+          </>
+        }
+        mainAction={<ComposeButton accountId={filter.accountId} />}
+      >
+        {(content) => (
+          <FolderMessages
+            key={JSON.stringify(filter)}
+            selection={selection}
+            list={list}
+            content={content}
+            isRefreshing={isRefreshing}
+            onRefresh={refresh}
           />
-        )
-      }
-      belowHeader={
-        <>
-          <AccountChips
-            accounts={accounts}
-            selectedAccountId={filter.accountId}
-            onSelect={selectAccount}
-          />
-          <OfflineBanner />
-        </>
-      }
-    >
-      <FolderMessages
-        key={JSON.stringify(filter)}
-        filter={filter}
-        isFirstSync={isFirstSync}
-        isRefreshing={isRefreshing}
-        onRefresh={refresh}
-        onOpen={openMessage}
-        onMakeTodo={setTodoMessage}
-      />
-      {isFolderSheetOpen && (
-        <FolderSheet
-          accounts={accounts}
-          customFolders={customFolders}
-          selectedFolder={filter.folder}
-          unreadCount={unreadCount}
-          onSelect={selectFolder}
-          onClose={() => setIsFolderSheetOpen(false)}
-        />
+        )}
+      </MailListFrame>
+      {openSheet === 'folders' && (
+        <FolderSheet selection={selection} unreadCount={unreadCount} onClose={closeSheet} />
       )}
-      <MakeTodoSheet message={todoMessage} onClose={() => setTodoMessage(null)} />
-    </ScreenFrame>
+      {openSheet === 'filters' && <FilterSheet selection={selection} onClose={closeSheet} />}
+    </>
   );
 }

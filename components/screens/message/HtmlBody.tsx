@@ -9,9 +9,10 @@ interface HtmlBodyProps {
   /** Sanitized, without remote content. */
   html: string;
   blockedImageCount: number;
+  onOpenLink: (url: string) => void;
 }
 
-export function HtmlBody({ messageId, html, blockedImageCount }: HtmlBodyProps) {
+export function HtmlBody({ messageId, html, blockedImageCount, onOpenLink }: HtmlBodyProps) {
   const { t } = useTranslation('mail');
   const remoteContent = useRemoteContent(messageId);
   const remoteHtml = remoteContent.data?.html;
@@ -40,6 +41,7 @@ export function HtmlBody({ messageId, html, blockedImageCount }: HtmlBodyProps) 
           html={remoteHtml ?? html}
           allowsRemoteContent={Boolean(remoteHtml)}
           label={t('message.content')}
+          onOpenLink={onOpenLink}
         />
       </View>
     </View>

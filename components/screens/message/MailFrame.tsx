@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { WebView, type WebViewProps } from 'react-native-webview';
-import { openExternalLink } from '../../../services/externalLinks';
 import { useMailDocument, type MailFrameProps } from './useMailDocument';
 
 const DOCUMENT_URL = 'about:blank';
@@ -20,16 +19,16 @@ const FRAME_STYLES = `
   .quoted-text[open] > summary { display: none; }
 `;
 
-function handleNavigationRequest({ url }: { url: string }): boolean {
-  if (url.startsWith(DOCUMENT_URL)) return true;
-  openExternalLink(url);
-  return false;
-}
-
 /** Shows HTML mail without scripts. The frame grows to its content, so that the screen scrolls it. */
-export function MailFrame({ label, ...content }: MailFrameProps) {
+export function MailFrame({ label, onOpenLink, ...content }: MailFrameProps) {
   const [contentHeight, setContentHeight] = useState<number | null>(null);
   const mailDocument = useMailDocument(content, FRAME_STYLES);
+
+  function handleNavigationRequest({ url }: { url: string }): boolean {
+    if (url.startsWith(DOCUMENT_URL)) return true;
+    onOpenLink(url);
+    return false;
+  }
 
   const handleScroll: WebViewProps['onScroll'] = ({ nativeEvent }) => {
     const { contentSize, layoutMeasurement } = nativeEvent;

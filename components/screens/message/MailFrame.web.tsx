@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { MAIL_ROOT_ID } from '../../../utils/mailDocument';
 import { useMailDocument, type MailFrameProps } from './useMailDocument';
 
@@ -18,7 +18,7 @@ function fitFrame(frame: HTMLIFrameElement, { documentElement, body }: Document)
 }
 
 /** Fits the frame once it is parsed, since its load event waits for every remote image. */
-function observeFrame(frame: HTMLIFrameElement): () => void {
+function observeFrame(frame: HTMLIFrameElement, onClick: (event: MouseEvent) => void): () => void {
   let observer: ResizeObserver | undefined;
   let animationFrame = 0;
 
@@ -30,6 +30,7 @@ function observeFrame(frame: HTMLIFrameElement): () => void {
     }
     observer = new ResizeObserver(() => fitFrame(frame, mailRoot.ownerDocument));
     observer.observe(mailRoot);
+    mailRoot.addEventListener('click', onClick);
   }
 
   observeWhenParsed();
@@ -40,10 +41,21 @@ function observeFrame(frame: HTMLIFrameElement): () => void {
 }
 
 /** Shows HTML mail without scripts. The frame grows to its content, so that the screen scrolls it. */
-export function MailFrame({ label, ...content }: MailFrameProps) {
+export function MailFrame({ label, onOpenLink, ...content }: MailFrameProps) {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const mailDocument = useMailDocument(content, FRAME_STYLES);
-  useEffect(() => (frameRef.current ? observeFrame(frameRef.current) : undefined), []);
+  // The browser opens the other links itself, in a new tab.
+  const handleClick = useEffectEvent((event: MouseEvent) => {
+    const link = (event.target as Element).closest('a');
+    if (link?.protocol !== 'mailto:') return;
+    event.preventDefault();
+    onOpenLink(link.href);
+  });
+  useEffect(
+    () =>
+      frameRef.current ? observeFrame(frameRef.current, (event) => handleClick(event)) : undefined,
+    [],
+  );
 
   return (
     <iframe

@@ -2,10 +2,13 @@ import type { MessageHeader } from '@letterdone/core';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useMessageBody } from '../../../hooks/useMessage';
+import { getSenderName } from '../../../utils/people';
+import { useOpenLink } from '../../mail/useOpenLink';
 import { AppText, Banner, Panel, Spinner } from '../../ui';
 import { AttachmentRow } from './AttachmentRow';
 import { HtmlBody } from './HtmlBody';
 import { PlainBody } from './PlainBody';
+import { UnsubscribeRow } from './UnsubscribeRow';
 
 interface MessageContentProps {
   header: MessageHeader;
@@ -15,6 +18,7 @@ interface MessageContentProps {
 export function MessageContent({ header }: MessageContentProps) {
   const { t } = useTranslation(['mail', 'common']);
   const getErrorText = useErrorText();
+  const openLink = useOpenLink(header.accountId);
   const { data: body, error, refetch } = useMessageBody(header.id);
 
   if (!body) {
@@ -33,11 +37,21 @@ export function MessageContent({ header }: MessageContentProps) {
   }
   return (
     <>
+      <UnsubscribeRow
+        senderName={getSenderName(header)}
+        targets={body.unsubscribe}
+        onOpenLink={openLink}
+      />
       {body.simplified && <Banner tone="neutral" title={t('message.simplified')} />}
       {body.html === null ? (
-        <PlainBody text={body.text} />
+        <PlainBody onOpenLink={openLink} text={body.text} />
       ) : (
-        <HtmlBody messageId={header.id} html={body.html} blockedImageCount={body.blockedImages} />
+        <HtmlBody
+          onOpenLink={openLink}
+          messageId={header.id}
+          html={body.html}
+          blockedImageCount={body.blockedImages}
+        />
       )}
       {body.attachments.map((attachment) => (
         <AttachmentRow key={attachment.id} messageId={header.id} attachment={attachment} />

@@ -1,16 +1,16 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { openExternalLink } from '../../../services/externalLinks';
 import { splitLinks } from '../../../utils/links';
 import { splitQuotation } from '../../../utils/quotations';
 import { AppText, Icon, mergeClasses, Panel } from '../../ui';
 
 interface PlainBodyProps {
   text: string;
+  onOpenLink: (url: string) => void;
 }
 
-export function PlainBody({ text }: PlainBodyProps) {
+export function PlainBody({ text, onOpenLink }: PlainBodyProps) {
   const { t } = useTranslation('mail');
   const { ownText, quotation } = useMemo(() => splitQuotation(text), [text]);
   const [isQuotationShown, setIsQuotationShown] = useState(false);
@@ -18,7 +18,7 @@ export function PlainBody({ text }: PlainBodyProps) {
   return (
     <Panel className="p-4">
       {ownText ? (
-        <LinkedText text={ownText} />
+        <LinkedText onOpenLink={onOpenLink} text={ownText} />
       ) : (
         <AppText className="text-muted">{t('message.noText')}</AppText>
       )}
@@ -35,19 +35,18 @@ export function PlainBody({ text }: PlainBodyProps) {
       ) : null}
       {isQuotationShown && (
         <View className="mt-3 border-l-2 border-outline pl-3">
-          <LinkedText text={quotation} className="text-secondary" />
+          <LinkedText onOpenLink={onOpenLink} text={quotation} className="text-secondary" />
         </View>
       )}
     </Panel>
   );
 }
 
-interface LinkedTextProps {
-  text: string;
+interface LinkedTextProps extends PlainBodyProps {
   className?: string;
 }
 
-function LinkedText({ text, className }: LinkedTextProps) {
+function LinkedText({ text, className, onOpenLink }: LinkedTextProps) {
   const segments = useMemo(() => splitLinks(text), [text]);
   return (
     <AppText selectable className={mergeClasses('leading-6', className)}>
@@ -57,7 +56,7 @@ function LinkedText({ text, className }: LinkedTextProps) {
             key={index}
             role="link"
             className="leading-6 text-accent underline"
-            onPress={() => openExternalLink(url)}
+            onPress={() => onOpenLink(url)}
           >
             {segmentText}
           </AppText>

@@ -2,10 +2,8 @@ import { ApiError } from '@letterdone/core';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useMessageBody, useMessageHeader } from '../../../hooks/useMessage';
-import { MakeTodoButton } from '../../todos/MakeTodoButton';
 import { EmptyState, ErrorState, LoadingState, ScreenFrame } from '../../ui';
-import { MessageActions } from './MessageActions';
-import { MessageView } from './MessageView';
+import { ConversationPane } from './ConversationPane';
 
 interface ReadingPaneProps {
   messageId: string;
@@ -17,7 +15,7 @@ function isNotFound(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'not_found';
 }
 
-/** One message with its actions. It uses no route, so that it can also sit beside a list. */
+/** A message in its conversation. It uses no route, so that it can also sit beside a list. */
 export function ReadingPane({ messageId, onClose }: ReadingPaneProps) {
   const { t } = useTranslation('mail');
   const getErrorText = useErrorText();
@@ -46,13 +44,5 @@ export function ReadingPane({ messageId, onClose }: ReadingPaneProps) {
       </ScreenFrame>
     );
   }
-  return (
-    <ScreenFrame
-      onBack={onClose}
-      actions={<MessageActions header={header} onClose={onClose} />}
-      mainAction={<MakeTodoButton message={header} />}
-    >
-      <MessageView header={header} />
-    </ScreenFrame>
-  );
+  return <ConversationPane header={header} onClose={onClose} />;
 }

@@ -11,6 +11,7 @@ interface MailContent {
 export interface MailFrameProps extends MailContent {
   /** The frame's name for screen readers. */
   label: string;
+  onOpenLink: (url: string) => void;
 }
 
 export function useMailDocument(

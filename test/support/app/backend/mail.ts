@@ -25,10 +25,39 @@ function getActionChanges({ action, folder, until }) {
   return { folder: folder ?? action, snoozedUntil: null };
 }
 
+function summarizeThread(messages, folder) {
+  const listed = messages.filter((message) => message.folder === folder);
+  return {
+    messageCount: messages.length,
+    messageIds: listed.map(({ id }) => id),
+    unreadMessageIds: listed.filter(({ unread }) => unread).map(({ id }) => id),
+  };
+}
+
+function createPage(rows, { cursor, limit }) {
+  const remaining = rows.filter((row) => !cursor || getSortKey(row) < cursor);
+  const messages = remaining.slice(0, limit);
+  return { messages, nextCursor: remaining.length > limit ? getSortKey(messages.at(-1)) : null };
+}
+
+function matchesSearch(message, { q, from, after, before, scope }) {
+  const text = [message.subject, message.fromName, scope === 'providers' ? message.text : ''].join(
+    '\n',
+  );
+  return (
+    !['trash', 'spam'].includes(message.folder) &&
+    text.toLowerCase().includes(q.toLowerCase()) &&
+    message.from.includes(from ?? '') &&
+    (!after || message.receivedAt >= after) &&
+    (!before || message.receivedAt < before)
+  );
+}
+
 export function createMailPart(server) {
   const messages = new Map();
   const folders = [];
   const failedActions = [];
+  const searchProblems = { failedAccounts: [], truncatedAccounts: [] };
   const appliedActionIds = new Set();
   let changeCount = 0;
 
@@ -43,11 +72,48 @@ export function createMailPart(server) {
     return message;
   }
 
-  function listMessages({ folder, accountId }, user) {
+  function listMessages({ folder, accountId, unread, hasAttachment }, user) {
     return filterByUser(messages.values(), user)
-      .filter((message) => (message.snoozedUntil ? 'snoozed' : message.folder) === folder)
+      .filter(
+        (message) => !folder || (message.snoozedUntil ? 'snoozed' : message.folder) === folder,
+      )
+      .filter(
+        (message) => (!unread || message.unread) && (!hasAttachment || message.hasAttachments),
+      )
       .filter((message) => !accountId || message.accountId === accountId)
       .sort((left, right) => (getSortKey(left) < getSortKey(right) ? 1 : -1));
+  }
+
+  function listThread(threadId, user) {
+    return listMessages({}, user)
+      .filter((message) => message.threadId === threadId)
+      .reverse();
+  }
+
+  function listRows(query, user) {
+    const matches = listMessages(query, user);
+    if (!query.group) return matches;
+    return matches
+      .filter(
+        (message) => matches.find(({ threadId }) => threadId === message.threadId) === message,
+      )
+      .map((message) => ({
+        ...message,
+        thread: summarizeThread(listThread(message.threadId, user), message.folder),
+      }));
+  }
+
+  function addFolder(fields) {
+    const folder = { id: randomUUID(), accountId: getDefaultAccountId(), role: null, ...fields };
+    folders.push(folder);
+    changeCount += 1;
+    return folder;
+  }
+
+  function getLabelChanges({ labels }, { action, folder }) {
+    const { name } = folders.find(({ id }) => id === folder);
+    const otherLabels = labels.filter((label) => label !== name);
+    return { labels: action === 'label' ? [...otherLabels, name] : otherLabels };
   }
 
   function updateMessage(id, changes, user = server.user) {
@@ -63,6 +129,7 @@ export function createMailPart(server) {
     getMessage,
     updateMessage,
     failedActions,
+    searchProblems,
     /** `fields` are those of the header and body. `remoteHtml` is the `html` for `images=show`. */
     addMessage(fields = {}) {
       const message = {
@@ -77,12 +144,7 @@ export function createMailPart(server) {
       messages.delete(id);
       changeCount += 1;
     },
-    addFolder(fields) {
-      const folder = { id: randomUUID(), accountId: getDefaultAccountId(), role: null, ...fields };
-      folders.push(folder);
-      changeCount += 1;
-      return folder;
-    },
+    addFolder,
     backendMethods: {
       getAttachmentTarget: (messageId, attachmentId) => ({
         url: `https://api.example/messages/${messageId}/attachments/${attachmentId}`,
@@ -100,15 +162,14 @@ export function createMailPart(server) {
         return { revision, unreadCounts, failedActions };
       },
       listFolders: ({ user }) => ({ folders: filterByUser(folders, user) }),
-      listMessages({ user, query }) {
-        const remaining = listMessages(query, user).filter(
-          (message) => !query.cursor || getSortKey(message) < query.cursor,
+      createFolder: ({ body }) => folders.find(({ id }) => id === body.id) ?? addFolder(body),
+      listMessages: ({ user, query }) => createPage(listRows(query, user), query),
+      getThread: ({ user, params }) => ({ messages: listThread(params.id, user) }),
+      searchMessages({ user, query }) {
+        const matches = listMessages(query, user).filter((message) =>
+          matchesSearch(message, query),
         );
-        const page = remaining.slice(0, query.limit);
-        return {
-          messages: page,
-          nextCursor: remaining.length > page.length ? getSortKey(page.at(-1)) : null,
-        };
+        return { ...createPage(matches, query), ...searchProblems };
       },
       getMessageHeader: ({ user, params }) => getMessage(params.id, user),
       getMessage({ user, params, query }) {
@@ -117,7 +178,14 @@ export function createMailPart(server) {
       },
       applyMessageAction({ user, body }) {
         if (appliedActionIds.has(body.id)) return;
-        for (const id of body.messageIds) updateMessage(id, getActionChanges(body), user);
+        for (const id of body.messageIds) {
+          const isLabelAction = body.action === 'label' || body.action === 'unlabel';
+          updateMessage(
+            id,
+            isLabelAction ? getLabelChanges(getMessage(id, user), body) : getActionChanges(body),
+            user,
+          );
+        }
         appliedActionIds.add(body.id);
       },
     },
