@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { createId } from '../utils/ids';
 
 /** The screens that a to-do leads to. */
 export function useTodoNavigation() {
@@ -11,9 +10,9 @@ export function useTodoNavigation() {
       openTodo: (todoId: string) => navigation.navigate('TodoEdit', { todoId }, { pop: true }),
       openMessage: (messageId: string) => navigation.navigate('Message', { messageId }),
       openReply: (messageId: string) =>
-        navigation.navigate('Compose', { draftId: createId(), mode: 'reply', messageId }),
+        navigation.navigate('Compose', { mode: 'reply', messageId }),
       openFollowUp: (messageId: string) =>
-        navigation.navigate('Compose', { draftId: createId(), mode: 'replyAll', messageId }),
+        navigation.navigate('Compose', { mode: 'replyAll', messageId }),
     }),
     [navigation],
   );

@@ -26,18 +26,19 @@ export interface DuePhrase {
   remainingText: string;
 }
 
-/** False for a month alone, such as "December receipts". */
-function hasDayOrTime({ start }: ParsedResult): boolean {
-  return start.isCertain('day') || start.isCertain('weekday') || start.isCertain('hour');
+/** False for a past date, for "now", and for a month alone, as in "December receipts". */
+function isUpcomingDate({ start }: ParsedResult, now: Date): boolean {
+  if (start.isCertain('hour')) return start.date() > now;
+  const hasDay = start.isCertain('day') || start.isCertain('weekday');
+  return hasDay && toBareDate(start.date()) >= toBareDate(now);
 }
 
-/** Finds the last date in words in `text`, such as "friday 5pm", that is not in a past day. */
+/** Finds the last upcoming date in words in `text`, such as "friday 5pm". */
 export function findDuePhrase(text: string, languageTag: string, now: Date): DuePhrase | null {
   const parser = PARSERS.get(languageTag) ?? PARSERS.get(languageTag.slice(0, 2)) ?? britishEnglish;
   const match = parser
     .parse(text, now, { forwardDate: true })
-    .filter((result) => hasDayOrTime(result) && result.date().getFullYear() < 9999)
-    .filter((result) => toBareDate(result.date()) >= toBareDate(now))
+    .filter((result) => isUpcomingDate(result, now))
     .at(-1);
   if (!match) return null;
 

@@ -23,7 +23,7 @@ export function DateTimeField({ className, ...inputProps }: DateTimeFieldProps) 
           <IconButton
             icon="close-circle"
             label={t('picker.clear', { label })}
-            className="-ml-3"
+            className="-ml-2.5"
             onPress={onClear}
           />
         )}

@@ -13,7 +13,7 @@ const INPUT_STYLE: CSSProperties = {
   flex: 1,
   width: 0,
   minHeight: 48,
-  padding: '0 12px 0 16px',
+  padding: '0 6px 0 16px',
   border: 0,
   outline: 0,
   background: 'transparent',
@@ -35,12 +35,13 @@ export function DateTimeInput({
   const range =
     mode === 'date' ? { min: minimumDate && toBareDate(minimumDate), max: MAX_DATE } : {};
 
-  function changeText(text: string) {
+  function changeText({ value: text, validity }: HTMLInputElement) {
     const isComplete = mode === 'date' ? text >= MIN_COMPLETE_DATE : text !== '';
     setIncompleteText(isComplete ? null : text);
     if (isComplete)
       onChange(replaceDatePart(value, mode, mode === 'date' ? text : `2000-01-01T${text}`));
-    else if (text === '') onClear?.();
+    // `text` is also empty while one segment is being retyped, but then `badInput` is set.
+    if (text === '' && !validity.badInput) onClear?.();
   }
 
   return (
@@ -49,7 +50,7 @@ export function DateTimeInput({
       aria-label={label}
       value={incompleteText ?? (value ? dayjs(value).format(VALUE_FORMATS[mode]) : '')}
       style={{ ...INPUT_STYLE, color: value ? colours.primary : colours.muted }}
-      onChange={(event) => changeText(event.target.value)}
+      onChange={(event) => changeText(event.target)}
       onBlur={() => setIncompleteText(null)}
       {...range}
     />

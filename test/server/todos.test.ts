@@ -48,6 +48,10 @@ async function pullTodos(since?: string) {
   return (await client.get(since ? `/todos?since=${since}` : '/todos')).body;
 }
 
+async function getLink() {
+  return (await pullTodos()).todos[0].link;
+}
+
 describe('PUT /todos/:id', () => {
   test('stores every field', async () => {
     const todo = buildTodo({
@@ -213,8 +217,6 @@ test.each(['PUT', 'DELETE'])("%s answers 404 for another user's to-do", async (m
 describe('a link', () => {
   let mailbox, account, message, uid, todo;
 
-  const getLink = async () => (await pullTodos()).todos[0].link;
-
   async function receiveReply(fields = {}, folderPath = 'INBOX') {
     const reply = {
       from: 'Dana <dana@harbour.example>',
@@ -310,6 +312,62 @@ describe('a link', () => {
     await mailbox.append('INBOX', { subject: 'Newsletter' });
     await syncMail(client);
     expect(await pullTodos(cursor)).toEqual({ todos: [], cursor });
+  });
+});
+
+describe('a waiting to-do', () => {
+  let mailbox, sentHeaders, internetMessageId;
+
+  beforeEach(async () => {
+    mailbox = await mailServer.createMailbox();
+    const { id: accountId } = await linkMailbox(client, mailbox);
+    const send = {
+      id: randomUUID(),
+      accountId,
+      to: ['dana@harbour.example'],
+      subject: 'Venue',
+      body: 'Room for 40?',
+    };
+    expect(await client.post('/send', send)).toMatchObject({ status: 200 });
+    [sentHeaders] = String(mailServer.deliveries.at(-1).source).split('\r\n\r\n');
+    [, internetMessageId] = /^Message-ID:\s*(.+)/im.exec(sentHeaders);
+    await saveTodo({
+      waiting: true,
+      link: { accountId, messageId: send.id, subject: 'Venue', from: '', date: getTimestamp() },
+    });
+    await expect.poll(getLink).toMatchObject({ available: true });
+  });
+
+  async function receiveMail(fields) {
+    await mailbox.append('INBOX', fields, { date: server.clock.now() });
+    await syncMail(client);
+  }
+
+  test('is linked to the Sent copy of its send', async () => {
+    const [sentCopy] = await listMessages(client, { folder: 'sent' });
+    expect(await getLink()).toMatchObject({ messageId: sentCopy.id, reply: null });
+  });
+
+  test("gets a person's answer", async () => {
+    await receiveMail({ subject: 'Re: Venue', inReplyTo: internetMessageId });
+    expect(await getLink()).toMatchObject({ reply: { kind: 'person' } });
+  });
+
+  test('gets a bounce that refers to it in a header', async () => {
+    await receiveMail({
+      from: 'mailer-daemon@harbour.example',
+      subject: 'Undelivered mail',
+      inReplyTo: internetMessageId,
+    });
+    expect(await getLink()).toMatchObject({ reply: { kind: 'bounce' } });
+  });
+
+  test('gets a bounce that only returns its headers in the body', async () => {
+    await receiveMail(
+      `From: MAILER-DAEMON@harbour.example\r\nMessage-ID: <bounce@harbour.example>\r\n\r\nUser unknown\r\n\r\n${sentHeaders}\r\n`,
+    );
+    await server.runJob('read-bounces');
+    expect(await getLink()).toMatchObject({ reply: { kind: 'bounce' } });
   });
 });
 

@@ -2,13 +2,23 @@ import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../db/database';
 import { hasFolderRole } from '../messages/message-headers';
 
-/** The message of `todo`: by its id, or else the same message in the same mailbox. */
+/**
+ * The message of `todo`: the one with its id, the same message in a mailbox that was linked again,
+ * or the Sent copy of the send whose id a new waiting to-do holds.
+ */
 const linkedMessageQuery = sql`
   select candidate.*, account.address as mailbox_address
   from messages candidate
   join mail_accounts account on account.id = candidate.account_id
-  where (candidate.id = todo.link_message_id or candidate.fingerprint = todo.link_fingerprint)
-    and (candidate.id = todo.link_message_id or account.address = todo.link_mailbox_address)
+  where (
+      candidate.id = todo.link_message_id
+      or (candidate.fingerprint = todo.link_fingerprint and account.address = todo.link_mailbox_address)
+      or (
+        candidate.internet_message_id = send.internet_message_id
+        and candidate.account_id = send.account_id
+        and not ${hasFolderRole('candidate', ['drafts'])}
+      )
+    )
     and candidate.user_id = todo.user_id
     and candidate.presence <> 'gone'
   order by candidate.id = todo.link_message_id desc, candidate.id
@@ -28,9 +38,14 @@ const newestReplyQuery = sql`
     'receivedAt', reply.received_at,
     'unread', reply.unread
   )
-  from messages reply
-  where reply.thread_id = message.thread_id
-    and reply.fingerprint <> message.fingerprint
+  from (
+    select * from messages where thread_id = message.thread_id
+    union all
+    select messages.* from bounce_reports join messages on messages.id = bounce_reports.message_id
+    where returned_internet_message_id = message.internet_message_id
+      and messages.account_id = message.account_id
+  ) reply
+  where reply.fingerprint <> message.fingerprint
     and reply.received_at >= least(message.received_at, case when todo.waiting then message.sent_at end)
     and reply.presence <> 'gone'
     and reply.kind in ('regular', 'bounce')
@@ -64,6 +79,7 @@ export async function updateTodoLinks(
         message.thread_id,
         case when not todo.done then (${newestReplyQuery}) end as reply
       from todos todo
+      left join sends send on send.user_id = todo.user_id and send.id = todo.link_message_id
       left join lateral (${linkedMessageQuery}) message on true
       where todo.user_id = ${userId}
         and todo.link_message_id is not null

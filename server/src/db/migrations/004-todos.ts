@@ -41,5 +41,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       revision integer not null
     );
     create index on purged_todos (user_id, revision);
+
+    create table bounce_reports (
+      message_id uuid primary key,
+      account_id uuid not null references mail_accounts on delete cascade,
+      returned_internet_message_id text collate "C"
+    );
+    create index on bounce_reports (returned_internet_message_id);
+    create index messages_bounces on messages (received_at) where kind = 'bounce';
   `.execute(db);
 }

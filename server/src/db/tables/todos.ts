@@ -51,7 +51,15 @@ interface PurgedTodoTable {
   revision: number;
 }
 
+/** A bounce whose body has been read, with the Message-ID of the mail that it returns. */
+interface BounceReportTable {
+  message_id: string;
+  account_id: string;
+  returned_internet_message_id: string | null;
+}
+
 export interface TodoTables {
+  bounce_reports: BounceReportTable;
   todo_lists: TodoListTable;
   todos: TodoTable;
   purged_todos: PurgedTodoTable;
