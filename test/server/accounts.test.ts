@@ -119,3 +119,10 @@ test('a removed account leaves the list', async () => {
   expect((await client.delete(`/accounts/${account.id}`)).status).toBe(204);
   expect(await listAccounts()).toEqual([]);
 });
+
+test('re-authentication refuses a wrong password', async () => {
+  const { body: account } = await linkAccount();
+  expect(
+    (await client.post(`/accounts/${account.id}/reauth`, { password: 'wrong' })).body.error.code,
+  ).toBe('sign_in_failed');
+});
