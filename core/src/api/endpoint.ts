@@ -32,3 +32,7 @@ export type ParsedRequest<E extends Endpoint> = {
 export type ResponseBody<E extends Endpoint> = E extends { response: z.ZodType }
   ? z.output<E['response']>
   : void;
+
+export function getSuccessStatus(endpoint: Endpoint): number {
+  return endpoint.status ?? (endpoint.response ? 200 : 204);
+}

@@ -1,4 +1,4 @@
-import { ApiError, type Endpoint, type User } from '@letterdone/core';
+import { ApiError, getSuccessStatus, type Endpoint, type User } from '@letterdone/core';
 import compression from 'compression';
 import express, { type Request, type RequestHandler, type Router } from 'express';
 import { promisify } from 'node:util';
@@ -57,7 +57,7 @@ function createRouteHandler(options: ApiRouterOptions, route: Route): RequestHan
     response.set('Cache-Control', 'no-store');
     const user = endpoint.access ? null : await authenticateUser(options, request);
     if (endpoint.body) await readJsonBody(request, response);
-    response.status(endpoint.status ?? (endpoint.response ? 200 : 204));
+    response.status(getSuccessStatus(endpoint));
     const body = await route.handle({ request, response }, user);
     if (response.headersSent) return;
     response.json(body ?? {});
