@@ -1,5 +1,7 @@
+import { afterAll, beforeAll } from 'vitest';
 import { createImapAdapter } from '../../server/src/providers/imap/imap-adapter';
 import type { TestMailbox } from '../support/mail-servers';
+import { describeProviderContract } from './contract';
 import type { ProviderFixture } from './contract/fixture';
 
 export const LOGIN_COMMANDS = ['LOGIN', 'AUTHENTICATE PLAIN'];
@@ -31,4 +33,16 @@ export function createImapFixture(mailbox: TestMailbox): ProviderFixture {
     deletePermanently: (uid: number) => mailbox.expunge('INBOX', uid),
     expireCursors: () => mailbox.resetUidValidity('INBOX'),
   };
+}
+
+export function describeContractOn(startServer, limitations = {}) {
+  let server;
+  beforeAll(async () => {
+    server = await startServer();
+  });
+  afterAll(() => server.stop());
+  describeProviderContract(async () => ({
+    ...createImapFixture(await server.createMailbox()),
+    ...limitations,
+  }));
 }
