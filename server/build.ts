@@ -4,7 +4,11 @@ import manifest from './package.json';
 
 await build({
   absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
-  entryPoints: { main: 'server/src/main.ts', 'mime-worker': 'server/src/mime/mime-worker.ts' },
+  entryPoints: {
+    main: 'server/src/main.ts',
+    admin: 'server/src/admin.ts',
+    'mime-worker': 'server/src/mime/mime-worker.ts',
+  },
   outdir: 'dist/server',
   outExtension: { '.js': '.mjs' },
   bundle: true,

@@ -3,6 +3,7 @@ import { MessageChannel } from 'node:worker_threads';
 import { Piscina } from 'piscina';
 import type { BodyOptions } from './message-body';
 import type { ExtractedAttachment, MimeOperation, MimeTask } from './mime-worker';
+import type { FittedTexts } from './token-budget';
 
 const TASK_TIMEOUT_MS = 5000;
 const MAX_THREAD_COUNT = 2;
@@ -21,6 +22,7 @@ export interface MimeProcessor {
   parseSimplifiedBody(source: Buffer): Promise<MessageBody>;
   parseDraftBody(source: Buffer): Promise<MessageBody>;
   extractAttachment(source: Buffer, attachmentId: string): Promise<ExtractedAttachment | null>;
+  fitTokenBudget(texts: string[], maxTokens: number): Promise<FittedTexts>;
   close(): Promise<void>;
 }
 
@@ -42,7 +44,7 @@ export function createMimeProcessor(workerUrl: URL, timeoutMs = TASK_TIMEOUT_MS)
   const getPool = () => (pool ??= createThreadPool(workerUrl));
 
   /** The timeout excludes queueing and thread start-up. Piscina ends the thread of an aborted task. */
-  async function runTask<Result>(source: Buffer, operation: MimeOperation): Promise<Result> {
+  async function runTask<Result>(operation: MimeOperation): Promise<Result> {
     const abortController = new AbortController();
     const { port1: startListener, port2: startPort } = new MessageChannel();
     let timer: NodeJS.Timeout | undefined;
@@ -51,7 +53,7 @@ export function createMimeProcessor(workerUrl: URL, timeoutMs = TASK_TIMEOUT_MS)
     });
     try {
       const runOptions = { signal: abortController.signal, transferList: [startPort] };
-      return (await getPool().run({ operation, source, startPort }, runOptions)) as Result;
+      return (await getPool().run({ operation, startPort }, runOptions)) as Result;
     } finally {
       startListener.removeAllListeners('message').close();
       clearTimeout(timer);
@@ -60,11 +62,12 @@ export function createMimeProcessor(workerUrl: URL, timeoutMs = TASK_TIMEOUT_MS)
 
   return {
     startThread: () => void getPool(),
-    parseBody: (source, options) => runTask(source, { type: 'parseBody', options }),
-    parseSimplifiedBody: (source) => runTask(source, { type: 'parseSimplifiedBody' }),
-    parseDraftBody: (source) => runTask(source, { type: 'parseDraftBody' }),
+    parseBody: (source, options) => runTask({ type: 'parseBody', source, options }),
+    parseSimplifiedBody: (source) => runTask({ type: 'parseSimplifiedBody', source }),
+    parseDraftBody: (source) => runTask({ type: 'parseDraftBody', source }),
     extractAttachment: (source, attachmentId) =>
-      runTask(source, { type: 'extractAttachment', attachmentId }),
+      runTask({ type: 'extractAttachment', source, attachmentId }),
+    fitTokenBudget: (texts, maxTokens) => runTask({ type: 'fitTokenBudget', texts, maxTokens }),
     async close() {
       await pool?.destroy();
     },

@@ -2,17 +2,18 @@ import type { MessageBody } from '@letterdone/core';
 import type { MessagePort } from 'node:worker_threads';
 import { parseBody, parseDraftBody, parseSimplifiedBody, type BodyOptions } from './message-body';
 import { parseMessageParts } from './message-parts';
+import { fitTokenBudget, type FittedTexts } from './token-budget';
 
+/** A Buffer crosses a thread boundary as a plain Uint8Array. */
 export type MimeOperation =
-  | { type: 'parseBody'; options: BodyOptions }
-  | { type: 'parseSimplifiedBody' }
-  | { type: 'parseDraftBody' }
-  | { type: 'extractAttachment'; attachmentId: string };
+  | { type: 'parseBody'; source: Uint8Array; options: BodyOptions }
+  | { type: 'parseSimplifiedBody'; source: Uint8Array }
+  | { type: 'parseDraftBody'; source: Uint8Array }
+  | { type: 'extractAttachment'; source: Uint8Array; attachmentId: string }
+  | { type: 'fitTokenBudget'; texts: string[]; maxTokens: number };
 
 export interface MimeTask {
   operation: MimeOperation;
-  /** A Buffer crosses a thread boundary as a plain Uint8Array. */
-  source: Uint8Array;
   /** Receives one message when a thread starts the task. */
   startPort: MessagePort;
 }
@@ -28,20 +29,25 @@ async function extractAttachment(source: Buffer, id: string): Promise<ExtractedA
   return files.find((file) => file.id === id) ?? null;
 }
 
-export default function runMimeTask(
-  task: MimeTask,
-): Promise<MessageBody | ExtractedAttachment | null> {
-  const { operation, startPort } = task;
+function toBuffer({ buffer, byteOffset, byteLength }: Uint8Array): Buffer {
+  return Buffer.from(buffer, byteOffset, byteLength);
+}
+
+export default function runMimeTask({
+  operation,
+  startPort,
+}: MimeTask): Promise<MessageBody | ExtractedAttachment | null> | FittedTexts {
   startPort.postMessage('started');
-  const source = Buffer.from(task.source.buffer, task.source.byteOffset, task.source.byteLength);
   switch (operation.type) {
     case 'parseBody':
-      return parseBody(source, operation.options);
+      return parseBody(toBuffer(operation.source), operation.options);
     case 'parseSimplifiedBody':
-      return parseSimplifiedBody(source);
+      return parseSimplifiedBody(toBuffer(operation.source));
     case 'parseDraftBody':
-      return parseDraftBody(source);
+      return parseDraftBody(toBuffer(operation.source));
     case 'extractAttachment':
-      return extractAttachment(source, operation.attachmentId);
+      return extractAttachment(toBuffer(operation.source), operation.attachmentId);
+    case 'fitTokenBudget':
+      return fitTokenBudget(operation.texts, operation.maxTokens);
   }
 }

@@ -5,7 +5,7 @@ import { defineRoute } from '../http/route';
 import { deleteDraft, runDraftDeletions } from './drafts/draft-deletions';
 import { openDraft } from './drafts/open-draft';
 import { saveDraft } from './drafts/save-draft';
-import { cancelScheduledSend, listScheduledSends } from './scheduled-sends';
+import { cancelScheduledSend, exportScheduledSends, listScheduledSends } from './scheduled-sends';
 import { SendRunner } from './send-runner';
 import { submitSend } from './submit-send';
 import { sweepOutgoingMail } from './sweep';
@@ -62,6 +62,9 @@ export function createSendingFeature(context: ServerContext): Feature {
       { name: 'delete-drafts', intervalSeconds: 25, run: () => runDraftDeletions(context) },
       { name: 'sweep-outgoing-mail', intervalSeconds: 3600, run: () => sweepOutgoingMail(context) },
     ],
+    exportUserData: async (userId) => ({
+      scheduledSends: await exportScheduledSends(context, userId),
+    }),
     close: () => runner.waitForAttempts(),
   };
 }

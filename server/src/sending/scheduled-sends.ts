@@ -110,3 +110,8 @@ export async function cancelScheduledSend(
   await announceScheduleChange(db, send.account_id);
   return { ...content, attachments };
 }
+
+export async function exportScheduledSends({ db, secrets }: ServerContext, userId: string) {
+  const rows = await selectListedSends(db, userId).selectAll().orderBy('send_at').execute();
+  return rows.map((row) => ({ id: row.id, sendAt: row.send_at, ...decryptContent(secrets, row) }));
+}
