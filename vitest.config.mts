@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['test/{core,server,providers,dev}/**/*.test.ts'],
+    include: ['test/{core,server,providers,faults,dev}/**/*.test.ts'],
     globalSetup: 'test/support/template-database.ts',
     // Each worker runs servers with their own pools, within PostgreSQL's default of 100 connections.
     maxWorkers: 3,
