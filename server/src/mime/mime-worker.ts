@@ -2,7 +2,7 @@ import type { MessageBody } from '@letterdone/core';
 import type { MessagePort } from 'node:worker_threads';
 import { parseBody, parseDraftBody, parseSimplifiedBody, type BodyOptions } from './message-body';
 import { parseMessageParts } from './message-parts';
-import { fitTokenBudget, type FittedTexts } from './token-budget';
+import { fitTokenBudget, loadEncoder, type FittedTexts } from './token-budget';
 
 /** A Buffer crosses a thread boundary as a plain Uint8Array. */
 export type MimeOperation =
@@ -37,6 +37,8 @@ export default function runMimeTask({
   operation,
   startPort,
 }: MimeTask): Promise<MessageBody | ExtractedAttachment | null> | FittedTexts {
+  // Loading the vocabulary is start-up, which must not count towards the task's timeout.
+  if (operation.type === 'fitTokenBudget') loadEncoder();
   startPort.postMessage('started');
   switch (operation.type) {
     case 'parseBody':

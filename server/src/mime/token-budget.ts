@@ -12,12 +12,15 @@ export interface FittedTexts {
   isTruncated: boolean;
 }
 
+export function loadEncoder(): Tiktoken {
+  return (encoder ??= new Tiktoken(ranks));
+}
+
 function createPieceCounter(): (piece: string) => number {
   const tokenCountByPiece = new Map<string, number>();
   return (piece) => {
-    encoder ??= new Tiktoken(ranks);
     // The empty lists make special tokens such as <|endoftext|> count as ordinary text.
-    const tokenCount = tokenCountByPiece.get(piece) ?? encoder.encode(piece, [], []).length;
+    const tokenCount = tokenCountByPiece.get(piece) ?? loadEncoder().encode(piece, [], []).length;
     tokenCountByPiece.set(piece, tokenCount);
     return tokenCount;
   };
