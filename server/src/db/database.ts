@@ -19,6 +19,8 @@ export function createPool(
     connectionString,
     max: maxConnections,
     connectionTimeoutMillis: 10_000,
+    // Our queries are short, and compiling one costs more than running it.
+    options: '-c jit=off',
   });
   // An error event without a listener ends the process, on idle and on borrowed connections.
   const logConnectionError = (error: Error) =>
