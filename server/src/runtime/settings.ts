@@ -10,7 +10,7 @@ const listSchema = z
       .filter(Boolean),
   );
 
-const secretKeySchema = z
+export const secretKeySchema = z
   .base64()
   .transform((text) => Buffer.from(text, 'base64'))
   // 32 random bytes have about 30 distinct values; a placeholder has a few.
