@@ -12,22 +12,12 @@ export async function incrementRevision(
     .execute();
 }
 
-/** Derives the list rows and unread counts from `messages`. Call it after changing those rows. */
-export async function rebuildFolderEntries(
+/** Derives the list rows and unread counts of messages that have no entries yet. */
+export async function insertFolderEntries(
   transaction: DatabaseTransaction,
   accountId: string,
   messageIds: string[],
 ): Promise<void> {
-  if (messageIds.length === 0) return;
-  await sql`
-    with deleted as (
-      delete from folder_entries where message_id = any(${messageIds})
-      returning folder_id, unread and not snoozed as is_counted
-    )
-    update folders set unread_count = unread_count - counts.count
-    from (select folder_id, count(*) from deleted where is_counted group by folder_id) as counts
-    where folders.id = counts.folder_id
-  `.execute(transaction);
   await sql`
     with inserted as (
       insert into folder_entries
@@ -45,4 +35,23 @@ export async function rebuildFolderEntries(
     where folders.id = counts.folder_id
   `.execute(transaction);
   await incrementRevision(transaction, accountId);
+}
+
+/** Call it after changing rows of `messages`. */
+export async function rebuildFolderEntries(
+  transaction: DatabaseTransaction,
+  accountId: string,
+  messageIds: string[],
+): Promise<void> {
+  if (messageIds.length === 0) return;
+  await sql`
+    with deleted as (
+      delete from folder_entries where message_id = any(${messageIds})
+      returning folder_id, unread and not snoozed as is_counted
+    )
+    update folders set unread_count = unread_count - counts.count
+    from (select folder_id, count(*) from deleted where is_counted group by folder_id) as counts
+    where folders.id = counts.folder_id
+  `.execute(transaction);
+  await insertFolderEntries(transaction, accountId, messageIds);
 }

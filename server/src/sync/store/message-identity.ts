@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import type { ProviderMessage } from '../../providers/mail-provider';
 import type { MessageState } from './message-states';
 
@@ -12,8 +12,7 @@ export type DiscoveryOrder = 'newestFirst' | 'oldestFirst';
 let lastIdTick = 0;
 
 export function hashValues(...values: unknown[]): string {
-  const hash = createHash('sha256').update(JSON.stringify(values));
-  return hash.digest('base64url').slice(0, HASH_LENGTH);
+  return hash('sha256', JSON.stringify(values), 'base64url').slice(0, HASH_LENGTH);
 }
 
 /**

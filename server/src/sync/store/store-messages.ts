@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/database';
 import { storeContacts } from './contacts';
-import { rebuildFolderEntries } from './folder-entries';
+import { insertFolderEntries } from './folder-entries';
 import { findMovedMessage } from './message-identity';
 import type { FoundMessage } from './message-rows';
 import {
@@ -102,7 +102,7 @@ async function insertMessages(
     transaction,
   );
   const messageIds = rows.map((row) => row.id);
-  await rebuildFolderEntries(transaction, accountId, messageIds);
+  await insertFolderEntries(transaction, accountId, messageIds);
   await insertSearchEntries(transaction, accountId, messages);
   await storeContacts(transaction, accountId, messages);
 }
