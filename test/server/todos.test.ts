@@ -1,22 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { startGoogleServer } from '../../dev/stand-ins/google/google-server';
 import { linkMailbox, listMessages, postAction, syncMail } from '../support/mail-account';
 import { startImapkit } from '../support/mail-servers';
+import { requestMailboxGrant } from '../support/mailbox-consent';
 import { startTestServer } from '../support/test-server';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
-let server, mailServer, client;
+let server, mailServer, googleServer, client;
 
 beforeAll(async () => {
-  [server, mailServer] = await Promise.all([startTestServer(), startImapkit()]);
+  [mailServer, googleServer] = await Promise.all([startImapkit(), startGoogleServer()]);
+  server = await startTestServer({
+    environment: { ...googleServer.settings, GMAIL_QUOTA_PER_MINUTE: '1000000' },
+    partOptions: { vendors: { google: googleServer.endpoints } },
+  });
 });
 beforeEach(async () => {
   client = await server.signIn();
 });
 afterAll(async () => {
   await server.stop();
-  await mailServer.stop();
+  await Promise.all([mailServer.stop(), googleServer.stop()]);
 });
 
 const getTimestamp = (offsetMs = 0) =>
@@ -313,6 +319,31 @@ describe('a link', () => {
     await syncMail(client);
     expect(await pullTodos(cursor)).toEqual({ todos: [], cursor });
   });
+});
+
+test("a link revives for mail that is older than Gmail's first sync", async () => {
+  const address = 'relinked@home.example';
+  await googleServer.addMailbox(address);
+  const control = googleServer.imapkit.control.account(address);
+  function addMessage(index: number) {
+    const raw = `Message-ID: <${index}@harbour.example>\r\nSubject: Mail ${index}\r\n\r\nText`;
+    control.addMessage('INBOX', { raw, internaldate: new Date(Date.UTC(2026, 0, 1, index)) });
+  }
+  async function linkGoogleMailbox() {
+    const grant = await requestMailboxGrant(client, googleServer, { provider: 'google', address });
+    return linkMailbox(client, { accountInput: { kind: 'google', ...grant } });
+  }
+
+  addMessage(0);
+  const account = await linkGoogleMailbox();
+  const [message] = await listMessages(client);
+  await saveTodo({ link: { ...message, messageId: message.id } });
+  await client.delete(`/accounts/${account.id}`);
+  for (let index = 1; index <= 400; index++) addMessage(index);
+  await linkGoogleMailbox();
+
+  expect(await getLink()).toMatchObject({ available: false });
+  await expect.poll(getLink).toMatchObject({ available: true });
 });
 
 describe('a waiting to-do', () => {

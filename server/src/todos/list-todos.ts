@@ -2,7 +2,7 @@ import { createPurgedTodo, sortTodos, type Todo } from '@letterdone/core';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { getMailRevision } from '../messages/mail-status';
-import { updateTodoLinks } from './todo-links';
+import { requestRelinkedMessages, updateTodoLinks } from './todo-links';
 import { lockTodoList, updateTodoList } from './todo-lists';
 import { toTodo } from './todo-rows';
 
@@ -19,9 +19,10 @@ async function refreshTodoList(db: Database, userId: string): Promise<number> {
 
   return db.transaction().execute(async (transaction) => {
     const lockedList = await lockTodoList(transaction, userId);
-    const nextRevision = lockedList.revision + 1;
-    const hasChanges = await updateTodoLinks(transaction, { userId, revision: nextRevision });
-    const revision = hasChanges ? nextRevision : lockedList.revision;
+    const update = { userId, revision: lockedList.revision + 1 };
+    const hasChangedLinks = await updateTodoLinks(transaction, update);
+    const hasMovedLinks = await requestRelinkedMessages(transaction, update);
+    const revision = hasChangedLinks || hasMovedLinks ? update.revision : lockedList.revision;
     await updateTodoList(transaction, {
       user_id: userId,
       revision,

@@ -1,13 +1,15 @@
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../db/database';
 import { hasFolderRole } from '../messages/message-headers';
+import { queueIndexRequest } from '../sync/index-requests';
 
 /**
  * The message of `todo`: the one with its id, the same message in a mailbox that was linked again,
  * or the Sent copy of the send whose id a new waiting to-do holds.
  */
 const linkedMessageQuery = sql`
-  select candidate.*, account.address as mailbox_address
+  select candidate.*, account.address as mailbox_address,
+    case account.kind when 'google' then candidate.provider_id end as gmail_id
   from messages candidate
   join mail_accounts account on account.id = candidate.account_id
   where (
@@ -76,6 +78,7 @@ export async function updateTodoLinks(
         coalesce(message.id, todo.link_message_id) as message_id,
         coalesce(message.mailbox_address, todo.link_mailbox_address) as mailbox_address,
         coalesce(message.fingerprint, todo.link_fingerprint) as fingerprint,
+        coalesce(message.gmail_id, todo.link_gmail_id) as gmail_id,
         message.thread_id,
         case when not todo.done then (${newestReplyQuery}) end as reply
       from todos todo
@@ -91,6 +94,7 @@ export async function updateTodoLinks(
       link_message_id = link.message_id,
       link_mailbox_address = link.mailbox_address,
       link_fingerprint = link.fingerprint,
+      link_gmail_id = link.gmail_id,
       link_thread_id = link.thread_id,
       link_reply = link.reply
     from link
@@ -99,4 +103,35 @@ export async function updateTodoLinks(
         is distinct from (link.message_id, link.fingerprint, link.thread_id, link.reply)
   `.execute(transaction);
   return Boolean(numAffectedRows);
+}
+
+/**
+ * Gmail's first sync indexes only recent mail. This moves unavailable links to a Google account
+ * that was linked again, and has their messages indexed. Returns whether a to-do changed.
+ */
+export async function requestRelinkedMessages(
+  transaction: DatabaseTransaction,
+  { userId, revision }: LinkUpdate,
+): Promise<boolean> {
+  const { rows } = await sql<{ accountId: string; providerIds: string[] }>`
+    with moved as (
+      update todos set link_account_id = account.id, revision = ${revision}
+      from mail_accounts account
+      where todos.user_id = ${userId}
+        and account.user_id = ${userId}
+        and account.kind = 'google'
+        and account.address = link_mailbox_address
+        and account.id <> link_account_id
+        and link_gmail_id is not null
+        and link_thread_id is null
+        and deleted_at is null
+      returning link_account_id, link_gmail_id
+    )
+    select link_account_id as "accountId", array_agg(distinct link_gmail_id) as "providerIds"
+    from moved group by link_account_id
+  `.execute(transaction);
+  for (const { accountId, providerIds } of rows) {
+    await queueIndexRequest(transaction, accountId, { type: 'messages', providerIds });
+  }
+  return rows.length > 0;
 }

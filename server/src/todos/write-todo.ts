@@ -64,6 +64,7 @@ function toLinkColumns(link: TodoLinkInput | null, storedRow: TodoRow | undefine
     link_message_id: link?.messageId ?? null,
     link_mailbox_address: keptRow?.link_mailbox_address ?? null,
     link_fingerprint: keptRow?.link_fingerprint ?? null,
+    link_gmail_id: keptRow?.link_gmail_id ?? null,
     link_thread_id: null,
     link_reply: null,
   };

@@ -29,6 +29,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       link_message_id uuid,
       link_mailbox_address text,
       link_fingerprint text collate "C",
+      link_gmail_id text,
       link_thread_id uuid,
       link_reply jsonb
     );

@@ -38,6 +38,8 @@ interface TodoTable {
   /** The address and the fingerprint find the message after its mailbox is linked again. */
   link_mailbox_address: string | null;
   link_fingerprint: string | null;
+  /** Gmail's own id, which is permanent. Null on other accounts. */
+  link_gmail_id: string | null;
   /** Null while the message is unavailable. */
   link_thread_id: string | null;
   link_reply: TodoReply | null;
