@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { DataProvider } from '../components/DataProvider';
+import { ErrorBoundary } from '../components/navigation/ErrorBoundary';
 import type { Services } from '../hooks/useServices';
 import '../locales';
 import { AppContent } from './AppContent';
@@ -23,7 +24,9 @@ export function createApp(services: Services) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="light" />
           <DataProvider services={services}>
-            <AppContent />
+            <ErrorBoundary>
+              <AppContent />
+            </ErrorBoundary>
           </DataProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,18 +1,27 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ErrorBoundary } from './ErrorBoundary';
 
 interface ScreenLayerProps {
   children: ReactNode;
 }
 
 /**
- * Hides a covered screen from the browser's keyboard focus and screen readers. It keeps its size,
- * because a FlashList under `display: none` measures rows as empty and mounts all of them.
+ * Confines a render error to its screen, and hides a covered screen from the browser's keyboard
+ * focus and screen readers. The hidden screen keeps its size, because a FlashList under
+ * `display: none` measures rows as empty and mounts all of them.
  */
 function ScreenLayer({ children }: ScreenLayerProps) {
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
-  return <View className={isFocused ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>;
+  return (
+    <View className={isFocused ? 'flex-1' : 'flex-1 web:invisible'}>
+      <ErrorBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+        {children}
+      </ErrorBoundary>
+    </View>
+  );
 }
 
 export function renderScreenLayer({ children }: ScreenLayerProps) {

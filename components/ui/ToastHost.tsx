@@ -27,7 +27,7 @@ function ToastCard({ title, message, tone = 'success', action, secondaryAction }
     <View className="w-full max-w-md px-4">
       <View
         role="alert"
-        className="min-h-12 flex-row flex-wrap items-center justify-end rounded-2xl bg-raised pl-3.5 pr-1"
+        className="min-h-12 flex-row flex-wrap content-center items-center justify-end rounded-2xl bg-raised pl-3.5 pr-1"
         style={floatingStyles.shadow}
       >
         <Icon size={20} {...TONE_ICONS[tone]} />

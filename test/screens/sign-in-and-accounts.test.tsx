@@ -1,6 +1,7 @@
 import { ApiError, MAX_ACCOUNT_COUNT } from '@letterdone/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createRecordStore } from '../../store/createRecordStore';
+import * as dates from '../../utils/dates';
 import { createMemoryServer, renderApp, restartApp } from '../support/app';
 import { mockIncomingUrls, openTab, pressButton, typeText } from '../support/app/interactions';
 
@@ -201,4 +202,20 @@ describe('Settings', () => {
     await restartApp(server);
     expect(await screen.findByText('Email me a sign-in link')).toBeOnTheScreen();
   });
+});
+
+test('a screen that throws while rendering offers a way back', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const formatDateTime = jest.spyOn(dates, 'formatDateTime').mockImplementation(() => {
+    throw new RangeError('Invalid time value');
+  });
+  server.addAccount({ address: 'me@work.example' });
+  await renderApp(server);
+  await openTab('Settings');
+  await pressButton(/me@work.example/);
+  await screen.findByText("This screen couldn't be shown");
+  await pressButton('Back');
+  expect(await screen.findByText('Add account')).toBeOnTheScreen();
+  formatDateTime.mockRestore();
+  consoleError.mockRestore();
 });
