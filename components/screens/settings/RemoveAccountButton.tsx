@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemoveAccount } from '../../../hooks/useAccounts';
 import { useErrorText } from '../../../hooks/useErrorText';
+import { useOutbox } from '../../../hooks/useOutbox';
 import { Banner, ConfirmDialog, TextButton } from '../../ui';
 
 interface RemoveAccountButtonProps {
@@ -39,8 +40,20 @@ export function RemoveAccountButton({ account }: RemoveAccountButtonProps) {
         onConfirm={() => removal.mutate(account.id)}
         onCancel={() => setIsConfirming(false)}
       >
+        <UnsentMailWarning account={account} />
         {removal.error && <Banner tone="danger" {...getErrorText(removal.error)} />}
       </ConfirmDialog>
     </>
   );
+}
+
+function UnsentMailWarning({ account }: RemoveAccountButtonProps) {
+  const { t } = useTranslation('accounts');
+  const { items, scheduledSends } = useOutbox();
+  const unsentDrafts = items.filter(({ state }) => state !== 'sent').map(({ draft }) => draft);
+  const count = [...unsentDrafts, ...scheduledSends].filter(
+    ({ accountId }) => accountId === account.id,
+  ).length;
+  if (count === 0) return null;
+  return <Banner tone="warning" title={t('remove.unsent', { count })} />;
 }
