@@ -26,8 +26,7 @@ export function createHttpApp(options: HttpAppOptions): Express {
   const app = express();
   app.set('trust proxy', options.trustedProxies);
   app.set('etag', false);
-  // Cross-Origin-Opener-Policy would cut the consent popup off from the page that opened it.
-  app.use(helmet({ crossOriginOpenerPolicy: false }));
+  app.use(helmet());
   app.use(
     cors({
       origin: [new URL(options.webApp.url).origin, ...(options.webApp.otherOrigins ?? [])],
