@@ -35,6 +35,9 @@ const screens: PathConfigMap<StackParamList> = {
   Compose: 'compose',
   Outbox: 'outbox',
   TodoEdit: 'todo/:todoId?',
+  Credits: 'credits',
+  AiChat: 'chat',
+  ChatHistory: 'chats',
 };
 
 /** `initialRouteName` is the screen that Back leads to from a linked screen. */

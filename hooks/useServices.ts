@@ -1,9 +1,12 @@
 import { createContext, useContext } from 'react';
 import type { Backend } from '../services/backend';
+import type { Billing } from '../services/billing';
 
 /** What an entry point hands to `createApp`. */
 export interface Services {
   backend: Backend;
+  /** Without it, the app shows no Subscribe and no Restore purchases. */
+  billing?: Billing;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,5 +1,7 @@
 import {
   ApiError,
+  type AiAnswer,
+  type aiToolEndpoints,
   type Endpoint,
   type Endpoints,
   type RequestInput,
@@ -23,10 +25,23 @@ export interface TransferTarget {
   headers: Record<string, string>;
 }
 
+type AiTool = keyof typeof aiToolEndpoints;
+
+/** A paid AI call, without its request id. */
+export type AiToolRequest = {
+  [Tool in AiTool]: { tool: Tool; body: Omit<RequestInput<Endpoints[Tool]>['body'], 'id'> };
+}[AiTool];
+
 /** The server, as the app sees it. A call rejects with core's ApiError, or with UnreachableError. */
 export interface Backend extends JsonCalls {
   getAttachmentTarget(messageId: string, attachmentId: string): TransferTarget;
   getUploadTarget(name: string, contentType: string): TransferTarget;
+  /** `onDelta` receives each part of the answer's text as it arrives. */
+  streamAiTool(
+    id: string,
+    request: AiToolRequest,
+    onDelta: (text: string) => void,
+  ): Promise<AiAnswer>;
 }
 
 /** No response arrived: the device is offline, the server is down, or no byte moved for 15 s. */

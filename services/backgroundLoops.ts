@@ -7,6 +7,7 @@ import { outboxLoop } from './outboxLoop';
 import { sendCancellationLoop } from './scheduledSends';
 import { reminderLoop } from './todoReminders';
 import { todoSyncLoop } from './todos';
+import { userRefreshLoop } from './userRefresh';
 
 /** The loops that run while a user is signed in. */
 export const backgroundLoops: BackgroundLoop[] = [
@@ -18,4 +19,5 @@ export const backgroundLoops: BackgroundLoop[] = [
   outboxLoop,
   draftSyncLoop,
   sendCancellationLoop,
+  userRefreshLoop,
 ];

@@ -1,6 +1,7 @@
 import { endpoints, transferEndpoints, type Endpoint } from '@letterdone/core';
 import { create as createAxios, isAxiosError, isCancel, type AxiosInstance } from 'axios';
 import { getSessionToken } from '../store/session';
+import { fetchAiStream } from './aiStream';
 import { UnreachableError, type Backend, type CallOptions, type JsonCalls } from './backend';
 import { createResponseError, runServerCall } from './serverCall';
 import { updateClockOffset } from './serverClock';
@@ -81,6 +82,13 @@ export function createHttpBackend(baseUrl: string): Backend {
       }),
       headers: getAuthorizationHeaders(),
     }),
+    streamAiTool(id, { tool, body }, onDelta) {
+      const target = {
+        url: client.getUri({ url: endpoints[tool].path }),
+        headers: getAuthorizationHeaders(),
+      };
+      return runServerCall(() => fetchAiStream(target, { ...body, id }, onDelta));
+    },
     getUploadTarget: (name, contentType) => ({
       url: client.getUri({ url: transferEndpoints.uploadAttachment.path, params: { name } }),
       headers: { ...getAuthorizationHeaders(), 'Content-Type': contentType },

@@ -1,4 +1,5 @@
 import dayjs, { type ConfigType as DateInput } from 'dayjs';
+import { getCalendars } from 'expo-localization';
 
 /** The local day of `date` at the local hour and minute of `time`. */
 export function combineDateAndTime(date: DateInput, time: DateInput): Date {
@@ -19,4 +20,9 @@ export function replaceDatePart(
 /** The local day of `date` as `YYYY-MM-DD`. */
 export function toBareDate(date: DateInput): string {
   return dayjs(date).format('YYYY-MM-DD');
+}
+
+/** The IANA name of the device's time zone. */
+export function getTimeZone(): string | undefined {
+  return getCalendars()[0].timeZone ?? undefined;
 }

@@ -5,8 +5,11 @@ import {
 import { Platform } from 'react-native';
 import { useSessionStore } from '../../store/session';
 import { AddAccountScreen, AddImapAccountScreen } from '../screens/addAccount/AddAccountScreen';
+import { AiChatScreen } from '../screens/aiChat/AiChatScreen';
+import { ChatHistoryScreen } from '../screens/aiChat/ChatHistoryScreen';
 import { ComposeScreen } from '../screens/compose/ComposeScreen';
 import { ConsentScreen } from '../screens/consent/ConsentScreen';
+import { CreditsScreen } from '../screens/credits/CreditsScreen';
 import { MessageScreen } from '../screens/message/MessageScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
@@ -48,6 +51,9 @@ export function RootNavigator() {
             component={TodoEditScreen}
             getId={({ params }) => params?.todoId}
           />
+          <Stack.Screen name="Credits" component={CreditsScreen} />
+          <Stack.Screen name="AiChat" component={AiChatScreen} />
+          <Stack.Screen name="ChatHistory" component={ChatHistoryScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { usePlanEvents } from '../../hooks/useCredits';
 import { useNotificationPresses } from '../../hooks/useNotificationPresses';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodosScreen } from '../screens/todos/TodosScreen';
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator() {
   const { t } = useTranslation();
   useNotificationPresses();
+  usePlanEvents();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -20,6 +20,10 @@ export type StackParamList = {
   Search: undefined;
   Compose: ComposeRequest | undefined;
   Outbox: undefined;
+  Credits: undefined;
+  /** `messageIds` is comma-separated, and starts a new thread. */
+  AiChat: { messageIds?: string; threadId?: string } | undefined;
+  ChatHistory: undefined;
   TodoEdit: { todoId?: string } | undefined;
 };
 

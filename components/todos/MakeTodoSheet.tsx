@@ -1,13 +1,13 @@
 import type { MessageHeader } from '@letterdone/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EMPTY_TODO_VALUES, useTodoForm } from '../../hooks/useTodoForm';
 import { useTodoNavigation } from '../../hooks/useTodoNavigation';
 import { useOpenTodo } from '../../hooks/useTodos';
 import { getDefaultTodoTitle, makeTodoFromMessage } from '../../services/todoCommands';
 import { useTodoPreferenceStore } from '../../store/todos';
-import { Banner, BottomSheet, colours, ConfirmDialog, Icon, SwitchRow, TextButton } from '../ui';
+import { Banner, colours, Icon, SwitchRow, TextButton } from '../ui';
 import { DueDateField } from './DueDateField';
+import { GuardedSheet } from './GuardedSheet';
 import { PriorityField } from './PriorityField';
 import { TitleField } from './TitleField';
 
@@ -26,13 +26,12 @@ interface MakeTodoFormProps extends MakeTodoSheetProps {
 }
 
 function MakeTodoForm({ message, onClose }: MakeTodoFormProps) {
-  const { t } = useTranslation(['todos', 'common']);
+  const { t } = useTranslation('todos');
   const { openTodo } = useTodoNavigation();
   const existingTodo = useOpenTodo(message);
   const defaultTitle = getDefaultTodoTitle(message);
   const form = useTodoForm({ ...EMPTY_TODO_VALUES, title: defaultTitle });
   const shouldArchive = useTodoPreferenceStore((state) => state.shouldArchive);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const canArchive = message.folder === 'inbox';
 
   function submitForm() {
@@ -42,24 +41,18 @@ function MakeTodoForm({ message, onClose }: MakeTodoFormProps) {
     onClose();
   }
 
-  function requestClose() {
-    const { title } = form.values;
-    if (title.trim() === '' || title === defaultTitle) onClose();
-    else setIsConfirmingDiscard(true);
-  }
-
   function showExistingTodo(todoId: string) {
     onClose();
     openTodo(todoId);
   }
 
   return (
-    <BottomSheet
-      visible
+    <GuardedSheet
       title={t('make')}
       subtitle={message.fromName || message.from}
       footer={<TextButton label={existingTodo ? t('addAnother') : t('add')} onPress={submitForm} />}
-      onClose={requestClose}
+      hasTypedText={form.values.title.trim() !== '' && form.values.title !== defaultTitle}
+      onClose={onClose}
     >
       {existingTodo && (
         <Banner
@@ -87,16 +80,6 @@ function MakeTodoForm({ message, onClose }: MakeTodoFormProps) {
           onChange={(value) => useTodoPreferenceStore.setState({ shouldArchive: value })}
         />
       )}
-      <ConfirmDialog
-        visible={isConfirmingDiscard}
-        title={t('common:discardChanges.title')}
-        message={t('common:discardChanges.message')}
-        confirmLabel={t('common:discard')}
-        cancelLabel={t('common:keepEditing')}
-        destructive
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    </BottomSheet>
+    </GuardedSheet>
   );
 }

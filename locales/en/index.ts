@@ -1,7 +1,9 @@
 import accounts from './accounts.json';
+import ai from './ai.json';
 import common from './common.json';
 import compose from './compose.json';
 import consent from './consent.json';
+import credits from './credits.json';
 import errors from './errors.json';
 import mail from './mail.json';
 import settings from './settings.json';
@@ -11,9 +13,11 @@ import welcome from './welcome.json';
 
 export const en = {
   accounts,
+  ai,
   common,
   compose,
   consent,
+  credits,
   errors,
   mail,
   settings,

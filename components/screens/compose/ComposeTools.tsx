@@ -1,4 +1,5 @@
 import type { DraftEditor } from '../../../services/draftEditor';
+import { WritingTools } from '../../ai/WritingTools';
 import { ReplyReminder } from '../../todos/ReplyReminder';
 
 interface ComposeToolsProps {
@@ -9,6 +10,12 @@ interface ComposeToolsProps {
 export function ComposeTools({ editor }: ComposeToolsProps) {
   const remindAt = editor.useEditorState((state) => state.draft.remindAt);
   return (
-    <ReplyReminder value={remindAt} onChange={(value) => editor.updateDraft({ remindAt: value })} />
+    <>
+      <WritingTools editor={editor} />
+      <ReplyReminder
+        value={remindAt}
+        onChange={(value) => editor.updateDraft({ remindAt: value })}
+      />
+    </>
   );
 }

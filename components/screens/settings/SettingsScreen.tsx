@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSessionStore } from '../../../store/session';
+import { AiSettings } from '../../ai/AiSettings';
 import { ConversationSetting } from '../../mail/ConversationSetting';
 import { ScreenFrame, ScreenScroll, SectionHeading } from '../../ui';
 import { AccountList } from './AccountList';
@@ -13,6 +14,7 @@ export function SettingsScreen() {
       <ScreenScroll>
         <SectionHeading title={t('sections.accounts')} />
         <AccountList />
+        <AiSettings />
         <SectionHeading title={t('sections.app')} />
         <ConversationSetting />
         <SectionHeading title={t('sections.user')} />

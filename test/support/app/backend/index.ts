@@ -4,8 +4,10 @@ import { runServerCall } from '../../../../services/serverCall';
 import { getSessionToken } from '../../../../store/session';
 import { isNetworkConnected } from '../device';
 import { createAccountsPart } from './accounts';
+import { createAiPart } from './ai';
 import { createAuthPart } from './auth';
 import { createConsentPart } from './consent';
+import { createCreditsPart } from './credits';
 import { createFlagsPart } from './flags';
 import { createMailPart } from './mail';
 import { createSendingPart } from './sending';
@@ -23,6 +25,8 @@ const PARTS = [
   createConsentPart,
   createTodosPart,
   createSendingPart,
+  createCreditsPart,
+  createAiPart,
 ];
 
 /** Copies `value` as a JSON request or response would. */
