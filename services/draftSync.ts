@@ -6,7 +6,7 @@ import { removeStoredDraft } from './drafts';
 import { processEach } from './processEach';
 import { queryClient } from './queryClient';
 import { MAIL_QUERY_KEY } from './queryKeys';
-import { submitDraftContent } from './uploads';
+import { submitDraftContent } from './submitDraftContent';
 
 /** Synced drafts stay on the device only to open offline, so their number is bounded. */
 const MAX_SYNCED_DRAFT_COUNT = 10;

@@ -28,16 +28,17 @@ export function retryOutboxItem(itemId: string): void {
   const state = outboxItems.getRecord(itemId)?.state;
   if (state === 'failed') void updateOutboxItem(itemId, { attempts: 0 });
   else if (state !== 'queued') return;
-  void updateOutboxItem(itemId, { state: 'queued', lastError: null, dueAt: Date.now() });
+  void updateOutboxItem(itemId, { state: 'queued', lastError: null, rejected: [], dueAt: Date.now() });
   void outboxLoop.requestRun();
 }
 
 /** A phone suspends timers in the background, so leaving the app ends the time for Undo. */
-function sendOnBackgrounding(itemId: string): void {
+function sendOnBackgrounding({ id, dueAt }: OutboxItem): void {
   const subscription = AppState.addEventListener('change', (status) => {
-    if (status === 'background') retryOutboxItem(itemId);
+    if (status !== 'background') return;
+    subscription.remove();
+    if (Date.now() < dueAt) retryOutboxItem(id);
   });
-  setTimeout(() => subscription.remove(), UNDO_SEND_DELAY_MS);
 }
 
 /** Moves `draft` to the Outbox, where it waits for the Undo delay. Returns the id of the item. */
@@ -46,7 +47,7 @@ export function queueDraft(draft: Draft, sendAt: string | null): string {
   void outboxItems.saveRecords([item]).then(async (isStored) => {
     if (isStored) await draftRecords.removeRecords([draft.id]);
   });
-  sendOnBackgrounding(item.id);
+  sendOnBackgrounding(item);
   void outboxLoop.requestRun();
   return item.id;
 }

@@ -1,9 +1,9 @@
-import { ApiError, type ErrorCode, type SendResult } from '@letterdone/core';
+import { ApiError, type SendResult } from '@letterdone/core';
 import { i18n } from '../locales';
 import { outboxItems, updateOutboxItem } from '../store/outbox';
 import { listRecipients } from '../utils/drafts';
 import { getFailureChanges, needsUserAction, type OutboxItem } from '../utils/outboxRules';
-import { listAddresses } from '../utils/recipients';
+import { listAddresses, parseRecipients } from '../utils/recipients';
 import { showToast } from '../utils/toast';
 import type { Backend } from './backend';
 import { createBackgroundLoop } from './createBackgroundLoop';
@@ -11,7 +11,7 @@ import { removeStoredDraft } from './drafts';
 import { processEach } from './processEach';
 import { queryClient } from './queryClient';
 import { MAIL_QUERY_KEY } from './queryKeys';
-import { submitDraftContent } from './uploads';
+import { submitDraftContent } from './submitDraftContent';
 import { addWaitingTodo } from './waitingTodos';
 
 const POLL_INTERVAL_MS = 2000;
@@ -72,9 +72,10 @@ function recordResult(item: OutboxItem, result: SendResult): void {
   void queryClient.invalidateQueries({ queryKey: MAIL_QUERY_KEY });
 }
 
-function recordFailure(item: OutboxItem, errorCode: ErrorCode): void {
-  const changes = getFailureChanges(item, errorCode, Date.now());
-  void updateOutboxItem(item.id, changes);
+function recordFailure(item: OutboxItem, { code, details }: ApiError): void {
+  const changes = getFailureChanges(item, code, Date.now());
+  void updateOutboxItem(item.id, {
+ ...changes, serverText: details?.serverText?.toString(), rejected: listAddresses(parseRecipients(String(details?.rejected ?? ''))) });
   if (changes.state !== 'failed') return;
   showToast({
     tone: 'error',
@@ -94,7 +95,7 @@ async function processItem(backend: Backend, itemId: string): Promise<void> {
     if (result) recordResult(item, result);
   } catch (error) {
     if (!(error instanceof ApiError) || error.code === 'unauthorized') throw error;
-    recordFailure(item, error.code);
+    recordFailure(item, error);
   }
 }
 

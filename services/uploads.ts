@@ -1,10 +1,9 @@
-import { ApiError, attachmentSchema, type OutgoingContent } from '@letterdone/core';
+import { ApiError, attachmentSchema } from '@letterdone/core';
 import { draftRecords } from '../store/drafts';
 import { outboxItems } from '../store/outbox';
 import { finishedUploads, useUploadProgressStore } from '../store/uploads';
 import { registerUserStore } from '../store/userStores';
-import { createOutgoingContent } from '../utils/draftContent';
-import type { Draft, DraftAttachment } from '../utils/drafts';
+import type { DraftAttachment } from '../utils/drafts';
 import { UnreachableError, type Backend } from './backend';
 import { postDraftFile } from './draftFiles';
 import { removeFileEntry } from './fileStore';
@@ -93,27 +92,6 @@ export async function uploadAttachments(
       uploadIds.push(await uploadAttachment(backend, attachment));
   }
   return uploadIds;
-}
-
-/** Uploads the files of `draft`, then calls `submit`. Repeats both once if an upload has expired. */
-export async function submitDraftContent<Result>(
-  backend: Backend,
-  draft: Draft,
-  submit: (content: OutgoingContent) => Promise<Result>,
-): Promise<Result> {
-  const uploadAndSubmit = async () =>
-    submit(createOutgoingContent(draft, await uploadAttachments(backend, draft.attachments)));
-  try {
-    return await uploadAndSubmit();
-  } catch (error) {
-    const hasExpiredUpload =
-      error instanceof ApiError &&
-      error.code === 'not_found' &&
-      error.details?.field === 'attachmentIds';
-    if (!hasExpiredUpload) throw error;
-    await finishedUploads.removeRecords(draft.attachments.map(({ id }) => id));
-    return uploadAndSubmit();
-  }
 }
 
 /** Deletes the files of those `attachments` that no stored draft or Outbox item has any more. */

@@ -16,7 +16,9 @@ export interface OutboxItem {
   /** The number of failed attempts. */
   attempts: number;
   lastError: ErrorCode | null;
-  /** Recipients that the provider refused while it accepted the others. */
+  /** The mail server's own words for `lastError`. */
+  serverText?: string;
+  /** Recipients that the provider refused. A sent item went to all the others. */
   rejected: string[];
   queuedAt: number;
   /** When a pending item is tried next, or a sent one is removed. */
@@ -49,5 +51,5 @@ export function needsUserAction({
   state: string;
   rejected: string[];
 }): boolean {
-  return state === 'failed' || rejected.length > 0;
+  return state === 'failed' || (state === 'sent' && rejected.length > 0);
 }

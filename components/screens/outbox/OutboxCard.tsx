@@ -32,7 +32,7 @@ interface OutboxCardProps extends Omit<OutgoingSummaryProps, 'status'> {
 }
 
 function getStatus({ state, errorCode, rejected }: OutboxCardProps): Status {
-  if (rejected.length > 0) return 'partlySent';
+  if (state === 'sent' && rejected.length > 0) return 'partlySent';
   return errorCode === 'send_outcome_unknown' ? 'unconfirmed' : state;
 }
 

@@ -54,7 +54,8 @@ export function OutboxItemCard({ item }: OutboxItemCardProps) {
 
   function getNote(): string | undefined {
     if (isAwaitingRetry) return t('outbox.nextAttempt', { time: formatTime(item.dueAt) });
-    if (isOnline || state === 'sent' || state === 'failed') return undefined;
+    if (state === 'failed') return item.serverText || undefined;
+    if (isOnline || state === 'sent') return undefined;
     if (state === 'sending') return t('outbox.awaitingConfirmation');
     return t(item.sendAt ? 'queued.offlineScheduledMessage' : 'queued.offlineMessage');
   }

@@ -39,7 +39,7 @@ export function ScheduledSendCard({ send }: ScheduledSendCardProps) {
       recipientLabels={send.recipients}
       subject={send.subject}
       accountId={send.accountId}
-      state={send.state}
+      state={send.rejected.length > 0 ? 'sent' : send.state}
       errorCode={send.errorCode}
       rejected={send.rejected}
       note={isCancelling ? t('cancelling') : sendTime}
