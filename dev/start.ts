@@ -1,6 +1,5 @@
 import { once } from 'node:events';
-import { startControlServer } from './control/control-server';
-import { createDemoRouter } from './control/demo-router';
+import { createControlApp } from './control/control-app';
 import { createDemoDates } from './demo/dates';
 import { addDemoMailboxes } from './demo/mailboxes';
 import { seedDemoUser } from './demo/user';
@@ -9,8 +8,10 @@ import { preloadWebBundle, startAppServer } from './environment/app-server';
 import { openDevDatabase } from './environment/database';
 import { assertPortsFree, readDevOptions } from './environment/options';
 import { printInstructions } from './environment/output';
+import { renewConsents } from './environment/renew-consents';
 import { startStandIns } from './environment/stand-ins';
 import { StartupError } from './environment/startup-error';
+import { startHttpListener } from './stand-ins/listen';
 import { createServiceGroup } from './support/service-group';
 
 const services = createServiceGroup();
@@ -32,17 +33,15 @@ async function startEnvironment(): Promise<void> {
 
   const standIns = await startStandIns(options, services);
   const dates = createDemoDates(database.createdAt);
-  const accountInputs = await addDemoMailboxes(
-    standIns.imapServer,
-    dates,
-    `${urls.control}/images`,
-  );
+  await addDemoMailboxes(standIns.providers, dates, `${urls.control}/images`);
   const context = await startApiServer(options, database, standIns, services);
   services.add(
-    await startControlServer(ports.control, options.listenHost, [createDemoRouter(context)]),
+    await startHttpListener(createControlApp(context, standIns), ports.control, options.listenHost),
   );
-  if (!database.isSeeded) {
-    await seedDemoUser(context, accountInputs, dates, shutdown.signal);
+  if (database.isSeeded) {
+    await renewConsents(context, standIns.providers);
+  } else {
+    await seedDemoUser(context, standIns.providers, dates, shutdown.signal);
     database.markSeeded();
   }
 

@@ -28,7 +28,12 @@ export function retryOutboxItem(itemId: string): void {
   const state = outboxItems.getRecord(itemId)?.state;
   if (state === 'failed') void updateOutboxItem(itemId, { attempts: 0 });
   else if (state !== 'queued') return;
-  void updateOutboxItem(itemId, { state: 'queued', lastError: null, rejected: [], dueAt: Date.now() });
+  void updateOutboxItem(itemId, {
+    state: 'queued',
+    lastError: null,
+    rejected: [],
+    dueAt: Date.now(),
+  });
   void outboxLoop.requestRun();
 }
 

@@ -75,7 +75,10 @@ function recordResult(item: OutboxItem, result: SendResult): void {
 function recordFailure(item: OutboxItem, { code, details }: ApiError): void {
   const changes = getFailureChanges(item, code, Date.now());
   void updateOutboxItem(item.id, {
- ...changes, serverText: details?.serverText?.toString(), rejected: listAddresses(parseRecipients(String(details?.rejected ?? ''))) });
+    ...changes,
+    serverText: details?.serverText?.toString(),
+    rejected: listAddresses(parseRecipients(String(details?.rejected ?? ''))),
+  });
   if (changes.state !== 'failed') return;
   showToast({
     tone: 'error',

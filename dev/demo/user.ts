@@ -1,19 +1,20 @@
-import { endpoints, type ImapAccountInput } from '@letterdone/core';
 import { createSession } from '../../server/src/auth/sessions';
 import { findOrCreateUser } from '../../server/src/auth/users';
 import type { ServerContext } from '../../server/src/context';
+import { grantCredits } from '../../server/src/credits/adjustments';
+import type { MailProviders } from '../stand-ins/mail-providers';
 import { createApiCaller } from '../support/api-caller';
-import { waitUntil } from '../support/wait-until';
+import { linkDemoAccounts } from './accounts';
 import type { DemoDates } from './dates';
-import { OWNER_NAME } from './mail/people';
 import { addDemoTodos } from './todos';
 
 export const DEMO_USER_EMAIL = 'demo@letterdone.example';
+const PREPAID_CREDITS = 50;
 
 /** Goes through the API, so the demo user has only data that the app could have created. */
 export async function seedDemoUser(
   context: ServerContext,
-  accountInputs: ImapAccountInput[],
+  providers: MailProviders,
   dates: DemoDates,
   signal: AbortSignal,
 ): Promise<void> {
@@ -22,15 +23,7 @@ export async function seedDemoUser(
     context.settings.PUBLIC_URL,
     await createSession(context, user.id),
   );
-
-  for (const body of accountInputs) {
-    const { id } = await callApi(endpoints.linkAccount, { body });
-    await callApi(endpoints.updateAccount, { params: { id }, body: { senderName: OWNER_NAME } });
-  }
-  const isSynced = async () => {
-    const { accounts } = await callApi(endpoints.listAccounts, {});
-    return accounts.every((account) => !account.syncing);
-  };
-  await waitUntil('the first sync of the demo accounts', isSynced, signal);
+  await linkDemoAccounts(callApi, providers, signal);
   await addDemoTodos(callApi, dates);
+  await grantCredits(context.db, user.id, PREPAID_CREDITS, context.clock.now());
 }

@@ -26,14 +26,15 @@ export async function startApiServer(
     PORT: String(ports.api),
     ROLE: 'all',
   });
+  const { google, microsoft } = standIns.providers;
+  // Expo prints this origin, while `urls.app` has an IP address.
+  const expoOrigin = `http://localhost:${ports.app}`;
+  const expoGoUrl = `exp://${new URL(urls.app).host}/--/`;
   const parts = createServerParts(settings, {
     mimeWorkerUrl: new URL('../support/mime-worker.mjs', import.meta.url),
-    webApp: {
-      url: urls.app,
-      directory: null,
-      // The address that Expo prints.
-      otherOrigins: [`http://localhost:${ports.app}`],
-    },
+    webApp: { url: urls.app, directory: null, otherOrigins: [expoOrigin] },
+    otherAppUrls: [`${expoOrigin}/app/`, expoGoUrl],
+    vendors: { google: google.endpoints, microsoft: microsoft.endpoints },
   });
   services.add({ stop: () => closeServerParts(parts) });
   await migrateDatabase(parts.db);

@@ -9,6 +9,7 @@ export function startAppServer(
 ) {
   const expo = spawnExpo(['start', '--port', String(ports.app), isLan ? '--lan' : '--localhost'], {
     EXPO_PUBLIC_API_URL: urls.api,
+    EXPO_PUBLIC_STORE_URL: urls.store,
     EXPO_UNSTABLE_HEADLESS: isLan ? '0' : '1',
   });
   const exited = once(expo, 'exit');

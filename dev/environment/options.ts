@@ -10,8 +10,8 @@ export interface DevOptions {
   isLan: boolean;
   shouldReset: boolean;
   listenHost: string;
-  ports: Record<'api' | 'app' | 'control' | 'imap' | 'smtp', number>;
-  urls: Record<'api' | 'app' | 'control', string>;
+  ports: Record<'api' | 'app' | 'control' | 'imap' | 'smtp' | 'store', number>;
+  urls: Record<'api' | 'app' | 'control' | 'store', string>;
 }
 
 function readPort(variableName: string, defaultPort: number): number {
@@ -46,6 +46,7 @@ export function readDevOptions(): DevOptions {
     control: apiPort + 10,
     imap: apiPort + 20,
     smtp: apiPort + 30,
+    store: apiPort + 40,
   };
   const publicHost = values.lan ? findLanAddress() : LOOPBACK_ADDRESS;
   const getUrl = (port: number) => `http://${publicHost}:${port}`;
@@ -58,6 +59,7 @@ export function readDevOptions(): DevOptions {
       api: getUrl(ports.api),
       app: `${getUrl(ports.app)}/app/`,
       control: getUrl(ports.control),
+      store: getUrl(ports.store),
     },
   };
 }

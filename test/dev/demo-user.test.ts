@@ -2,7 +2,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { createDemoDates } from '../../dev/demo/dates';
 import { addDemoMailboxes } from '../../dev/demo/mailboxes';
 import { DEMO_USER_EMAIL, seedDemoUser } from '../../dev/demo/user';
-import { startImapServer } from '../../dev/stand-ins/imap-server';
+import { startMailProviders } from '../../dev/stand-ins/mail-providers';
 import { createServiceGroup } from '../../dev/support/service-group';
 import { listMessages } from '../support/mail-account';
 import { startTestServer } from '../support/test-server';
@@ -11,11 +11,17 @@ let client;
 
 beforeAll(async () => {
   const services = createServiceGroup();
-  const imapServer = services.add(await startImapServer());
-  const server = services.add(await startTestServer());
+  const providers = await startMailProviders(services);
+  const { google, microsoft } = providers;
+  const server = services.add(
+    await startTestServer({
+      environment: { ...google.settings, ...microsoft.settings },
+      partOptions: { vendors: { google: google.endpoints, microsoft: microsoft.endpoints } },
+    }),
+  );
   const dates = createDemoDates(new Date());
-  const accountInputs = await addDemoMailboxes(imapServer, dates, 'https://images.example');
-  await seedDemoUser(server.context, accountInputs, dates, new AbortController().signal);
+  await addDemoMailboxes(providers, dates, 'https://images.example');
+  await seedDemoUser(server.context, providers, dates, new AbortController().signal);
   client = await server.signIn(DEMO_USER_EMAIL);
   return () => services.stop();
 });

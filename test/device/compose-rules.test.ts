@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { joinBody, splitBody } from '../../utils/draftContent';
 import { parseMailto } from '../../utils/mailto';
-import { formatRecipient, hasFinishedRecipient, listAddresses, parseRecipients } from '../../utils/recipients';
+import {
+  formatRecipient,
+  hasFinishedRecipient,
+  listAddresses,
+  parseRecipients,
+} from '../../utils/recipients';
 import { createResponseFields } from '../../utils/responses';
 import { createHeader } from '../support/message-header';
 
@@ -22,11 +27,16 @@ describe('recipient lists', () => {
   });
 
   test('keeps the first half of an address with a stray space as an invalid entry', () => {
-    expect(listAddresses(parseRecipients('ada whitlock@a.example'))).toEqual(['ada', 'whitlock@a.example']);
+    expect(listAddresses(parseRecipients('ada whitlock@a.example'))).toEqual([
+      'ada',
+      'whitlock@a.example',
+    ]);
   });
 
   test('reads back any name that it formats', () => {
-    const names = fc.string({ unit: 'grapheme-ascii' }).map((name) => name.replace(/ +/g, ' ').trim());
+    const names = fc
+      .string({ unit: 'grapheme-ascii' })
+      .map((name) => name.replace(/ +/g, ' ').trim());
     fc.assert(
       fc.property(names, (name) => {
         const recipient = { address: 'ada@a.example', name };
@@ -48,15 +58,24 @@ describe('recipient lists', () => {
 });
 
 describe('replies and forwards', () => {
-  const userAddresses = { accountAddress: 'me@work.example', ownAddresses: ['me@work.example', 'me@home.example'] };
+  const userAddresses = {
+    accountAddress: 'me@work.example',
+    ownAddresses: ['me@work.example', 'me@home.example'],
+  };
 
   function createResponse(mode, fields = {}) {
     const body = { cc: [], replyTo: [], names: {}, text: '', attachments: [] };
-    return createResponseFields(mode, createHeader({ ...body, from: 'ada@a.example', ...fields }), userAddresses);
+    return createResponseFields(
+      mode,
+      createHeader({ ...body, from: 'ada@a.example', ...fields }),
+      userAddresses,
+    );
   }
 
   test('a reply goes to Reply-To', () => {
-    expect(listAddresses(createResponse('reply', { replyTo: ['list@a.example'] }).to)).toEqual(['list@a.example']);
+    expect(listAddresses(createResponse('reply', { replyTo: ['list@a.example'] }).to)).toEqual([
+      'list@a.example',
+    ]);
   });
 
   test("reply-all leaves out the user's addresses and duplicates", () => {
@@ -64,16 +83,25 @@ describe('replies and forwards', () => {
       to: ['ME@work.example', 'bo@b.example'],
       cc: ['me@home.example', 'ada@a.example', 'cy@c.example'],
     });
-    expect([to, cc].map(listAddresses)).toEqual([['ada@a.example', 'bo@b.example'], ['cy@c.example']]);
+    expect([to, cc].map(listAddresses)).toEqual([
+      ['ada@a.example', 'bo@b.example'],
+      ['cy@c.example'],
+    ]);
   });
 
   test('a reply to a Sent copy goes to its recipients', () => {
-    const { to } = createResponse('reply', { folder: 'sent', from: 'me@work.example', to: ['bo@b.example'] });
+    const { to } = createResponse('reply', {
+      folder: 'sent',
+      from: 'me@work.example',
+      to: ['bo@b.example'],
+    });
     expect(listAddresses(to)).toEqual(['bo@b.example']);
   });
 
   test("a reply to the user's other account goes to that account", () => {
-    expect(listAddresses(createResponse('reply', { from: 'me@home.example' }).to)).toEqual(['me@home.example']);
+    expect(listAddresses(createResponse('reply', { from: 'me@home.example' }).to)).toEqual([
+      'me@home.example',
+    ]);
   });
 
   test.each([
@@ -92,18 +120,26 @@ describe('replies and forwards', () => {
 
   test('a forwarded subject is not read as a translation template', () => {
     const subject = '{{recipients}} $t(common:undo) $&';
-    expect(createResponse('forward', { subject }).quote).toContain(`Subject: ${subject}\nTo: me@work.example`);
+    expect(createResponse('forward', { subject }).quote).toContain(
+      `Subject: ${subject}\nTo: me@work.example`,
+    );
   });
 });
 
 describe('bodies', () => {
   test('a body splits into the parts that it was joined from', () => {
-    const parts = { text: 'Yes.\n\nThanks', signature: 'Robin', quote: 'Ada wrote:\n> Friday?\n>\n> Ada' };
+    const parts = {
+      text: 'Yes.\n\nThanks',
+      signature: 'Robin',
+      quote: 'Ada wrote:\n> Friday?\n>\n> Ada',
+    };
     expect(splitBody(joinBody(parts), 'Robin')).toEqual(parts);
   });
 
   test('splitting any body loses nothing', () => {
-    const lines = fc.array(fc.constantFrom('', '', 'Text', '-- ', 'Robin', 'Ada wrote:', '> Quote'));
+    const lines = fc.array(
+      fc.constantFrom('', '', 'Text', '-- ', 'Robin', 'Ada wrote:', '> Quote'),
+    );
     fc.assert(
       fc.property(lines, (bodyLines) => {
         const body = bodyLines.join('\n');
@@ -116,7 +152,9 @@ describe('bodies', () => {
 
 describe('mailto: URLs', () => {
   test('reads the recipients, subject and body', () => {
-    expect(parseMailto('mailto:ada+shop@a.example?CC=bo@b.example&subject=1+1%20%26%0A2&body=A%0D%0AB')).toEqual({
+    expect(
+      parseMailto('mailto:ada+shop@a.example?CC=bo@b.example&subject=1+1%20%26%0A2&body=A%0D%0AB'),
+    ).toEqual({
       to: [{ address: 'ada+shop@a.example', name: '' }],
       cc: [{ address: 'bo@b.example', name: '' }],
       bcc: [],

@@ -33,7 +33,8 @@ afterEach(() => {
 
 const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 const listSendIds = () => server.getCalls('sendMessage').map(({ body }) => body.id);
-const failNextSend = (code) => server.failNextCall('sendMessage', new ApiError(code, 'Scripted failure'));
+const failNextSend = (code) =>
+  server.failNextCall('sendMessage', new ApiError(code, 'Scripted failure'));
 const enterBackground = () => AppState.addEventListener.mock.lastCall[1]('background');
 
 async function restartProcess() {
@@ -69,7 +70,10 @@ describe('the Outbox', () => {
     const itemId = queueDraft(draft, null);
     await advanceTime(120 * MINUTE_MS);
     expect(attemptTimes.map((time) => (time - attemptTimes[0]) / MINUTE_MS)).toEqual([0, 1, 6, 21]);
-    expect(outboxItems.getRecord(itemId)).toMatchObject({ state: 'failed', lastError: 'provider_unavailable' });
+    expect(outboxItems.getRecord(itemId)).toMatchObject({
+      state: 'failed',
+      lastError: 'provider_unavailable',
+    });
   });
 
   test('uses up no attempt while offline', async () => {
@@ -83,7 +87,11 @@ describe('the Outbox', () => {
     failNextSend('needs_reauth');
     const itemId = queueDraft(draft, null);
     await advanceTime(5000);
-    expect(outboxItems.getRecord(itemId)).toMatchObject({ state: 'queued', attempts: 0, lastError: 'needs_reauth' });
+    expect(outboxItems.getRecord(itemId)).toMatchObject({
+      state: 'queued',
+      attempts: 0,
+      lastError: 'needs_reauth',
+    });
   });
 
   test('repeats the same id after a restart during the request', async () => {

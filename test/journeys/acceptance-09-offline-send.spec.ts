@@ -1,7 +1,13 @@
 import { attachFile, pressSend, waitForDelivery, writeMessage } from './support/compose-steps';
 import { expect, test } from './support/fixtures';
 
-test('Acceptance 9, Offline send: the mail stays queued across a reload, then is sent', async ({ page, context, browserErrors, linkMailbox, mailServer }) => {
+test('Acceptance 9, Offline send: the mail stays queued across a reload, then is sent', async ({
+  page,
+  context,
+  browserErrors,
+  linkMailbox,
+  mailServer,
+}) => {
   browserErrors.allow(/ERR_INTERNET_DISCONNECTED/);
   const mailbox = await linkMailbox();
   const outboxCard = page.getByTestId('outbox-card');
@@ -9,10 +15,16 @@ test('Acceptance 9, Offline send: the mail stays queued across a reload, then is
   await expect(page.getByText('Inbox zero')).toBeVisible();
 
   // A phone has the app installed, so the app's own files stay reachable in airplane mode.
-  await context.route('**/app/**', async (route) => route.fulfill({ response: await route.fetch() }));
+  await context.route('**/app/**', async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
   await context.setOffline(true);
   await writeMessage(page);
-  await attachFile(page, { name: 'Form.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF') });
+  await attachFile(page, {
+    name: 'Form.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF'),
+  });
   await pressSend(page);
   await page.getByRole('button', { name: 'View', exact: true }).click();
   await expect(outboxCard.getByText('Queued')).toBeVisible();

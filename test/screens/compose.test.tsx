@@ -19,10 +19,18 @@ beforeEach(() => {
   server = createMemoryServer();
   account = server.addAccount({ signature: 'Unit 4' });
   openUrl = mockIncomingUrls();
-  jest.spyOn(File.prototype, 'upload').mockImplementation(async function uploadFile(url, { headers }) {
+  jest.spyOn(File.prototype, 'upload').mockImplementation(async function uploadFile(
+    url,
+    { headers },
+  ) {
     if (!isNetworkConnected()) throw new Error('The network is unreachable');
     const name = new URL(url).searchParams.get('name');
-    const upload = server.addUpload({ name, size: this.size, contentType: headers['Content-Type'], text: await this.text() });
+    const upload = server.addUpload({
+      name,
+      size: this.size,
+      contentType: headers['Content-Type'],
+      text: await this.text(),
+    });
     return { status: 201, body: JSON.stringify(upload) };
   });
 });
@@ -38,7 +46,9 @@ async function writeMessage(recipients = 'ada@a.example') {
 async function attachFile(content: string | Uint8Array) {
   const file = new File(Paths.cache, 'picked-file');
   file.write(content);
-  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: file.uri, name: 'Form.pdf', mimeType: 'application/pdf' }] });
+  getDocumentAsync.mockResolvedValueOnce({
+    assets: [{ uri: file.uri, name: 'Form.pdf', mimeType: 'application/pdf' }],
+  });
   await pressButton('Attach files');
   await waitFor(() => expect(screen.getByLabelText('Send')).toBeEnabled());
 }
@@ -55,15 +65,24 @@ async function sendNow() {
   await skipUndoDelay();
 }
 
-const listDeliveredFiles = () => server.deliveries.flatMap(({ attachmentIds }) => attachmentIds.map((id) => server.uploads.get(id)));
+const listDeliveredFiles = () =>
+  server.deliveries.flatMap(({ attachmentIds }) =>
+    attachmentIds.map((id) => server.uploads.get(id)),
+  );
 
 test('swaps the signature when From changes', async () => {
-  const home = server.addAccount({ displayName: 'Home', address: 'me@home.example', signature: 'Robin' });
+  const home = server.addAccount({
+    displayName: 'Home',
+    address: 'me@home.example',
+    signature: 'Robin',
+  });
   await writeMessage();
   await pressButton(/change account/);
   fireEvent.press(screen.getByText('me@home.example'));
   await sendNow();
-  expect(server.deliveries).toMatchObject([{ accountId: home.id, to: ['ada@a.example'], body: 'Here it is.\n\n-- \nRobin' }]);
+  expect(server.deliveries).toMatchObject([
+    { accountId: home.id, to: ['ada@a.example'], body: 'Here it is.\n\n-- \nRobin' },
+  ]);
 });
 
 test('completes a recipient from the contacts, ignoring accents', async () => {
@@ -71,7 +90,9 @@ test('completes a recipient from the contacts, ignoring accents', async () => {
   await writeMessage('elo');
   await pressButton(/Élodie Marchand/);
   await sendNow();
-  expect(server.deliveries).toMatchObject([{ to: ['em@a.example'], names: { 'em@a.example': 'Élodie Marchand' } }]);
+  expect(server.deliveries).toMatchObject([
+    { to: ['em@a.example'], names: { 'em@a.example': 'Élodie Marchand' } },
+  ]);
 });
 
 test('names a bad address and queues nothing', async () => {
@@ -84,7 +105,9 @@ test('names a bad address and queues nothing', async () => {
 test('refuses a file above 25 MB', async () => {
   await writeMessage();
   await attachFile(new Uint8Array(MAX_ATTACHMENT_BYTES + 1));
-  expect(await screen.findByText("Form.pdf wasn't attached. A file can be up to 25 MB.")).toBeVisible();
+  expect(
+    await screen.findByText("Form.pdf wasn't attached. A file can be up to 25 MB."),
+  ).toBeVisible();
 });
 
 test("queues nothing above the provider's size limit", async () => {
@@ -103,7 +126,9 @@ test('sends a file that was picked offline, after a restart', async () => {
   await sendNow();
   await restartApp(server);
   await setAirplaneMode(false);
-  await waitFor(() => expect(listDeliveredFiles()).toMatchObject([{ name: 'Form.pdf', text: '%PDF' }]));
+  await waitFor(() =>
+    expect(listDeliveredFiles()).toMatchObject([{ name: 'Form.pdf', text: '%PDF' }]),
+  );
 });
 
 test('uploads a file again when its upload has expired', async () => {
@@ -138,7 +163,9 @@ test('saves a draft that was closed offline once the connection is back', async 
   await setAirplaneMode(true);
   await pressButton('Close');
   await setAirplaneMode(false);
-  await waitFor(() => expect([...server.drafts.values()]).toMatchObject([{ subject: 'Signed form' }]));
+  await waitFor(() =>
+    expect([...server.drafts.values()]).toMatchObject([{ subject: 'Signed form' }]),
+  );
 });
 
 test("opens the system's mailto: link", async () => {

@@ -3,6 +3,13 @@ export const WORK_ADDRESS = 'robin@fernhill.example';
 export const HOME_ADDRESS = 'robin.hale@postbox.example';
 export const STUDIO_ADDRESS = 'studio@kilnyard.example';
 
+/** Mailboxes that stay unlinked, for trying Add Account. */
+export const SPARE_ADDRESSES = {
+  imap: 'spare@imap.example',
+  google: 'spare@google.example',
+  microsoft: 'spare@microsoft.example',
+};
+
 export const people = {
   ownerAtWork: `${OWNER_NAME} <${WORK_ADDRESS}>`,
   ownerAtHome: `${OWNER_NAME} <${HOME_ADDRESS}>`,

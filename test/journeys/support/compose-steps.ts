@@ -6,7 +6,10 @@ export function getComposeField(page: Page, name: 'To' | 'Cc' | 'Bcc' | 'Subject
 }
 
 /** Opens Compose from the Inbox and fills it in. */
-export async function writeMessage(page: Page, { to = 'ada@a.example', subject = 'Signed form', text = 'Here it is.' } = {}) {
+export async function writeMessage(
+  page: Page,
+  { to = 'ada@a.example', subject = 'Signed form', text = 'Here it is.' } = {},
+) {
   await page.getByRole('button', { name: 'Compose' }).click();
   await getComposeField(page, 'To').fill(to);
   await getComposeField(page, 'Subject').fill(subject);

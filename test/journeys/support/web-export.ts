@@ -27,6 +27,7 @@ export async function updateWebExport(): Promise<void> {
     ['export', '--platform', 'web', '--no-minify', '--output-dir', WEB_EXPORT_DIRECTORY],
     {
       EXPO_PUBLIC_API_URL: undefined,
+      EXPO_PUBLIC_STORE_URL: undefined,
       EXPO_NO_DOTENV: '1',
     },
   );
