@@ -60,6 +60,7 @@ export function useMailSearch(query: SearchQuery) {
 
   const { hasNextPage, isFetching, fetchNextPage } = primary.result;
   return {
+    query,
     rows,
     isActive,
     isOnline,

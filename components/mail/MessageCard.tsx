@@ -12,7 +12,7 @@ import { MessageTags } from './MessageTags';
 
 interface MessageCardProps extends ListRowProps {
   message: MessageHeader;
-  /** Makes the row a checkbox. */
+  /** Undefined while the list has no selection. */
   isSelected?: boolean;
 }
 
@@ -31,8 +31,9 @@ export function MessageCard({
 
   return (
     <ListRow
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-checked={isSelected}
+      // A change of role would replace the DOM element in the middle of the long press.
+      accessibilityState={{ selected: isSelected }}
+      aria-pressed={isSelected}
       className={isSelected ? 'border-accent/60 bg-accent-strong/20' : undefined}
       leading={
         isSelected ? (

@@ -1,6 +1,11 @@
 import type { MessageHeader } from '@letterdone/core';
-import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { useCallback, useState, type Ref } from 'react';
 import { Platform } from 'react-native';
 import { getRowKey } from '../../utils/messageFilter';
 import { useContentInsets } from '../ui';
@@ -13,8 +18,7 @@ export interface MessageListContent extends MessageRowHandlers {
   selectedKeys: ReadonlySet<string>;
 }
 
-type MessageListProps = MessageListContent &
-  Pick<
+type MessageListProps = MessageListContent & { ref?: Ref<FlashListRef<MessageHeader>> } & Pick<
     FlashListProps<MessageHeader>,
     | 'refreshControl'
     | 'ListHeaderComponent'

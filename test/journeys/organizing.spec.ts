@@ -45,7 +45,7 @@ test('a selection moved to a new folder while offline arrives after a reload', a
     (route) => route.abort('internetdisconnected'),
   );
   await page.mouse.down();
-  await expect(getMessageRow(page, 'Gas bill')).toBeChecked();
+  await expect(getMessageRow(page, 'Gas bill')).toHaveAttribute('aria-pressed', 'true');
   await page.mouse.up();
   await getMessageRow(page, 'Water bill').click();
   await pressButtons(page, 'More actions', 'Move to', 'New folder');
