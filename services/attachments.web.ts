@@ -56,7 +56,7 @@ function createBlobUrl(blob: Blob, type: string): string {
   return url;
 }
 
-function saveBlob(blob: Blob, name: string): void {
+export function saveBlob(blob: Blob, name: string): void {
   const anchor = document.createElement('a');
   anchor.href = createBlobUrl(blob, 'application/octet-stream');
   anchor.download = sanitizeFileName(name);

@@ -2,10 +2,11 @@ import type { MessageHeader } from '@letterdone/core';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAskAi } from '../../hooks/useAskAi';
 import { useRowSelection } from '../../hooks/useRowSelection';
 import { useOpenCompose } from '../compose/useOpenCompose';
 import { MakeTodoSheet } from '../todos/MakeTodoSheet';
-import { ScreenFrame, type ScreenFrameProps } from '../ui';
+import { ScreenFrame, type OptionRowProps, type ScreenFrameProps } from '../ui';
 import type { MessageListContent } from './MessageList';
 import { MailActionButtons } from './organize/MailActionButtons';
 
@@ -33,6 +34,14 @@ export function MailListFrame({ rows, children, ...frameProps }: MailListFramePr
   );
 
   const count = selectedRows.length;
+  const askAi = useAskAi(selectedRows);
+  const extraOptions: OptionRowProps[] = [];
+  if (askAi) extraOptions.push({ icon: 'sparkles', ...askAi });
+  if (count < rows.length) {
+    const label = t('action.selectAll', { count: rows.length });
+    extraOptions.push({ icon: 'checkmark-done', label, onPress: selectAll });
+  }
+
   const selectionFrameProps = {
     title: t('number', { value: count }),
     subtitle: t('selected', { count }),
@@ -41,17 +50,7 @@ export function MailListFrame({ rows, children, ...frameProps }: MailListFramePr
     actions: (
       <MailActionButtons
         rows={selectedRows}
-        extraOptions={
-          count < rows.length
-            ? [
-                {
-                  icon: 'checkmark-done',
-                  label: t('action.selectAll', { count: rows.length }),
-                  onPress: selectAll,
-                },
-              ]
-            : []
-        }
+        extraOptions={extraOptions}
         onAction={clearSelection}
       />
     ),

@@ -1,5 +1,6 @@
 import type { MessageHeader } from '@letterdone/core';
 import { View } from 'react-native';
+import { AiBar } from '../../ai/AiBar';
 import { ReplyButtons } from '../../compose/ReplyButtons';
 import { MessageContent } from './MessageContent';
 import { SenderDetails } from './SenderDetails';
@@ -14,6 +15,7 @@ export function ExpandedMessage({ header, hasReplyButtons }: ExpandedMessageProp
   return (
     <>
       <SenderDetails header={header} />
+      <AiBar message={header} />
       <MessageContent header={header} />
       {hasReplyButtons && (
         <View className="-mt-2 flex-row justify-end">
