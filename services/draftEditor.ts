@@ -16,7 +16,7 @@ interface EditorState {
   draft: Draft;
   /** The text in each recipient field that is not a chip yet. */
   recipientTexts: Record<RecipientField, string>;
-  /** Whether storage has accepted the latest change. */
+  /** Whether storage has accepted the latest save. */
   isSaved: boolean;
 }
 
@@ -36,7 +36,7 @@ export function createDraftEditor(initialDraft: Draft) {
 
   function applyChange(changes: Partial<EditorState>): void {
     changeCount += 1;
-    useEditorState.setState({ ...changes, isSaved: false });
+    useEditorState.setState(changes);
   }
 
   /** The draft, including the recipients that are still being typed. */
@@ -62,8 +62,7 @@ export function createDraftEditor(initialDraft: Draft) {
   async function saveDraft(): Promise<void> {
     if (isFinished || savedChangeCount === changeCount) return;
     savedChangeCount = changeCount;
-    const isStored = await storeDraft(getCompleteDraft());
-    useEditorState.setState({ isSaved: isStored && savedChangeCount === changeCount });
+    useEditorState.setState({ isSaved: await storeDraft(getCompleteDraft()) });
   }
 
   function discardDraft(): void {

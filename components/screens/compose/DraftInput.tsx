@@ -11,7 +11,7 @@ export function DraftInput({ className, ...inputProps }: DraftInputProps) {
   return (
     <TextInput
       className={mergeClasses(
-        'min-h-11 min-w-0 p-0 font-normal text-[16px] text-primary web:outline-none',
+        'min-h-11 min-w-0 p-0 font-normal text-[16px] text-primary web:text-ellipsis web:outline-none',
         inputProps.multiline && 'leading-[23px] web:[field-sizing:content]',
         className,
       )}

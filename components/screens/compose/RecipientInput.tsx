@@ -61,7 +61,8 @@ export function RecipientInput({
     addRecipients(typedRecipients);
     removeRecipient(recipient);
     editor.setRecipientText(field, recipient.address);
-    inputRef.current?.focus();
+    // The chip's sheet holds the focus until it has unmounted.
+    requestAnimationFrame(() => inputRef.current?.focus());
   }
 
   function handleChangeText(nextText: string) {
