@@ -1,13 +1,16 @@
-import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { verifySecretKey } from './accounts/verify-secret-key';
 import { closeServerParts, createServerParts } from './create-parts';
 import { createServer } from './create-server';
 import { migrateDatabase } from './db/migrate';
 import { parseSettings, SettingsError } from './runtime/settings';
+import { startWorkerThread, waitForStopRequest } from './runtime/worker-thread';
 
 async function runServer(): Promise<void> {
-  const settings = parseSettings(process.env);
+  const processSettings = parseSettings(process.env);
+  // A first sync keeps an event loop busy, so with ROLE=all the worker gets a thread of its own.
+  const hasWorkerThread = processSettings.ROLE === 'all';
+  const settings = { ...processSettings, ROLE: hasWorkerThread ? 'api' : processSettings.ROLE };
   // The paths are relative to dist/server/, where the build puts this file.
   const parts = createServerParts(settings, {
     mimeWorkerUrl: new URL('./mime-worker.mjs', import.meta.url),
@@ -16,25 +19,30 @@ async function runServer(): Promise<void> {
       directory: fileURLToPath(new URL('../web', import.meta.url)),
     },
   });
-  if (settings.ROLE !== 'worker') parts.mime.startThread();
+  if (settings.ROLE === 'api') parts.mime.startThread();
   await migrateDatabase(parts.db);
   await verifySecretKey(parts);
+
+  const workerThread = hasWorkerThread ? await startWorkerThread(new URL(import.meta.url)) : null;
   const server = createServer(parts);
   await server.start();
+  const stopRequested = waitForStopRequest();
   parts.logger.info(
-    { role: settings.ROLE, host: settings.HOST, port: settings.PORT },
-    'server started',
+    settings.ROLE === 'api' ? { host: settings.HOST, port: settings.PORT } : {},
+    `${settings.ROLE} started`,
   );
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  parts.logger.info('server stopping');
+  await stopRequested;
+  parts.logger.info(`${settings.ROLE} stopping`);
   await server.stop();
+  await workerThread?.stop();
   await closeServerParts(parts);
 }
 
 try {
   await runServer();
 } catch (error) {
-  console.error(error instanceof SettingsError ? error.message : error);
+  if (!(error instanceof SettingsError)) throw error;
+  console.error(error.message);
   process.exit(1);
 }

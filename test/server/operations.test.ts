@@ -58,7 +58,7 @@ async function startProcess(variables = {}) {
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (chunk) => {
         output += chunk;
-        if (output.includes('server started')) resolve(undefined);
+        if (output.includes('api started')) resolve(undefined);
       });
     }
   });
@@ -125,7 +125,7 @@ test('SIGTERM lets a running request finish', async () => {
   content.write('first half,');
   await expect.poll(() => server.db.selectFrom('uploads').select('id').execute()).toHaveLength(1);
   const exited = stop();
-  await expect.poll(getOutput).toContain('server stopping');
+  await expect.poll(getOutput).toContain('api stopping');
   content.end('second half');
   expect(await response).toMatchObject({ status: 201, body: { size: 22 } });
   expect((await exited).exitCode).toBe(0);
