@@ -25,7 +25,8 @@ module.exports = {
     extend: {
       borderRadius: { pill: '30px' },
       minHeight: { pill: `${sizes.pillHeight}px` },
-      maxWidth: { content: '760px' },
+      // Also keeps content clear of the notch on a phone held sideways.
+      maxWidth: { content: '720px' },
     },
   },
 };

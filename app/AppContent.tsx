@@ -4,6 +4,7 @@ import { Fragment } from 'react';
 import { RootNavigator } from '../components/navigation/RootNavigator';
 import { SwitchUserDialog } from '../components/settings/SwitchUserDialog';
 import { Backdrop, colours, ToastHost } from '../components/ui';
+import { useAppLanguage } from '../hooks/useAppLanguage';
 import { useSignInLinkListener } from '../hooks/useSignIn';
 import { useSessionStore } from '../store/session';
 import { createLinking, documentTitle } from './linking';
@@ -14,14 +15,15 @@ const navigationTheme = {
   colors: { ...DarkTheme.colors, primary: colours.accent, background: colours.background },
 };
 
-/** Keeps the splash screen up until the fonts and the stored session are ready. */
+/** Keeps the splash screen up until the fonts, the language and the stored session are ready. */
 export function AppContent() {
   const areFontsReady = useAppFonts();
+  const isLanguageReady = useAppLanguage();
   const isSessionRestored = useSessionStore((state) => state.isRestored);
   const user = useSessionStore((state) => state.session?.user);
   useSignInLinkListener();
 
-  if (!areFontsReady || !isSessionRestored) return <Backdrop />;
+  if (!areFontsReady || !isLanguageReady || !isSessionRestored) return <Backdrop />;
   return (
     <NavigationContainer
       theme={navigationTheme}

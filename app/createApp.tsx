@@ -4,18 +4,15 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { z } from 'zod';
 import { DataProvider } from '../components/DataProvider';
 import { ErrorBoundary } from '../components/navigation/ErrorBoundary';
 import type { Services } from '../hooks/useServices';
-import '../locales';
 import { AppContent } from './AppContent';
-
-// Zod compiles schemas with `new Function`, which the browser build's CSP forbids.
-z.config({ jitless: true });
+import { setUpPlatform } from './setUpPlatform';
 
 /** Creates the root component around the services that an entry point provides. */
 export function createApp(services: Services) {
+  setUpPlatform(services);
   void preventAutoHideAsync();
 
   return function App() {

@@ -38,6 +38,7 @@ const screens: PathConfigMap<StackParamList> = {
   Credits: 'credits',
   AiChat: 'chat',
   ChatHistory: 'chats',
+  Notifications: 'notifications',
 };
 
 /** `initialRouteName` is the screen that Back leads to from a linked screen. */

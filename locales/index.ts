@@ -1,4 +1,5 @@
-import { createInstance } from 'i18next';
+import type { AppLanguage } from '@letterdone/core';
+import { createInstance, type ResourceLanguage } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
 
@@ -12,7 +13,7 @@ declare module 'i18next' {
 /** For code outside React. Components call `useTranslation(namespace)`. */
 export const i18n = createInstance();
 
-// The resources are bundled, so init() completes synchronously.
+// English is bundled, so init() completes synchronously.
 void i18n.use(initReactI18next).init({
   resources: { en },
   lng: 'en',
@@ -21,3 +22,13 @@ void i18n.use(initReactI18next).init({
   // React Native renders text, never markup.
   interpolation: { escapeValue: false },
 });
+
+/** The browser downloads a translation only when it is used. */
+const TRANSLATION_LOADERS: Partial<Record<AppLanguage, () => Promise<ResourceLanguage>>> = {};
+
+export async function loadLanguage(language: AppLanguage): Promise<void> {
+  const namespaces = (await TRANSLATION_LOADERS[language]?.()) ?? {};
+  for (const [namespace, texts] of Object.entries(namespaces)) {
+    i18n.addResourceBundle(language, namespace, texts);
+  }
+}

@@ -1,4 +1,5 @@
 import type { MailAccount } from '@letterdone/core';
+import { removeAlertCursor } from '../store/mailAlerts';
 import { backgroundLoops } from './backgroundLoops';
 import { clearFileCache } from './fileStore';
 import { queryClient } from './queryClient';
@@ -27,5 +28,6 @@ export function applyRemovedAccount(accountId: string): void {
   // The removed account's mail must not stay readable in the device's caches.
   queryClient.removeQueries({ type: 'inactive' });
   void clearFileCache();
+  removeAlertCursor(accountId);
   applyAccountListChange((accounts) => accounts.filter(({ id }) => id !== accountId));
 }

@@ -2,6 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useSessionStore } from '../../store/session';
 import { AddAccountScreen, AddImapAccountScreen } from '../screens/addAccount/AddAccountScreen';
@@ -14,6 +15,7 @@ import { MessageScreen } from '../screens/message/MessageScreen';
 import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { AccountScreen } from '../screens/settings/AccountScreen';
+import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
 import { TodoEditScreen } from '../screens/todoEdit/TodoEditScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { StackParamList } from './routes';
@@ -29,9 +31,13 @@ const screenOptions: NativeStackNavigationOptions = {
 };
 
 export function RootNavigator() {
+  const { t } = useTranslation();
   const userId = useSessionStore((state) => state.session?.user.id);
   return (
-    <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayer}>
+    <Stack.Navigator
+      screenOptions={({ route }) => ({ ...screenOptions, title: t(`screenTitles.${route.name}`) })}
+      screenLayout={renderScreenLayer}
+    >
       {userId ? (
         <Stack.Group navigationKey={userId}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -54,6 +60,7 @@ export function RootNavigator() {
           <Stack.Screen name="Credits" component={CreditsScreen} />
           <Stack.Screen name="AiChat" component={AiChatScreen} />
           <Stack.Screen name="ChatHistory" component={ChatHistoryScreen} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

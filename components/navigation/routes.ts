@@ -25,6 +25,7 @@ export type StackParamList = {
   AiChat: { messageIds?: string; threadId?: string } | undefined;
   ChatHistory: undefined;
   TodoEdit: { todoId?: string } | undefined;
+  Notifications: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

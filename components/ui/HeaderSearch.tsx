@@ -1,5 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { BackHandler, Platform, TextInput } from 'react-native';
 import { IconButton } from './IconButton';
 import { PILL_MAX_FONT_SCALE } from './PillBar';
 import { colours } from './theme';
@@ -22,6 +24,17 @@ export function HeaderSearch({
   onSubmit,
 }: HeaderSearchProps) {
   const { t } = useTranslation();
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
   return (
     <>
       <IconButton

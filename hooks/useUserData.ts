@@ -1,0 +1,28 @@
+import { useMutation } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+import { saveJsonFile } from '../services/saveJsonFile';
+import { eraseUserData } from '../services/session';
+import { requireUserId } from '../store/session';
+import { useServices } from './useServices';
+
+export function useExportUserData() {
+  const { backend } = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      const userData = await backend.exportUserData();
+      const fileName = `letterdone-${dayjs(userData.exportedAt).format('YYYY-MM-DD')}.json`;
+      await saveJsonFile(fileName, JSON.stringify(userData, null, 2));
+    },
+  });
+}
+
+export function useDeleteUser() {
+  const { backend } = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      const userId = requireUserId();
+      await backend.deleteUser();
+      await eraseUserData(userId);
+    },
+  });
+}
