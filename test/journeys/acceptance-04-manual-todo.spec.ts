@@ -4,6 +4,7 @@ test('Acceptance 4, Manual to-do lifecycle: create, edit and complete use no cre
   page,
   user,
 }) => {
+  expect((await user.get('/wallet')).body).toMatchObject({ allowanceTotal: 0, prepaidBalance: 0 });
   await page.goto('todos');
 
   await page.getByRole('button', { name: 'New to-do' }).click();
@@ -30,4 +31,5 @@ test('Acceptance 4, Manual to-do lifecycle: create, edit and complete use no cre
         done: true,
       },
     ]);
+  expect((await user.get('/usage')).body.entries).toEqual([]);
 });
