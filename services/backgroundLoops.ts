@@ -1,6 +1,7 @@
 import type { BackgroundLoop } from './createBackgroundLoop';
 import { draftSyncLoop } from './draftSync';
 import { mailActionLoop } from './mailActionQueue';
+import { mailAlertLoop } from './mailAlerts';
 import { mailStatusLoop } from './mailStatus';
 import { connectionProbeLoop } from './network';
 import { outboxLoop } from './outboxLoop';
@@ -16,6 +17,7 @@ export const backgroundLoops: BackgroundLoop[] = [
   reminderLoop,
   mailActionLoop,
   mailStatusLoop,
+  mailAlertLoop,
   outboxLoop,
   draftSyncLoop,
   sendCancellationLoop,

@@ -35,6 +35,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 jest.mock('expo-notifications', () => require('./notification-centre').expoNotifications);
+jest.mock('expo-task-manager', () => require('./background-tasks').expoTaskManager);
+jest.mock('expo-background-task', () => require('./background-tasks').expoBackgroundTask);
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

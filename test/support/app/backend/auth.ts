@@ -61,6 +61,7 @@ export function createAuthPart() {
       },
       getUser: ({ user }) => user,
       updateUser: ({ user, body }) => Object.assign(user, body),
+      exportUserData: ({ user }) => ({ exportedAt: new Date().toISOString(), user }),
       deleteUser({ user }) {
         revokeSessions(user);
         usersByEmail.delete(user.email);

@@ -1,0 +1,43 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from './support/fixtures';
+
+test('an open tab announces new mail, and a click opens it', async ({
+  page,
+  context,
+  linkMailbox,
+}) => {
+  const mailbox = await linkMailbox({ messages: [{ subject: 'Already here' }] });
+  await context.grantPermissions(['notifications']);
+  await page.addInitScript(() => {
+    window.shownNotifications = [];
+    window.Notification = class extends Notification {
+      constructor(title, options) {
+        super(title, options);
+        window.shownNotifications.push(this);
+      }
+    };
+  });
+  await page.goto('notifications');
+  await page.getByRole('switch', { name: 'Work' }).click();
+  await expect(page.getByRole('switch', { name: 'Work' })).toBeChecked();
+
+  // IMAP states arrival times in whole seconds.
+  await mailbox.append(
+    'INBOX',
+    { subject: 'Just arrived', text: 'Good morning' },
+    { date: new Date(Date.now() + 2000) },
+  );
+  await expect
+    .poll(() => page.evaluate(() => window.shownNotifications.map(({ body }) => body)))
+    .toEqual(['Just arrived']);
+  await page.evaluate(() => window.shownNotifications[0].dispatchEvent(new Event('click')));
+  await expect(page.getByRole('heading', { name: 'Just arrived' })).toBeVisible();
+});
+
+test('Export my data downloads a JSON file', async ({ page, user }) => {
+  await page.goto('settings');
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export my data' }).click();
+  const json = await readFile(await (await download).path(), 'utf8');
+  expect(JSON.parse(json).user.id).toBe(user.user.id);
+});
