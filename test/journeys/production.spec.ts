@@ -1,10 +1,10 @@
 import { expect, test } from '@playwright/test';
 import { startMailCatcher } from '../../dev/stand-ins/mail-catcher';
+import { startProductionServer } from '../../dev/support/production-server';
 import { createServiceGroup } from '../../dev/support/service-group';
 import { isDovecotAvailable, startDovecot } from '../support/mail-servers';
 import { createTestDatabase } from '../support/test-server';
 import { createBrowserErrorLog } from './support/browser-errors';
-import { startProductionServer } from './support/production-server';
 import {
   getMessageRow,
   getTodoLink,

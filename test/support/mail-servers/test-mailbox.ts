@@ -20,6 +20,9 @@ interface MailboxControls {
   disconnectClients(): Promise<void>;
 }
 
+/** RFC 5322 source, or fields for `buildMessage`, whose `date` is also the arrival time. */
+type TestMessage = string | Buffer | { date?: Date; [field: string]: unknown };
+
 export const DEFAULT_PASSWORD = 'mailbox-password';
 
 export function createAddress(): string {
@@ -62,13 +65,21 @@ export function createTestMailbox(accountInput: ImapAccountInput, controls: Mail
     });
   }
 
-  /** `message` is RFC 5322 source, or fields for `buildMessage`, whose `date` is also the arrival. */
-  async function appendMessage(client: ImapFlow, path: string, message, options: AppendOptions) {
+  async function appendMessage(
+    client: ImapFlow,
+    path: string,
+    message: TestMessage,
+    options: AppendOptions,
+  ) {
     const isSource = typeof message === 'string' || Buffer.isBuffer(message);
     const source = isSource ? message : await buildMessage({ to: address, ...message });
-    const result = await client.append(path, source, options.flags, options.date ?? message.date);
+    const date = options.date ?? (isSource ? undefined : message.date);
+    const result = await client.append(path, source, options.flags, date);
     if (!result) throw new Error(`APPEND to folder "${path}" failed`);
-    return result.uid ?? (await client.status(path, { uidNext: true })).uidNext - 1;
+    if (result.uid) return result.uid;
+    const status = await client.status(path, { uidNext: true });
+    if (!status || !status.uidNext) throw new Error(`STATUS of folder "${path}" failed`);
+    return status.uidNext - 1;
   }
 
   return {
@@ -79,10 +90,13 @@ export function createTestMailbox(accountInput: ImapAccountInput, controls: Mail
     withClient,
 
     /** Resolves with the new message's UID. */
-    append: (path: string, message = {}, options: AppendOptions = {}): Promise<number> =>
-      withClient((client) => appendMessage(client, path, message, options)),
+    append: (
+      path: string,
+      message: TestMessage = {},
+      options: AppendOptions = {},
+    ): Promise<number> => withClient((client) => appendMessage(client, path, message, options)),
 
-    appendMany: (path: string, messages: unknown[], options: AppendOptions = {}) =>
+    appendMany: (path: string, messages: TestMessage[], options: AppendOptions = {}) =>
       withClient(async (client) => {
         const uids: number[] = [];
         for (const message of messages) {
@@ -94,15 +108,15 @@ export function createTestMailbox(accountInput: ImapAccountInput, controls: Mail
     /** The folder's messages in UID order. */
     list: (path: string) =>
       withFolder(path, async (client) => {
-        if (client.mailbox.exists === 0) return [];
+        if (client.mailbox && client.mailbox.exists === 0) return [];
         const query = { uid: true, flags: true, envelope: true, source: true };
         const rows = await client.fetchAll('1:*', query, { uid: true });
         return rows
-          .map(({ uid, flags, envelope, source }) => ({
+          .map(({ uid, flags = [], envelope, source }) => ({
             uid,
             source,
-            subject: envelope.subject,
-            messageId: envelope.messageId,
+            subject: envelope?.subject,
+            messageId: envelope?.messageId,
             flags: [...flags].filter((flag) => flag !== '\\Recent'),
           }))
           .sort((first, second) => first.uid - second.uid);

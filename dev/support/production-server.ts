@@ -1,16 +1,20 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { resolveProjectPath } from '../../../dev/support/project-files';
-import { findFreePort } from '../../../dev/support/ports';
-import { waitUntilListening } from '../../../dev/support/wait-until';
+import { resolveProjectPath } from './project-files';
+import { findFreePort } from './ports';
+import { waitUntilListening } from './wait-until';
 
 /** Runs the entry point of `npm start`, which `npm run build` must have written. */
-export async function startProductionServer(databaseUrl: string, smtpUrl: string) {
+export async function startProductionServer(
+  databaseUrl: string,
+  smtpUrl: string,
+  settings: Record<string, string> = {},
+) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const serverProcess = spawn(process.execPath, [resolveProjectPath('dist/server/main.mjs')], {
-    stdio: 'inherit',
+    stdio: ['ignore', process.stderr.fd, 'inherit'],
     env: {
       ...process.env,
       DATABASE_URL: databaseUrl,
@@ -21,6 +25,7 @@ export async function startProductionServer(databaseUrl: string, smtpUrl: string
       MAIL_FROM: 'sign-in@letterdone.example',
       MAIL_HOST_ALLOWLIST: '127.0.0.1',
       LOG_LEVEL: 'warn',
+      ...settings,
     },
   });
   const startup = new AbortController();
@@ -31,6 +36,7 @@ export async function startProductionServer(databaseUrl: string, smtpUrl: string
 
   return {
     url,
+    pid: serverProcess.pid,
     async stop() {
       serverProcess.kill();
       await exited;
