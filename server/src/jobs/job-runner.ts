@@ -29,10 +29,18 @@ export async function startJobRunner(
     concurrency: 4,
     noHandleSignals: true,
     parsedCronItems: [],
+    // Without batching, a lost connection while a job is completed is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: createTaskList(jobs, logger),
     logger: new GraphileLogger(() => (_level, message) => logger.debug(message)),
   });
-  runner.promise.catch((error: unknown) => logger.error({ err: error }, 'job runner failed'));
+
+  // The runner gives up after a database outage of some minutes. Ending the process gets it
+  // restarted, where going on would leave scheduled sends and snoozes waiting for good.
+  let isStopRequested = false;
+  void runner.promise.then(() => {
+    if (!isStopRequested) throw new Error('The job runner stopped unexpectedly');
+  });
 
   // The job key merges the requests of all workers. It also detaches a job that a crashed
   // worker holds, which would otherwise stay locked for four hours.
@@ -46,6 +54,7 @@ export async function startJobRunner(
 
   return {
     async stop() {
+      isStopRequested = true;
       timers.forEach(clearInterval);
       await runner.stop();
     },
