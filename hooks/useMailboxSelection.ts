@@ -1,24 +1,29 @@
 import { folderRoleSchema, type Folder } from '@letterdone/core';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useMailPreferences } from '../store/mailPreferences';
 import type { MessageFilter, QuickFilter, StandardFolder } from '../utils/messageFilter';
 import { useAccountFeatures } from './useAccountFeatures';
 import { useAccounts } from './useAccounts';
 import { useFolders } from './useFolders';
 
+/** The selection as the screen's address holds it. */
+export type MailboxParams = Partial<Omit<MessageFilter, 'group'>>;
+
 export type MailboxSelection = ReturnType<typeof useMailboxSelection>;
 
 /** What the Inbox tab lists. An account or folder that no longer exists is deselected. */
-export function useMailboxSelection() {
+export function useMailboxSelection(
+  params: MailboxParams,
+  onChange: (changes: MailboxParams) => void,
+) {
   const accounts = useAccounts().data ?? [];
   const folders = useFolders();
   const hasFeature = useAccountFeatures();
   const isGrouped = useMailPreferences((state) => state.groupsConversations);
-  const [selectedAccountId, selectAccount] = useState<string>();
-  const [selectedFolder, selectFolder] = useState('inbox');
-  const [quickFilters, setQuickFilters] = useState<Pick<MessageFilter, QuickFilter>>({});
+  const unread = Boolean(params.unread) || undefined;
+  const hasAttachment = Boolean(params.hasAttachment) || undefined;
 
-  const accountId = accounts.find(({ id }) => id === selectedAccountId)?.id;
+  const accountId = accounts.find(({ id }) => id === params.accountId)?.id;
   const listedAccounts = accounts.filter(({ id }) => !accountId || id === accountId);
   const canSnooze = listedAccounts.some(({ id }) => hasFeature(id, 'snooze'));
   const standardFolders = folderRoleSchema.options.flatMap((role): StandardFolder[] =>
@@ -28,8 +33,8 @@ export function useMailboxSelection() {
     (folder) => folder.role === null && (!accountId || folder.accountId === accountId),
   );
   const folder: Folder | StandardFolder =
-    customFolders.find(({ id }) => id === selectedFolder) ??
-    standardFolders.find((name) => name === selectedFolder) ??
+    customFolders.find(({ id }) => id === params.folder) ??
+    standardFolders.find((name) => name === params.folder) ??
     'inbox';
 
   const folderReference = typeof folder === 'string' ? folder : folder.id;
@@ -38,9 +43,10 @@ export function useMailboxSelection() {
       folder: folderReference,
       accountId,
       group: isGrouped && folderReference !== 'drafts' ? 'thread' : undefined,
-      ...quickFilters,
+      unread,
+      hasAttachment,
     }),
-    [folderReference, accountId, isGrouped, quickFilters],
+    [folderReference, accountId, isGrouped, unread, hasAttachment],
   );
 
   return {
@@ -51,10 +57,10 @@ export function useMailboxSelection() {
     customFolders,
     /** Whether a listed account is still being indexed, so that an empty list proves nothing. */
     isFirstSync: listedAccounts.some(({ syncing, status }) => syncing && status === 'active'),
-    selectAccount,
-    selectFolder,
-    toggleQuickFilter: (name: QuickFilter) =>
-      setQuickFilters({ ...quickFilters, [name]: quickFilters[name] ? undefined : true }),
-    clearQuickFilters: () => setQuickFilters({}),
+    selectAccount: (id: string | undefined) => onChange({ accountId: id }),
+    selectFolder: (reference: string) =>
+      onChange({ folder: reference === 'inbox' ? undefined : reference }),
+    toggleQuickFilter: (name: QuickFilter) => onChange({ [name]: filter[name] ? undefined : true }),
+    clearQuickFilters: () => onChange({ unread: undefined, hasAttachment: undefined }),
   };
 }

@@ -6,6 +6,8 @@ import { getRowKey } from '../utils/messageFilter';
 
 const NO_KEYS: ReadonlySet<string> = new Set();
 
+export type RowSelection = ReturnType<typeof useRowSelection>;
+
 /** A selection among `rows`. A row that leaves the list leaves the selection. */
 export function useRowSelection(rows: MessageHeader[]) {
   const [selectedKeys, setSelectedKeys] = useState(NO_KEYS);

@@ -1,3 +1,6 @@
 import { createPreferenceStore } from './createPreferenceStore';
 
-export const useMailPreferences = createPreferenceStore('mail', { groupsConversations: true });
+export const useMailPreferences = createPreferenceStore('mail', {
+  groupsConversations: true,
+  usesShortcuts: true,
+});

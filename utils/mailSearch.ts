@@ -1,19 +1,30 @@
 import {
   foldSearchText,
   getSearchWords,
+  idSchema,
+  queryBooleanSchema,
   type MessageHeader,
   type MessagePage,
 } from '@letterdone/core';
 import dayjs from 'dayjs';
+import { z } from 'zod';
 import { compareNewestFirst, removeDuplicateHeaders } from './messageFilter';
 
-export interface SearchFilters {
-  accountId?: string;
-  from?: string;
-  hasAttachment?: true;
-  /** The first and the last day, both inclusive, as YYYY-MM-DD in the device's time zone. */
-  startDate?: string;
-  endDate?: string;
+const searchFiltersSchema = z
+  .object({
+    accountId: idSchema,
+    from: z.string(),
+    hasAttachment: queryBooleanSchema,
+    /** The first and the last day, both inclusive, in the device's time zone. */
+    startDate: z.iso.date(),
+    endDate: z.iso.date(),
+  })
+  .partial();
+export type SearchFilters = z.infer<typeof searchFiltersSchema>;
+
+/** Reads the filters from an address's parameters. An invalid address has none. */
+export function parseSearchFilters(params: unknown): SearchFilters {
+  return searchFiltersSchema.safeParse(params).data ?? {};
 }
 
 /** The parameters of GET /search. An unset one is undefined. */

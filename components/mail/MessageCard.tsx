@@ -14,12 +14,14 @@ interface MessageCardProps extends ListRowProps {
   message: MessageHeader;
   /** Undefined while the list has no selection. */
   isSelected?: boolean;
+  isCurrent: boolean;
 }
 
 /** The three lines of a list row. The user's own mail shows its recipients instead of its sender. */
 export function MessageCard({
   message,
   isSelected,
+  isCurrent,
   contentClassName,
   ...rowProps
 }: MessageCardProps) {
@@ -34,7 +36,11 @@ export function MessageCard({
       // A change of role would replace the DOM element in the middle of the long press.
       accessibilityState={{ selected: isSelected }}
       aria-pressed={isSelected}
-      className={isSelected ? 'border-accent/60 bg-accent-strong/20' : undefined}
+      aria-current={isCurrent || undefined}
+      className={mergeClasses(
+        isSelected && 'border-accent/60 bg-accent-strong/20',
+        isCurrent && 'border-accent bg-surface',
+      )}
       leading={
         isSelected ? (
           <Tile icon="checkmark" iconColour={colours.white} className="bg-accent-strong" />

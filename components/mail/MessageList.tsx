@@ -5,7 +5,7 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import { useCallback, useState, type Ref } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { getRowKey } from '../../utils/messageFilter';
 import { useContentInsets } from '../ui';
@@ -16,9 +16,14 @@ const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 export interface MessageListContent extends MessageRowHandlers {
   rows: MessageHeader[];
   selectedKeys: ReadonlySet<string>;
+  /** The id of the row that is open, or that the keyboard is on. */
+  cursorId: string | undefined;
 }
 
-type MessageListProps = MessageListContent & { ref?: Ref<FlashListRef<MessageHeader>> } & Pick<
+type MessageListProps = MessageListContent & {
+  /** A change of this value scrolls the list to its top. */
+  scrollResetKey?: unknown;
+} & Pick<
     FlashListProps<MessageHeader>,
     | 'refreshControl'
     | 'ListHeaderComponent'
@@ -30,6 +35,8 @@ type MessageListProps = MessageListContent & { ref?: Ref<FlashListRef<MessageHea
 export function MessageList({
   rows,
   selectedKeys,
+  cursorId,
+  scrollResetKey,
   onOpen,
   onToggle,
   onMakeTodo,
@@ -37,21 +44,41 @@ export function MessageList({
 }: MessageListProps) {
   const contentInsets = useContentInsets();
   const [isAtTop, setIsAtTop] = useState(true);
+  const listRef = useRef<FlashListRef<MessageHeader>>(null);
+
+  const revealRow = useEffectEvent((id: string) => {
+    const list = listRef.current;
+    const index = rows.findIndex((row) => row.id === id);
+    if (!list?.getLayout(index)) return;
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    // The first row in view may be cut off, and the last two lie under the floating bar.
+    if (index <= startIndex || index >= endIndex - 1)
+      void list.scrollToIndex({ index, viewPosition: 0.4 });
+  });
+  useEffect(() => {
+    if (cursorId) revealRow(cursorId);
+  }, [cursorId]);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
+
   const renderRow = useCallback<ListRenderItem<MessageHeader>>(
     ({ item }) => (
       <MessageRow
         message={item}
         isSelected={selectedKeys.size > 0 ? selectedKeys.has(getRowKey(item)) : undefined}
+        isCurrent={item.id === cursorId}
         onOpen={onOpen}
         onToggle={onToggle}
         onMakeTodo={onMakeTodo}
       />
     ),
-    [selectedKeys, onOpen, onToggle, onMakeTodo],
+    [selectedKeys, cursorId, onOpen, onToggle, onMakeTodo],
   );
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={getRowKey}
       renderItem={renderRow}

@@ -19,11 +19,13 @@ interface MessageRowProps extends MessageRowHandlers {
   message: MessageHeader;
   /** Undefined while the list has no selection. */
   isSelected: boolean | undefined;
+  isCurrent: boolean;
 }
 
 export const MessageRow = memo(function MessageRow({
   message,
   isSelected,
+  isCurrent,
   onOpen,
   onToggle,
   onMakeTodo,
@@ -62,6 +64,7 @@ export const MessageRow = memo(function MessageRow({
           <MessageCard
             message={message}
             isSelected={isSelected}
+            isCurrent={isCurrent}
             testID="message-row"
             contentClassName={isSwiping ? 'active:opacity-100' : undefined}
             accessibilityActions={[

@@ -10,6 +10,7 @@ import {
   PILL_MAX_FONT_SCALE,
   type IconName,
 } from '../ui';
+import { useIsWideScreen } from '../ui/useIsWideScreen';
 import type { TabParamList } from './routes';
 
 const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconName }> = {
@@ -20,8 +21,9 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 
 /** The left pill of the bottom bar. Its padding leaves room for the screen's `mainAction` pill. */
 export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps) {
+  const isWideScreen = useIsWideScreen();
   return (
-    <BottomBar className="items-start pr-[76px]">
+    <BottomBar className={mergeClasses('items-start pr-[76px]', isWideScreen && 'self-start')}>
       <Pill role="tablist" className="max-w-full">
         {state.routes.map((route, index) => (
           <TabButton

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { usePlanEvents } from '../../hooks/useCredits';
 import { useNotificationPresses } from '../../hooks/useNotificationPresses';
+import { AppShortcuts } from '../keyboard/AppShortcuts';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodosScreen } from '../screens/todos/TodosScreen';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -16,18 +17,21 @@ export function TabNavigator() {
   useNotificationPresses();
   usePlanEvents();
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={renderScreenLayer}
-      tabBar={(props) => <FloatingTabBar {...props} />}
-    >
-      <Tab.Screen name="Inbox" component={InboxTab} options={{ title: t('tabs.inbox') }} />
-      <Tab.Screen name="Todos" component={TodosScreen} options={{ title: t('tabs.todos') }} />
-      <Tab.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={{ title: t('tabs.settings') }}
-      />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayer}
+        tabBar={(props) => <FloatingTabBar {...props} />}
+      >
+        <Tab.Screen name="Inbox" component={InboxTab} options={{ title: t('tabs.inbox') }} />
+        <Tab.Screen name="Todos" component={TodosScreen} options={{ title: t('tabs.todos') }} />
+        <Tab.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={{ title: t('tabs.settings') }}
+        />
+      </Tab.Navigator>
+      <AppShortcuts />
+    </>
   );
 }

@@ -1,10 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { MailboxParams } from '../../hooks/useMailboxSelection';
 import type { ConsentResponse } from '../../services/consent';
 import type { ComposeRequest } from '../../utils/composeRequest';
+import type { SearchFilters } from '../../utils/mailSearch';
+
+/** `message` is the id of the message that a wide screen shows beside the list. */
+type ReadingPaneParams = { message?: string };
 
 export type TabParamList = {
-  Inbox: undefined;
+  Inbox: (MailboxParams & ReadingPaneParams) | undefined;
   Todos: undefined;
   Settings: undefined;
 };
@@ -17,7 +22,7 @@ export type StackParamList = {
   Account: { accountId: string };
   Message: { messageId: string };
   AddImapAccount: undefined;
-  Search: undefined;
+  Search: (SearchFilters & ReadingPaneParams & { q?: string }) | undefined;
   Compose: ComposeRequest | undefined;
   Outbox: undefined;
   Credits: undefined;

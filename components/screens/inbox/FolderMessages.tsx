@@ -42,6 +42,7 @@ export function FolderMessages({
     return (
       <MessageList
         {...content}
+        scrollResetKey={selection.filter}
         refreshControl={refreshControl}
         ListHeaderComponent={hasDeviceDrafts ? <DeviceDrafts accountId={accountId} /> : null}
         ListFooterComponent={

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -11,6 +12,7 @@ import { ComposeButton } from '../../compose/ComposeButton';
 import { OutboxBanner } from '../../compose/OutboxBanner';
 import { MailListFrame } from '../../mail/MailListFrame';
 import { OfflineBanner } from '../../mail/OfflineBanner';
+import type { TabParamList } from '../../navigation/routes';
 import { ReauthBanner } from '../../settings/ReauthBanner';
 import { IconButton } from '../../ui';
 import { FilterSheet } from './FilterSheet';
@@ -18,10 +20,16 @@ import { FolderMessages } from './FolderMessages';
 import { FolderSheet } from './FolderSheet';
 import { MailboxChips } from './MailboxChips';
 
+type InboxProps = BottomTabScreenProps<TabParamList, 'Inbox'>;
+
 export function InboxScreen() {
   const { t } = useTranslation(['mail', 'common']);
   const navigation = useNavigation();
-  const selection = useMailboxSelection();
+  const tabNavigation = useNavigation<InboxProps['navigation']>();
+  const { params = {} } = useRoute<InboxProps['route']>();
+  const selection = useMailboxSelection(params, (changes) =>
+    tabNavigation.setParams({ ...changes, message: undefined }),
+  );
   const { filter, folder } = selection;
   const list = useMessageList(filter);
   const hiddenDraftIds = useHiddenDraftIds();
@@ -88,7 +96,6 @@ export function InboxScreen() {
       >
         {(content) => (
           <FolderMessages
-            key={JSON.stringify(filter)}
             selection={selection}
             list={list}
             content={content}

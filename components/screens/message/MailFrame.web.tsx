@@ -31,6 +31,10 @@ function observeFrame(frame: HTMLIFrameElement, onClick: (event: MouseEvent) => 
     observer = new ResizeObserver(() => fitFrame(frame, mailRoot.ownerDocument));
     observer.observe(mailRoot);
     mailRoot.addEventListener('click', onClick);
+    // After a click in the message, its document receives the keys of the app's shortcuts.
+    mailRoot.ownerDocument.addEventListener('keydown', (event) =>
+      frame.dispatchEvent(new KeyboardEvent('keydown', event)),
+    );
   }
 
   observeWhenParsed();
@@ -63,7 +67,8 @@ export function MailFrame({ label, onOpenLink, ...content }: MailFrameProps) {
       title={label}
       sandbox={SANDBOX}
       srcDoc={mailDocument}
-      style={{ width: '100%', height: INITIAL_HEIGHT, border: 0 }}
+      height={INITIAL_HEIGHT}
+      style={{ width: '100%', border: 0 }}
     />
   );
 }

@@ -16,7 +16,7 @@ export function PlainBody({ text, onOpenLink }: PlainBodyProps) {
   const [isQuotationShown, setIsQuotationShown] = useState(false);
 
   return (
-    <Panel className="p-4">
+    <Panel testID="plain-body" className="p-4">
       {ownText ? (
         <LinkedText onOpenLink={onOpenLink} text={ownText} />
       ) : (

@@ -7,8 +7,10 @@ import { ConversationPane } from './ConversationPane';
 
 interface ReadingPaneProps {
   messageId: string;
-  /** Called for Back, and after an action that ends the reading, such as Archive. */
+  /** Called for Back and for Mark unread. */
   onClose: () => void;
+  /** Called when an action takes the conversation out of its folder. Defaults to `onClose`. */
+  onMoved?: () => void;
 }
 
 function isNotFound(error: unknown): boolean {
@@ -16,7 +18,7 @@ function isNotFound(error: unknown): boolean {
 }
 
 /** A message in its conversation. It uses no route, so that it can also sit beside a list. */
-export function ReadingPane({ messageId, onClose }: ReadingPaneProps) {
+export function ReadingPane({ messageId, onClose, onMoved = onClose }: ReadingPaneProps) {
   const { t } = useTranslation('mail');
   const getErrorText = useErrorText();
   const { header, error: headerError, refetch } = useMessageHeader(messageId);
@@ -44,5 +46,5 @@ export function ReadingPane({ messageId, onClose }: ReadingPaneProps) {
       </ScreenFrame>
     );
   }
-  return <ConversationPane header={header} onClose={onClose} />;
+  return <ConversationPane header={header} onClose={onClose} onMoved={onMoved} />;
 }

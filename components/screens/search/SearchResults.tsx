@@ -1,6 +1,3 @@
-import type { MessageHeader } from '@letterdone/core';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MailSearch } from '../../../hooks/useMailSearch';
@@ -15,10 +12,6 @@ interface SearchResultsProps {
 export function SearchResults({ search, content }: SearchResultsProps) {
   const { t } = useTranslation('mail', { keyPrefix: 'search' });
   const hasFooter = search.isSearching || search.hasMoreRows;
-  const listRef = useRef<FlashListRef<MessageHeader>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [search.query]);
 
   if (!search.isActive)
     return (
@@ -47,7 +40,7 @@ export function SearchResults({ search, content }: SearchResultsProps) {
   return (
     <MessageList
       {...content}
-      ref={listRef}
+      scrollResetKey={search.query}
       ListFooterComponent={hasFooter ? footer : null}
       onEndReached={search.loadMoreRows}
     />

@@ -1,22 +1,31 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useMailSearch } from '../../../hooks/useMailSearch';
-import { createSearchQuery, type SearchFilters } from '../../../utils/mailSearch';
+import { createSearchQuery, parseSearchFilters } from '../../../utils/mailSearch';
 import { MailListFrame } from '../../mail/MailListFrame';
 import type { StackScreenProps } from '../../navigation/routes';
 import { SearchChips } from './SearchChips';
 import { SearchNotices } from './SearchNotices';
 import { SearchResults } from './SearchResults';
 
-export function SearchScreen({ navigation }: StackScreenProps<'Search'>) {
+/** Browsers limit how often a page may replace its address. */
+const ADDRESS_DEBOUNCE_MS = 500;
+
+export function SearchScreen({ navigation, route }: StackScreenProps<'Search'>) {
   const { t } = useTranslation('mail');
-  const [text, setText] = useState('');
-  const [filters, setFilters] = useState<SearchFilters>({});
+  const [text, setText] = useState(route.params?.q ?? '');
+  const [filters, setFilters] = useState(() => parseSearchFilters(route.params));
   // The field paints each keystroke before the results render.
   const deferredText = useDeferredValue(text);
   const search = useMailSearch(
     useMemo(() => createSearchQuery(deferredText, filters), [deferredText, filters]),
   );
+
+  const [settledText] = useDebouncedValue(text, ADDRESS_DEBOUNCE_MS);
+  useEffect(() => {
+    navigation.setParams({ q: settledText || undefined, ...filters });
+  }, [navigation, settledText, filters]);
 
   return (
     <MailListFrame

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSessionStore } from '../../../store/session';
 import { AiSettings } from '../../ai/AiSettings';
+import { KeyboardSetting } from '../../keyboard/KeyboardSetting';
 import { ConversationSetting } from '../../mail/ConversationSetting';
 import { SettingsRow } from '../../settings/SettingsRow';
 import { ScreenFrame, ScreenScroll, SectionHeading } from '../../ui';
@@ -29,6 +30,7 @@ export function SettingsScreen() {
         />
         <LanguageRow />
         <ConversationSetting />
+        <KeyboardSetting />
         <SectionHeading title={t('sections.user')} />
         <ExportDataRow />
         <SignOutRow />
