@@ -19,11 +19,12 @@ export function useContactSuggestions(text: string, excludedAddresses: string[])
     meta: { persist: true },
   }).data?.contacts;
 
-  const [searchText] = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
+  const hasMoreContacts = cachedContacts?.length === CACHED_CONTACT_COUNT;
+  const [searchText] = useDebouncedValue(hasMoreContacts ? text.trim() : '', SEARCH_DELAY_MS);
   const searchedContacts = useQuery({
     queryKey: ['contacts', searchText],
     queryFn: ({ signal }) => backend.listContacts({ query: { q: searchText }, signal }),
-    enabled: searchText !== '' && cachedContacts?.length === CACHED_CONTACT_COUNT,
+    enabled: searchText !== '',
     placeholderData: keepPreviousData,
     gcTime: 0,
   }).data?.contacts;
