@@ -14,10 +14,10 @@ test('Acceptance 9, Offline send: the mail stays queued across a reload, then is
   await page.goto('inbox');
   await expect(page.getByText('Inbox zero')).toBeVisible();
 
-  // A phone has the app installed, so the app's own files stay reachable in airplane mode.
-  await context.route('**/app/**', async (route) =>
-    route.fulfill({ response: await route.fetch() }),
-  );
+  // Only the production entry point registers the worker that serves the app's files offline.
+  await page.evaluate("navigator.serviceWorker.register('/app/service-worker.js')");
+  await expect.poll(() => page.evaluate('navigator.serviceWorker.controller !== null')).toBe(true);
+
   await context.setOffline(true);
   await writeMessage(page);
   await attachFile(page, {

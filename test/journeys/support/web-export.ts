@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { spawnExpo } from '../../../dev/support/expo';
@@ -14,6 +15,17 @@ function listInputFiles(projectDirectory: string): string[] {
   return readdirSync(resolveProjectPath(projectDirectory))
     .filter((name) => !NON_INPUT_NAME.test(name))
     .flatMap((name) => listFiles(`${projectDirectory}/${name}`));
+}
+
+function generateServiceWorker(): void {
+  execFileSync(
+    resolveProjectPath('node_modules/.bin/workbox'),
+    ['generateSW', 'workbox.config.js'],
+    {
+      cwd: resolveProjectPath(),
+      env: { ...process.env, WEB_EXPORT_DIRECTORY, NO_UPDATE_NOTIFIER: '1' },
+    },
+  );
 }
 
 /** Exports the dev entry point for the browser, unless its inputs are those of the last export. */
@@ -33,5 +45,6 @@ export async function updateWebExport(): Promise<void> {
   );
   const [exitCode] = await once(expo, 'exit');
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
+  generateServiceWorker();
   writeFileSync(INPUT_HASH_PATH, inputHash);
 }
