@@ -1,10 +1,11 @@
 import { ApiError } from '@letterdone/core';
 import { CommandError, type AdminCommand } from './admin/command';
 import { grantCommand, refundCommand } from './admin/credit-commands';
+import { rotateKeyCommand } from './admin/rotate-key';
 import { createDatabase, createPool } from './db/database';
 import { createLogger } from './runtime/logger';
 
-const COMMANDS: AdminCommand[] = [grantCommand, refundCommand];
+const COMMANDS: AdminCommand[] = [grantCommand, refundCommand, rotateKeyCommand];
 
 function formatUsage(): string {
   const lines = COMMANDS.map(({ name, parameterNames }) =>

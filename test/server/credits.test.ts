@@ -154,6 +154,13 @@ describe('metering', () => {
     expect((await pausedCall.finish()).body.usage.credits).toBe(1);
   });
 
+  test('a call that outlives its plan is charged to the allowance that it held', async () => {
+    await postEvent('purchase', 0);
+    const pausedCall = await startPausedCall(2);
+    await postEvent('expiry', 1);
+    expect((await pausedCall.finish()).body.usage).toMatchObject({ credits: 2, fromAllowance: 2 });
+  });
+
   test('a repeat after the answer has expired is refused, not charged again', async () => {
     const id = randomUUID();
     await grantCredits(5);
@@ -328,6 +335,7 @@ test('the ledger adds up under failures, crashes, and repeated and reordered pla
         user_id: client.user.id,
         request_id: randomUUID(),
         credits: cost,
+        period_number: 0,
         expires_at: new Date(0),
       };
       await server.db.insertInto('credit_holds').values(hold).execute();
@@ -365,6 +373,7 @@ test('the ledger adds up under failures, crashes, and repeated and reordered pla
       const periodEntries = wallet.allowanceTotal === 0 ? [] : entries.slice(entryCountAtRefill);
       expect(entries).toHaveLength(responses.filter(({ status }) => status === 200).length);
       expect(responses.filter(({ status }) => status === 500)).toEqual([]);
+      expect(entries.filter(({ credits }) => credits < 1)).toEqual([]);
       expect(wallet.prepaidBalance).toBe(6 - sumField(entries, 'fromPrepaid'));
       expect(wallet.allowanceUsed).toBe(sumField(periodEntries, 'fromAllowance'));
     },

@@ -55,7 +55,7 @@ function summarizeEmail({ sentences: [first, ...others], text }: Task): string {
 
 function findDueTime(sentence: string, mailDate: Date): string | null {
   const start = parseDates(sentence, mailDate, { forwardDate: true })[0]?.start;
-  if (!start) return null;
+  if (!start?.isCertain('day') && !start?.isCertain('weekday')) return null;
   return dayjs(start.date()).format(start.isCertain('hour') ? 'YYYY-MM-DDTHH:mm' : 'YYYY-MM-DD');
 }
 

@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../db/database';
 import type { ChatThreadRow } from '../db/tables/ai';
+import { getUserMessage } from '../messages/message-headers';
 import type { Secrets } from '../runtime/secrets';
 
 const MAX_LISTED_THREAD_COUNT = 200;
@@ -47,6 +48,7 @@ export async function listChatThreads(
   userId: string,
   messageId: string | undefined,
 ): Promise<ChatThreadSummary[]> {
+  if (messageId) await getUserMessage(db, userId, messageId);
   const rows = await selectUserThreads(db, userId)
     .select(['id', 'user_id', 'message_ids', 'encrypted_title', 'updated_at'])
     .$if(messageId !== undefined, (query) =>

@@ -46,7 +46,7 @@ export function placeHold(
   now: Date,
 ): Promise<CreditHoldRow | null> {
   return db.transaction().execute(async (transaction) => {
-    const wallet = convertWalletRow(await lockWallet(transaction, userId, now));
+    const wallet = await lockWallet(transaction, userId, now);
     const holds = await listLiveHolds(transaction, userId);
     const chargedEntry = await transaction
       .selectFrom('usage_entries')
@@ -56,12 +56,18 @@ export function placeHold(
       .executeTakeFirst();
     if (chargedEntry || holds.some((hold) => hold.request_id === requestId)) return null;
 
-    const available = Math.max(getCreditBalance(wallet) - sumCredits(holds), 0);
+    const available = Math.max(getCreditBalance(convertWalletRow(wallet)) - sumCredits(holds), 0);
     if (credits > available)
       throw new ApiError('out_of_credit', 'Out of AI credit', { estimate: credits, available });
     return transaction
       .insertInto('credit_holds')
-      .values({ user_id: userId, request_id: requestId, credits, expires_at: HOLD_EXPIRY })
+      .values({
+        user_id: userId,
+        request_id: requestId,
+        credits,
+        period_number: wallet.period_number,
+        expires_at: HOLD_EXPIRY,
+      })
       .returningAll()
       .executeTakeFirstOrThrow();
   });
@@ -95,15 +101,26 @@ export async function chargeHold(
   if (!(await releaseHold(transaction, hold))) {
     throw new ApiError('service_unavailable', `The hold of request ${hold.request_id} has lapsed`);
   }
+  const startedBeforeExpiry =
+    walletRow.plan_status === 'expired' && hold.period_number < walletRow.period_number;
   const wallet = convertWalletRow(walletRow);
+  const balances = startedBeforeExpiry
+    ? { ...wallet, allowanceTotal: walletRow.expired_allowance }
+    : wallet;
   const otherHolds = await listLiveHolds(transaction, hold.user_id);
-  const maxCredits = Math.max(getCreditBalance(wallet) - sumCredits(otherHolds), hold.credits);
-  const charge = splitCharge(wallet, Math.min(computeCreditCost(tokensIn, tokensOut), maxCredits));
+  const maxCredits = Math.max(getCreditBalance(balances) - sumCredits(otherHolds), hold.credits);
+  const charge = splitCharge(
+    balances,
+    Math.min(computeCreditCost(tokensIn, tokensOut), maxCredits),
+  );
 
+  const allowanceUpdate = startedBeforeExpiry
+    ? { expired_allowance: walletRow.expired_allowance - charge.fromAllowance }
+    : { allowance_used: walletRow.allowance_used + charge.fromAllowance };
   await saveWallet(transaction, {
     ...walletRow,
-    allowance_used: wallet.allowanceUsed + charge.fromAllowance,
-    prepaid_balance: wallet.prepaidBalance - charge.fromPrepaid,
+    ...allowanceUpdate,
+    prepaid_balance: walletRow.prepaid_balance - charge.fromPrepaid,
   });
   const entry = await transaction
     .insertInto('usage_entries')
@@ -115,7 +132,7 @@ export async function chargeHold(
       tokens_out: tokensOut,
       from_allowance: charge.fromAllowance,
       from_prepaid: charge.fromPrepaid,
-      period_number: walletRow.period_number,
+      period_number: startedBeforeExpiry ? hold.period_number : walletRow.period_number,
       created_at: now,
     })
     .returningAll()

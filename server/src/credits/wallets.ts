@@ -21,9 +21,11 @@ export function hasLivePlan({ plan_status }: WalletRow): boolean {
 }
 
 export function expirePlan(wallet: WalletRow): WalletRow {
+  if (wallet.plan_status === 'expired') return wallet;
   return {
     ...wallet,
     plan_status: 'expired',
+    expired_allowance: wallet.allowance_total - wallet.allowance_used,
     allowance_total: 0,
     allowance_used: 0,
     period_number: wallet.period_number + 1,

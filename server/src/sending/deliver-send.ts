@@ -4,6 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 import { getAccountRow } from '../accounts/account-queries';
 import type { ServerContext } from '../context';
 import type { SendRow } from '../db/tables/sending';
+import type { ProviderMessage } from '../providers/mail-provider';
 import type { OutgoingMessage, SendResult } from '../providers/outgoing-mail';
 import { buildMessage, type BuiltMessage } from './build-message';
 import { updateLeasedSend } from './send-leases';
@@ -12,6 +13,7 @@ import { decryptContent } from './stored-content';
 
 /** Gives a provider that saves its own Sent copy the time to do so. */
 const SENT_LOOKUP_DELAY_MS = 1500;
+const OVERDUE_DELAY_MS = 60_000;
 const MAX_SERVER_TEXT_LENGTH = 500;
 
 export interface Delivery {
@@ -81,27 +83,35 @@ async function transmitMessage(context: ServerContext, send: SendRow) {
   return { message, result };
 }
 
+function findSentCopy({ accountProviders }: ServerContext, send: SendRow, sentAfter: Date) {
+  return accountProviders.withProvider(send.account_id, (provider) =>
+    provider.findSentMessage(send.internet_message_id, sentAfter),
+  );
+}
+
+async function recordSentCopy(
+  context: ServerContext,
+  send: SendRow,
+  { headers }: ProviderMessage,
+): Promise<Delivery> {
+  const internetMessageId = headers.internetMessageId ?? send.internet_message_id;
+  return {
+    sentRow: await recordSent(context, send, { internetMessageId, rejected: [] }),
+    hasSentCopy: true,
+  };
+}
+
 async function resolveUnknownOutcome(
   context: ServerContext,
   send: SendRow,
   transmittedAt: Date,
 ): Promise<Delivery | null> {
-  const sentCopy = await context.accountProviders
-    .withProvider(send.account_id, (provider) =>
-      provider.findSentMessage(send.internet_message_id, transmittedAt),
-    )
-    .catch((error: unknown) =>
-      context.logger.warn({ err: error, sendId: send.id }, 'Sent lookup failed'),
-    );
-  if (!sentCopy) {
-    await recordUnknownOutcome(context, send);
-    return null;
-  }
-  const internetMessageId = sentCopy.headers.internetMessageId ?? send.internet_message_id;
-  return {
-    sentRow: await recordSent(context, send, { internetMessageId, rejected: [] }),
-    hasSentCopy: true,
-  };
+  const sentCopy = await findSentCopy(context, send, transmittedAt).catch((error: unknown) =>
+    context.logger.warn({ err: error, sendId: send.id }, 'Sent lookup failed'),
+  );
+  if (sentCopy) return recordSentCopy(context, send, sentCopy);
+  await recordUnknownOutcome(context, send);
+  return null;
 }
 
 function convertToApiError({ logger }: ServerContext, error: unknown): ApiError {
@@ -117,9 +127,17 @@ export async function deliverSend(context: ServerContext, send: SendRow): Promis
     return resolveUnknownOutcome(context, send, send.state_changed_at);
 
   const startedAt = context.clock.now();
-  const transmission = await transmitMessage(context, send).catch((error: unknown) =>
-    recordFailure(context, send, convertToApiError(context, error)),
-  );
+  const failAttempt = (error: unknown) =>
+    recordFailure(context, send, convertToApiError(context, error));
+  // An overdue row can come from a restored backup, and have been sent after the dump.
+  const dueAt = send.send_at ?? send.state_changed_at;
+  if (startedAt.getTime() - dueAt.getTime() > OVERDUE_DELAY_MS) {
+    const lookup = await findSentCopy(context, send, dueAt).then((copy) => ({ copy }), failAttempt);
+    if (!lookup) return null;
+    if (lookup.copy) return recordSentCopy(context, send, lookup.copy);
+  }
+
+  const transmission = await transmitMessage(context, send).catch(failAttempt);
   if (!transmission) return null;
 
   const { message, result } = transmission;

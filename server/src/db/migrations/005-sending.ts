@@ -48,14 +48,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index sends_with_content on sends (user_id) where encrypted_content is not null;
 
     create table drafts (
+      id uuid primary key,
       user_id uuid not null,
-      id uuid not null,
       account_id uuid not null references mail_accounts on delete cascade,
       provider_id text,
       encrypted_content bytea,
       source_hash text,
-      saved_at timestamptz not null,
-      primary key (user_id, id)
+      saved_at timestamptz not null
     );
     create index on drafts (account_id);
 

@@ -6,6 +6,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       user_id uuid primary key references users on delete cascade,
       allowance_total integer not null default 0,
       allowance_used integer not null default 0 check (allowance_used between 0 and allowance_total),
+      expired_allowance integer not null default 0 check (expired_allowance >= 0),
       prepaid_balance integer not null default 0 check (prepaid_balance >= 0),
       plan_status text not null default 'none'
         check (plan_status in ('none', 'active', 'grace', 'expired')),
@@ -37,6 +38,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       user_id uuid not null references users on delete cascade,
       request_id uuid not null,
       credits integer not null,
+      period_number integer not null,
       expires_at timestamptz not null,
       unique (user_id, request_id)
     );

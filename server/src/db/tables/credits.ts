@@ -5,6 +5,8 @@ interface WalletTable {
   user_id: string;
   allowance_total: Generated<number>;
   allowance_used: Generated<number>;
+  /** What was left when the plan expired. Only the calls that were running then draw on it. */
+  expired_allowance: Generated<number>;
   prepaid_balance: Generated<number>;
   plan_status: Generated<PlanStatus>;
   /** Incremented whenever the allowance is reset or ends. */
@@ -38,6 +40,7 @@ interface CreditHoldTable {
   user_id: string;
   request_id: string;
   credits: number;
+  period_number: number;
   /** On the database's clock. */
   expires_at: Date;
 }

@@ -1,4 +1,4 @@
-import type { OutgoingContent } from '@letterdone/core';
+import { ApiError, type OutgoingContent } from '@letterdone/core';
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import type { ServerContext } from '../../context';
@@ -68,8 +68,14 @@ export async function saveDraft(
   await db
     .insertInto('drafts')
     .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet({ saved_at: row.saved_at })
+        .where('drafts.user_id', '=', userId),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `No draft has the id ${draftId}`));
 
   const internetMessageId = createInternetMessageId(randomUUID(), account);
   const message = await buildMessage(context, account, content, {
