@@ -1,9 +1,13 @@
 import type { MessageHeader } from '@letterdone/core';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useTodoNavigation } from '../../hooks/useTodoNavigation';
 import { useOpenTodo } from '../../hooks/useTodos';
 import { makeTodoFromMessage } from '../../services/todoCommands';
 import { TextButton } from '../ui';
+
+/** In a narrower window, the icon would truncate the label beside the reply buttons. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface MakeTodoButtonProps {
   message: MessageHeader;
@@ -14,13 +18,14 @@ export function MakeTodoButton({ message }: MakeTodoButtonProps) {
   const { t } = useTranslation('todos');
   const { openTodo } = useTodoNavigation();
   const existingTodo = useOpenTodo(message);
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
 
   if (existingTodo) {
     return (
       <TextButton
         pill
         variant="plain"
-        icon="checkbox"
+        icon={hasIcon ? 'checkbox' : undefined}
         label={t('view')}
         onPress={() => openTodo(existingTodo.id)}
       />
@@ -29,7 +34,7 @@ export function MakeTodoButton({ message }: MakeTodoButtonProps) {
   return (
     <TextButton
       pill
-      icon="checkbox-outline"
+      icon={hasIcon ? 'checkbox-outline' : undefined}
       label={t('make')}
       onPress={() => makeTodoFromMessage(message)}
     />

@@ -1,3 +1,4 @@
+import { fetch } from 'expo/fetch';
 import { once } from 'node:events';
 import http from 'node:http';
 import { UnreachableError } from '../../services/backend';
@@ -11,6 +12,8 @@ import { useSessionStore } from '../../store/session';
 
 // Jest has no XMLHttpRequest, so the client runs on the Node build of axios.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
+
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
 describe('the HTTP backend', () => {
   const httpServer = http.createServer();
@@ -100,6 +103,36 @@ describe('the HTTP backend', () => {
     respondWith(200, {}, { Date: 'Sat, 01 Jun 2019 12:00:00 GMT' });
     await backend.getUser();
     expect(new Date(getServerTime()).toISOString()).toMatch(/^2019-06-01T12/);
+  });
+});
+
+describe('an AI stream', () => {
+  /** Streams `events` to the client one byte at a time. */
+  function streamEvents(events, onDelta = jest.fn()) {
+    const text = events
+      .map((event) => `: heartbeat\n\ndata: ${JSON.stringify(event)}\n\n`)
+      .join('');
+    const body = ReadableStream.from([...Buffer.from(text)].map((byte) => Uint8Array.of(byte)));
+    fetch.mockResolvedValue({
+      body,
+      headers: new Headers({ 'Content-Type': 'text/event-stream' }),
+    });
+    return createHttpBackend('').streamAiTool('id', { tool: 'translateMessage' }, onDelta);
+  }
+
+  test('joins a character that is split across chunks', async () => {
+    const onDelta = jest.fn();
+    await streamEvents([{ type: 'delta', text: '契約 😀' }], onDelta).catch(() => undefined);
+    expect(onDelta.mock.calls).toEqual([['契約 😀']]);
+  });
+
+  test('rejects with the code of an error event', async () => {
+    const error = { code: 'model_failed', message: 'The stream broke' };
+    await expect(streamEvents([{ type: 'error', error }])).rejects.toMatchObject(error);
+  });
+
+  test('is unreachable if it ends without an answer', async () => {
+    await expect(streamEvents([{ type: 'delta', text: 'The' }])).rejects.toThrow(UnreachableError);
   });
 });
 
