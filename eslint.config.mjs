@@ -44,6 +44,8 @@ function enableTypedRules(files, project, ignores = []) {
     ignores,
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { project, tsconfigRootDir: import.meta.dirname } },
+    // An async function without await is the plain way to implement an asynchronous interface.
+    rules: { '@typescript-eslint/require-await': 'off' },
   };
 }
 

@@ -15,7 +15,16 @@ export function truncateText(text: string, maxLength: number): string {
 export const textSchema = z.string().overwrite(removeUnstorableCharacters);
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
-export const timestampSchema = z.iso.datetime({ offset: true });
+
+/** Limited to the years that both PostgreSQL and the four-digit ISO 8601 form can hold. */
+export const timestampSchema = z.iso.datetime({ offset: true }).refine(
+  (timestamp) => {
+    const year = new Date(timestamp).getUTCFullYear();
+    return year >= 1 && year <= 9999;
+  },
+  { error: 'Out of range: expected a year from 1 to 9999' },
+);
+
 export const emailAddressSchema = z
   .string()
   .trim()
