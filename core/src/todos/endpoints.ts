@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { idParamsSchema, type Endpoint } from '../api';
-import { todoInputSchema, todoSchema, todoTimestampSchema } from './schemas';
+import { idParamsSchema, timestampSchema, type Endpoint } from '../api';
+import { todoInputSchema, todoSchema } from './schemas';
 
 const cursorSchema = z.string().regex(/^\d{0,15}$/, 'Invalid cursor');
-const deletionSchema = z.object({ updatedAt: todoTimestampSchema.optional() });
+const deletionSchema = z.object({ updatedAt: timestampSchema.optional() });
 
 export const todoEndpoints = {
   listTodos: {

@@ -17,15 +17,6 @@ export const todoTitleSchema = textSchema
     error: `Too long: expected at most ${MAX_TODO_TITLE_LENGTH} characters`,
   });
 
-/** The years that both PostgreSQL and the four-digit ISO 8601 form can hold. */
-export const todoTimestampSchema = timestampSchema.refine(
-  (timestamp) => {
-    const year = new Date(timestamp).getUTCFullYear();
-    return year >= 1 && year <= 9999;
-  },
-  { error: 'Out of range: expected a year from 1 to 9999' },
-);
-
 /** The sender chose this text, so an excess is cut and never makes the to-do invalid. */
 const snapshotTextSchema = textSchema.overwrite((text) =>
   truncateText(text, MAX_SNAPSHOT_TEXT_LENGTH),
@@ -37,7 +28,7 @@ const todoLinkInputSchema = z.object({
   subject: snapshotTextSchema,
   from: snapshotTextSchema,
   fromName: snapshotTextSchema.default(''),
-  date: todoTimestampSchema,
+  date: timestampSchema,
 });
 export type TodoLinkInput = z.infer<typeof todoLinkInputSchema>;
 
@@ -45,16 +36,16 @@ export const todoInputSchema = z.object({
   title: todoTitleSchema,
   notes: textSchema.max(MAX_TODO_NOTES_LENGTH).nullable().default(null),
   /** A timestamp, or a bare date that keeps its day in every time zone. */
-  dueAt: z.union([todoTimestampSchema, z.iso.date()]).nullable().default(null),
+  dueAt: z.union([timestampSchema, z.iso.date()]).nullable().default(null),
   priority: todoPrioritySchema,
   done: z.boolean(),
-  doneAt: todoTimestampSchema.nullable().default(null),
+  doneAt: timestampSchema.nullable().default(null),
   source: z.enum(['manual', 'fromEmail', 'aiExtract']),
   link: todoLinkInputSchema.nullable().default(null),
   /** The linked mail is the user's own, and the to-do waits for an answer to it. */
   waiting: z.boolean().default(false),
-  createdAt: todoTimestampSchema,
-  updatedAt: todoTimestampSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
   deleted: z.boolean(),
 });
 export type TodoInput = z.infer<typeof todoInputSchema>;

@@ -23,18 +23,20 @@ function listNewBounces({ db, clock }: ServerContext): Promise<MessageRow[]> {
     .where('kind', '=', 'bounce')
     .where('presence', '=', 'present')
     .where('received_at', '>', new Date(clock.now().getTime() - MAX_BOUNCE_AGE_MS))
-    .where(({ exists, not, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('bounce_reports')
+    .where((builder) =>
+      builder.not(
+        builder.exists(
+          builder
+            .selectFrom('bounce_reports')
             .select('message_id')
             .whereRef('message_id', '=', 'messages.id'),
         ),
       ),
     )
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('todos')
+    .where((builder) =>
+      builder.exists(
+        builder
+          .selectFrom('todos')
           .innerJoin('mail_accounts', 'mail_accounts.id', 'todos.link_account_id')
           .select('todos.id')
           .whereRef('todos.user_id', '=', 'messages.user_id')
