@@ -473,6 +473,14 @@ describe('drafts', () => {
     expect(await mailbox.list('Drafts')).toMatchObject([{ subject: 'Dinner' }]);
   });
 
+  test('a repeated save leaves the saved version as it is', async () => {
+    await saveDraft();
+    await syncMail(client);
+    const versions = await mailbox.list('Drafts');
+    await saveDraft();
+    expect(await mailbox.list('Drafts')).toEqual(versions);
+  });
+
   test('a change of account moves the draft', async () => {
     const otherMailbox = await mailServer.createMailbox();
     await saveDraft();

@@ -1,12 +1,13 @@
 import { ApiError, type OutgoingContent } from '@letterdone/core';
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import type { DraftRow } from '../../db/tables/sending';
 import { requestSync } from '../../sync/sync-requests';
 import { buildMessage, createInternetMessageId } from '../build-message';
-import { encryptContent } from '../stored-content';
+import { decryptContent, encryptContent } from '../stored-content';
 import { validateContent } from '../validate-content';
 import { queueVersionDeletion, runDraftDeletions } from './draft-deletions';
 import { computeSourceHash } from './source-hash';
@@ -55,6 +56,29 @@ async function waitForMessageId(
   return null;
 }
 
+/** The message id of the draft's current version, where that already has `content`. */
+async function findSavedVersion(
+  { db, secrets }: ServerContext,
+  userId: string,
+  draftId: string,
+  content: OutgoingContent,
+): Promise<string | null> {
+  const draft = await db
+    .selectFrom('drafts')
+    .innerJoin('messages', (join) =>
+      join
+        .onRef('messages.account_id', '=', 'drafts.account_id')
+        .onRef('messages.provider_id', '=', 'drafts.provider_id'),
+    )
+    .select(['drafts.id', 'encrypted_content', 'messages.id as message_id'])
+    .where('drafts.id', '=', draftId)
+    .where('drafts.user_id', '=', userId)
+    .where('presence', '=', 'present')
+    .executeTakeFirst();
+  if (!draft?.encrypted_content) return null;
+  return isDeepStrictEqual(decryptContent(secrets, draft), content) ? draft.message_id : null;
+}
+
 /** Saves the new version before it deletes the old one. Returns its message id, once indexed. */
 export async function saveDraft(
   context: ServerContext,
@@ -64,6 +88,10 @@ export async function saveDraft(
 ): Promise<string | null> {
   const { db, clock, secrets, accountProviders } = context;
   const account = await validateContent(context, userId, content);
+  // A large save can outlast the caller's timeout, and its repeat must not upload it all again.
+  const savedMessageId = await findSavedVersion(context, userId, draftId, content);
+  if (savedMessageId) return savedMessageId;
+
   const row = { user_id: userId, id: draftId, account_id: account.id, saved_at: clock.now() };
   await db
     .insertInto('drafts')
