@@ -48,7 +48,7 @@ export async function startGoogleServer(options: GoogleServerOptions = {}): Prom
   });
   await server.start(0, HOST);
   const { control } = server;
-  const { issuer } = control.getOAuthInfo() as { issuer: string };
+  const { issuer } = control.getOAuthInfo();
   const listener = createGmailApp(issuer, options).listen(0, HOST);
   await once(listener, 'listening');
 

@@ -31,10 +31,13 @@ export async function forwardFolderCall(call: GraphCall): Promise<GraphReply> {
   if (query.has('$top')) {
     query.set('$top', String(Math.min(Number(query.get('$top')), call.mailbox.maxPageSize)));
   }
-  const reply = await call.callImapkit<Folder | { value: Folder[] }>(`${path}?${query}`, {
-    method,
-    body: displayName ? Buffer.from(JSON.stringify({ displayName })) : undefined,
-  });
+  const reply = await call.callImapkit<Folder | { value: Folder[] }>(
+    `${path}?${query.toString()}`,
+    {
+      method,
+      body: displayName ? Buffer.from(JSON.stringify({ displayName })) : undefined,
+    },
+  );
   for (const folder of 'value' in reply.body ? reply.body.value : [reply.body]) {
     folder.displayName = decodeMailboxName(folder.displayName);
   }

@@ -47,7 +47,9 @@ export async function describeMessage(
     $select: query.get('$select') ?? '',
     $expand: expand.includes('attachments') ? 'attachments' : '',
   });
-  const { body } = await call.callImapkit<Message>(`/messages/${message.restId}?${imapkitQuery}`);
+  const { body } = await call.callImapkit<Message>(
+    `/messages/${message.restId}?${imapkitQuery.toString()}`,
+  );
 
   const id = getPreferredId(call, message);
   for (const attachment of body.attachments ?? []) {

@@ -52,7 +52,7 @@ export async function startMicrosoftServer(
     },
   });
   await server.start(0, HOST);
-  const { issuer } = server.control.getOAuthInfo() as { issuer: string };
+  const { issuer } = server.control.getOAuthInfo();
 
   const mailboxes = new Map<string, GraphMailbox>();
   function getMailbox(address: string): GraphMailbox {

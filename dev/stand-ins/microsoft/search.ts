@@ -55,7 +55,7 @@ function parseSearch(search: string): Predicate {
 
 /** Searches the newest 1,000 messages. Hits have mutable ids, as is reported of Graph. */
 async function searchMessages(call: GraphCall, search: string): Promise<MessagePage> {
-  const { mailbox, path, query } = call;
+  const { path, query } = call;
   if (['$filter', '$orderby', '$skip', '$count'].some((name) => query.has(name))) {
     throw new GraphError(400, 'SearchWithFilter');
   }
@@ -66,7 +66,8 @@ async function searchMessages(call: GraphCall, search: string): Promise<MessageP
   const startIndex = Number(query.get('$skiptoken'));
   const endIndex = startIndex + Number(query.get('$top'));
   query.set('$skiptoken', String(endIndex));
-  const nextLink = endIndex < hits.length ? `${LINK_ORIGIN}/v1.0/me${path}?${query}` : undefined;
+  const nextLink =
+    endIndex < hits.length ? `${LINK_ORIGIN}/v1.0/me${path}?${query.toString()}` : undefined;
   return { value: hits.slice(startIndex, endIndex), '@odata.nextLink': nextLink };
 }
 
@@ -75,7 +76,7 @@ async function filterMessages({ path, query, callImapkit }: GraphCall): Promise<
   if (sortProperty && query.get('$filter')?.startsWith(sortProperty) === false) {
     throw new GraphError(400, 'InefficientFilter');
   }
-  return (await callImapkit<MessagePage>(`${path}?${query}`)).body;
+  return (await callImapkit<MessagePage>(`${path}?${query.toString()}`)).body;
 }
 
 export async function listMessages(call: GraphCall): Promise<GraphReply> {
