@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from './useServices';
 
-export const FLAGS_QUERY_KEY = ['flags'] as const;
+const FLAGS_QUERY_KEY = ['flags'] as const;
 
 export function useFlags() {
   const { backend } = useServices();

@@ -6,6 +6,7 @@ import type { Backend } from '../services/backend';
 import { subscribeToIncomingLinks } from '../services/incomingLinks';
 import { queryClient } from '../services/queryClient';
 import { signOut, startSession } from '../services/session';
+import { removeRequestedAddress, saveRequestedAddress } from '../store/requestedSignIn';
 import { useSessionStore } from '../store/session';
 import { useSignInLinkStore } from '../store/signInLink';
 import { getDeviceRegion } from '../utils/deviceRegion';
@@ -29,10 +30,12 @@ export function useSignInProviders(): OAuthProvider[] {
 export function useRequestSignInMail() {
   const { backend } = useServices();
   return useMutation({
-    mutationFn: (email: string) =>
-      backend.requestEmailLink({
+    mutationFn: async (email: string) => {
+      await saveRequestedAddress(email);
+      await backend.requestEmailLink({
         body: { email, language: appLanguageSchema.parse(i18n.language) },
-      }),
+      });
+    },
   });
 }
 
@@ -46,6 +49,7 @@ export function useCompleteSignIn() {
       const isSameUser = session.user.id === useSessionStore.getState().session?.user.id;
       if (!isSameUser) await signOut(backend);
       await startSession(session);
+      await removeRequestedAddress();
       // Queries that ran with the previous token may have been refused.
       if (isSameUser) void queryClient.invalidateQueries();
     },

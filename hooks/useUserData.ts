@@ -1,3 +1,4 @@
+import { ApiError } from '@letterdone/core';
 import { useMutation } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import { saveJsonFile } from '../services/saveJsonFile';
@@ -21,7 +22,12 @@ export function useDeleteUser() {
   return useMutation({
     mutationFn: async () => {
       const userId = requireUserId();
-      await backend.deleteUser();
+      await backend.deleteUser().catch((error: unknown) => {
+        // The server ends the sessions first, so another call's 401 can precede this success.
+        const hasSucceeded =
+          error instanceof ApiError && error.details?.reason === 'resultDiscarded';
+        if (!hasSucceeded) throw error;
+      });
       await eraseUserData(userId);
     },
   });

@@ -46,19 +46,16 @@ export function HeaderBar(props: HeaderBarProps) {
 }
 
 function HeaderTitle({ title, subtitle, titleAction, onBack, onClose }: HeaderBarProps) {
-  const className = mergeClasses(
-    'min-h-11 shrink justify-center pr-4',
-    onBack || onClose ? 'pl-1' : 'pl-4',
-  );
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: PILL_MAX_FONT_SCALE };
-  const content = (
-    <>
+  return (
+    <View
+      className={mergeClasses(
+        'min-h-11 shrink justify-center pr-4',
+        onBack || onClose ? 'pl-1' : 'pl-4',
+      )}
+    >
       <View className="flex-row items-center gap-1">
-        <AppText
-          role={titleAction ? undefined : 'heading'}
-          className="shrink font-bold text-xl"
-          {...textProps}
-        >
+        <AppText role="heading" className="shrink font-bold text-xl" {...textProps}>
           {title}
         </AppText>
         {titleAction && <Icon name="chevron-down" size={16} />}
@@ -68,18 +65,15 @@ function HeaderTitle({ title, subtitle, titleAction, onBack, onClose }: HeaderBa
           {subtitle}
         </AppText>
       ) : null}
-    </>
-  );
-
-  if (!titleAction) return <View className={className}>{content}</View>;
-  return (
-    <Pressable
-      role="button"
-      aria-label={titleAction.label}
-      className={mergeClasses(className, 'active:opacity-70')}
-      onPress={titleAction.onPress}
-    >
-      {content}
-    </Pressable>
+      {/* A sibling of the texts, because a button's label would hide them from screen readers. */}
+      {titleAction && (
+        <Pressable
+          role="button"
+          aria-label={titleAction.label}
+          className="absolute inset-0 rounded-full active:bg-white/10"
+          onPress={titleAction.onPress}
+        />
+      )}
+    </View>
   );
 }

@@ -57,7 +57,7 @@ export function ListRow({
             </AppText>
           ) : null}
           {subtitle ? (
-            <AppText numberOfLines={2} className="text-sm text-muted">
+            <AppText numberOfLines={4} className="text-sm text-muted">
               {subtitle}
             </AppText>
           ) : null}

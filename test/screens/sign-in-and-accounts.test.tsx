@@ -70,8 +70,18 @@ describe('Welcome', () => {
 });
 
 describe('a sign-in link', () => {
-  test('signs in without any typing', async () => {
+  test('that this device did not request needs a confirmation', async () => {
     await renderApp(server, { session: null });
+    await openSignInLink(EMAIL);
+    await screen.findByText('Is this you?');
+    expect(server.getCalls('verifyEmailLink')).toEqual([]);
+    await pressButton(`Continue as ${EMAIL}`);
+    expect(await screen.findByText(`Signed in as ${EMAIL}`)).toBeOnTheScreen();
+  });
+
+  test('that this device requested signs in at once', async () => {
+    await requestCode();
+    await restartApp(server);
     await openSignInLink(EMAIL);
     expect(await screen.findByText(`Signed in as ${EMAIL}`)).toBeOnTheScreen();
   });

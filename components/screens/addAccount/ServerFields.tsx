@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ImapForm } from '../../../hooks/useImapForm';
 import { colours, Icon, SwitchRow, TextField } from '../../ui';
 
@@ -10,31 +10,32 @@ interface ServerFieldsProps {
 export function ServerFields({ form }: ServerFieldsProps) {
   const { t } = useTranslation('accounts');
   const { tls } = form.values;
+  const isStacked = useWindowDimensions().fontScale > 1.2;
   return (
     <View className="mt-2 gap-3 border-t border-border pt-4">
-      <View className="flex-row gap-2">
+      <View className={isStacked ? 'gap-3' : 'flex-row gap-2'}>
         <TextField
           {...form.getFieldProps('imapHost', 'imapPort')}
-          className="flex-[5]"
+          className={isStacked ? undefined : 'flex-1'}
           placeholder={t('fields.imapHost.placeholder')}
           inputMode="url"
         />
         <TextField
           {...form.getFieldProps('imapPort', 'smtpHost')}
-          className="flex-[2]"
+          className={isStacked ? undefined : 'w-28'}
           inputMode="numeric"
         />
       </View>
-      <View className="flex-row gap-2">
+      <View className={isStacked ? 'gap-3' : 'flex-row gap-2'}>
         <TextField
           {...form.getFieldProps('smtpHost', 'smtpPort')}
-          className="flex-[5]"
+          className={isStacked ? undefined : 'flex-1'}
           placeholder={t('fields.smtpHost.placeholder')}
           inputMode="url"
         />
         <TextField
           {...form.getFieldProps('smtpPort', 'username')}
-          className="flex-[2]"
+          className={isStacked ? undefined : 'w-28'}
           inputMode="numeric"
         />
       </View>
