@@ -11,9 +11,6 @@ import { useOutOfCreditToast } from './useCredits';
 import { useFlags } from './useFlags';
 import { useServices } from './useServices';
 
-/** The pause in typing after which an estimate is fetched again. */
-export const ESTIMATE_DELAY_MS = 800;
-
 type AiSettings = Pick<User, 'aiEnabled' | 'aiLanguage'>;
 
 /** The user's AI settings. A change shows at once, and is reverted if the server does not store it. */

@@ -1,7 +1,7 @@
 import { aiResultSchema, type AiResult } from '@letterdone/core';
 import { queryOptions } from '@tanstack/react-query';
 import type { Backend } from './backend';
-import { readCachedText, writeCachedText } from './fileStore';
+import { readDocumentText, writeDocumentText } from './fileStore';
 import { queryClient } from './queryClient';
 
 const GC_TIME_MS = 10 * 60_000;
@@ -18,9 +18,9 @@ export function createResultsQuery(messageId: string) {
   return queryOptions({
     queryKey: ['ai', 'results', messageId],
     queryFn: () =>
-      readCachedText(getFileKey(messageId))
+      readDocumentText(getFileKey(messageId))
         .then((json) => aiResultSchema.array().parse(JSON.parse(json ?? '[]')))
-        // A damaged cache file counts as empty.
+        // A damaged file counts as empty.
         .catch((): AiResult[] => []),
     staleTime: Infinity,
     gcTime: GC_TIME_MS,
@@ -36,7 +36,11 @@ export async function storeResults(messageId: string, results: AiResult[]): Prom
     const oldestFirst = [...storedResults, ...aiResultSchema.array().parse(results).reverse()];
     return [...new Map(oldestFirst.map((result) => [getResultKey(result), result])).values()];
   });
-  await writeCachedText(getFileKey(messageId), JSON.stringify(mergedResults));
+  try {
+    await writeDocumentText(getFileKey(messageId), JSON.stringify(mergedResults));
+  } catch {
+    // A full disk must not turn a charged answer into a failure. The next opening writes it again.
+  }
 }
 
 export function createEstimatesQuery(backend: Backend, messageId: string) {

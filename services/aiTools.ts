@@ -24,6 +24,8 @@ export async function runAiTool(
     recordCharge(answer.wallet);
     return answer;
   } catch (error) {
+    if (error instanceof ApiError && error.code === 'request_conflict')
+      unsettledIds.delete(requestKey);
     if (isOutOfCredit(error)) lockAiTools();
     throw error;
   }

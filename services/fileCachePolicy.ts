@@ -1,4 +1,4 @@
-/** `cache` is evictable and ends with the session. `documents` holds the files of unsent work. */
+/** `cache` is evictable and ends with the session. `documents` holds unsent files and paid AI results. */
 export type FileArea = 'cache' | 'documents';
 
 const MAX_CACHE_BYTES = 200 * 1024 * 1024;

@@ -45,6 +45,16 @@ export async function writeCachedText(key: string, text: string): Promise<void> 
   }
 }
 
+export async function readDocumentText(key: string): Promise<string | null> {
+  const file = new File(getEntryDirectory('documents', key), TEXT_FILE_NAME);
+  return file.exists ? file.text() : null;
+}
+
+export function writeDocumentText(key: string, text: string): Promise<void> {
+  new File(createEntryDirectory('documents', key), TEXT_FILE_NAME).write(text);
+  return Promise.resolve();
+}
+
 export function removeFileEntry(area: FileArea, key: string): Promise<void> {
   return deleteDirectories([getEntryDirectory(area, key)]);
 }

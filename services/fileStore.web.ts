@@ -49,6 +49,15 @@ export async function writeCachedText(key: string, text: string): Promise<void> 
   await writeBlob('cache', key, new Blob([text])).catch(() => undefined);
 }
 
+export async function readDocumentText(key: string): Promise<string | null> {
+  const blob = await readBlob('documents', key);
+  return blob ? blob.text() : null;
+}
+
+export function writeDocumentText(key: string, text: string): Promise<void> {
+  return writeBlob('documents', key, new Blob([text]));
+}
+
 export function removeFileEntry(area: FileArea, key: string): Promise<void> {
   return del(getEntryKey(area, key), database);
 }

@@ -16,8 +16,8 @@ function enqueueTransition(transition: () => Promise<void>): Promise<void> {
   return result;
 }
 
-function unloadSession(hasExpired = false): void {
-  useSessionStore.setState({ session: null, hasExpired });
+function unloadSession(): void {
+  useSessionStore.setState({ session: null, hasExpired: false });
   resetUserStores();
   clearQueries();
 }
@@ -67,8 +67,11 @@ export function updateSessionUser(user: User): Promise<void> {
 export function expireSession(token: string): Promise<void> {
   return enqueueTransition(async () => {
     if (token !== getSessionToken()) return;
+    // This comes first, because an open draft then saves itself and is no longer synced.
+    useSessionStore.setState({ session: null, hasExpired: true });
     const syncedKeys = listSyncedKeys();
-    unloadSession(true);
+    resetUserStores();
+    clearQueries();
     await removeValues([SESSION_KEY, ...syncedKeys]);
     await Promise.all([removeValuesByPrefix(CACHE_PREFIX), clearFileCache()]);
   });

@@ -1,6 +1,6 @@
 import { UnreachableError } from './backend';
 
-export const STALL_TIMEOUT_MS = 15_000;
+const STALL_TIMEOUT_MS = 15_000;
 
 export interface Transfer {
   /** Aborts on a stall, and when the caller's signal aborts. */

@@ -1,4 +1,4 @@
-import type { Todo } from '@letterdone/core';
+import { ApiError, type Todo } from '@letterdone/core';
 import type { RecordStore } from '../store/createRecordStore';
 import type { DeviceTodo, SyncCursor } from '../store/todos';
 import { isPermanentRefusal, type Backend } from './backend';
@@ -33,6 +33,8 @@ async function pushTodo(context: TodoSyncContext, id: string): Promise<void> {
     const winner = await backend.saveTodo({ params: { id }, body: todo, signal });
     if (isUnchanged()) await storeServerVersions(context, [winner]);
   } catch (error) {
+    // A server error may concern only this to-do, which stays unsent for the next run.
+    if (error instanceof ApiError && error.code === 'internal_error') return;
     if (!isPermanentRefusal(error)) throw error;
     if (!isUnchanged()) return;
     if (todo.deleted) await todoStore.removeRecords([id]);

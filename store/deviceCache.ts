@@ -10,11 +10,6 @@ function getCacheKey(name: string): string | null {
   return userId && getUserCachePrefix(userId) + name;
 }
 
-export async function readCache<Value>(name: string): Promise<Value | null> {
-  const key = getCacheKey(name);
-  return key ? readValue<Value>(key) : null;
-}
-
 export async function readCaches<Value>(namePrefix: string): Promise<Value[]> {
   const prefix = getCacheKey(namePrefix);
   return prefix ? readValues<Value>(prefix) : [];

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { CACHE_PREFIX } from './storageKeys';
+import { listSyncedKeys, registerUserStore } from './userStores';
 
 export type StorageEntry<Value = unknown> = [key: string, value: Value];
 
@@ -9,6 +10,8 @@ export const useStorageStatusStore = create(() => ({ hasUnsavedWrites: false }))
 
 /** Serialized values that storage has not accepted yet, by key. Each write retries all of them. */
 const unsavedValues = new Map<string, string>();
+/** Once set, synced records stay in memory, so that no stored cursor covers an evicted record. */
+let areSyncedRecordsEvicted = false;
 let lastOperation: Promise<unknown> = Promise.resolve();
 
 /** Serializes operations, so that a retried write cannot overtake a later write or removal. */
@@ -38,16 +41,32 @@ async function deleteKeys(keys: string[]): Promise<void> {
   await AsyncStorage.multiRemove(keys);
 }
 
-async function flushUnsavedValues(): Promise<void> {
-  if (unsavedValues.size === 0) return;
+/** Resolves to whether storage accepted `entries`. */
+async function tryWrite(entries = [...unsavedValues]): Promise<boolean> {
   try {
-    await AsyncStorage.multiSet([...unsavedValues]);
+    if (entries.length > 0) await AsyncStorage.multiSet(entries);
   } catch {
-    await deleteKeys(await listKeys(CACHE_PREFIX));
-    await AsyncStorage.multiSet([...unsavedValues]);
+    return false;
   }
-  unsavedValues.clear();
+  for (const [key] of entries) unsavedValues.delete(key);
+  return true;
 }
+
+async function flushUnsavedValues(): Promise<void> {
+  if (areSyncedRecordsEvicted)
+    await deleteKeys(listSyncedKeys().filter((key) => unsavedValues.has(key)));
+  if (await tryWrite()) return;
+
+  await deleteKeys(await listKeys(CACHE_PREFIX));
+  if (await tryWrite()) return;
+
+  areSyncedRecordsEvicted = true;
+  await deleteKeys(listSyncedKeys());
+  // One at a time, so that an oversized value blocks no other.
+  for (const entry of [...unsavedValues]) await tryWrite([entry]);
+}
+
+registerUserStore({ reset: () => (areSyncedRecordsEvicted = false) });
 
 export function readValue<Value>(key: string): Promise<Value | null> {
   return enqueueOperation(async () => parseJson<Value>(await AsyncStorage.getItem(key)));
@@ -63,18 +82,16 @@ export function readValues<Value>(prefix: string): Promise<Value[]> {
 }
 
 /**
- * Writes values that must not be lost, and evicts the cache if storage is full.
+ * Writes values that must not be lost, and evicts what the server also has if storage is full.
  * Resolves to false, and sets `hasUnsavedWrites`, if storage still refuses them.
  */
 export function writeValues(entries: StorageEntry[]): Promise<boolean> {
   return enqueueOperation(async () => {
     for (const [key, value] of entries) unsavedValues.set(key, JSON.stringify(value));
-    const isSaved = await flushUnsavedValues().then(
-      () => true,
-      () => false,
-    );
-    useStorageStatusStore.setState({ hasUnsavedWrites: !isSaved });
-    return isSaved;
+    // Whatever a failed eviction leaves unsaved is reported below.
+    await flushUnsavedValues().catch(() => undefined);
+    useStorageStatusStore.setState({ hasUnsavedWrites: unsavedValues.size > 0 });
+    return entries.every(([key]) => !unsavedValues.has(key));
   });
 }
 

@@ -2,7 +2,7 @@ import { MAX_INSTRUCTION_LENGTH, toneSchema, type Tone } from '@letterdone/core'
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ESTIMATE_DELAY_MS, useCreditEstimate, useIsAiAvailable } from '../../hooks/useAi';
+import { useCreditEstimate, useIsAiAvailable } from '../../hooks/useAi';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDraftRewrite } from '../../hooks/useDraftRewrite';
 import type { DraftEditor } from '../../services/draftEditor';
@@ -11,6 +11,9 @@ import { BottomSheet, OptionSheet, Panel, TextButton, TextField } from '../ui';
 import { StreamingCard } from './AiCard';
 import { AiToolChip } from './AiToolChip';
 import { CostLine } from './CostLine';
+
+/** The pause in typing after which the estimate is fetched again. */
+const ESTIMATE_DELAY_MS = 800;
 
 const TONE_ICONS = {
   neutral: 'reader-outline',
@@ -69,12 +72,7 @@ function DraftReplyTool({
   const { t } = useTranslation('ai');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [instruction, setInstruction] = useState('');
-  const [estimatedInstruction] = useDebouncedValue(instruction, ESTIMATE_DELAY_MS);
-  const estimate = useCreditEstimate({
-    feature: 'draft',
-    messageId,
-    instruction: estimatedInstruction,
-  });
+  const estimate = useCreditEstimate({ feature: 'draft', messageId });
 
   function draftReply() {
     setIsSheetOpen(false);

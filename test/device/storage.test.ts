@@ -5,7 +5,7 @@ import { startQueryPersistence } from '../../services/queryPersistence';
 import { restoreSession, signOut, startSession } from '../../services/session';
 import { createPreferenceStore } from '../../store/createPreferenceStore';
 import { createRecordStore } from '../../store/createRecordStore';
-import { readCache, writeCache } from '../../store/deviceCache';
+import { readCaches, writeCache } from '../../store/deviceCache';
 import { retryUnsavedWrites, useStorageStatusStore } from '../../store/deviceStorage';
 import { useSessionStore } from '../../store/session';
 import { getUserPrefix } from '../../store/storageKeys';
@@ -89,6 +89,16 @@ describe('a 401', () => {
     expect(noteStore.listRecords()).toEqual([unsentNote]);
   });
 
+  test('keeps an edit that is saved as the session ends', async () => {
+    await noteStore.saveRecords([syncedNote]);
+    const editedNote = { ...syncedNote, isUnsent: true };
+    const unsubscribe = useSessionStore.subscribe(() => noteStore.saveRecords([editedNote]));
+    await receiveUnauthorized();
+    unsubscribe();
+    await startSession(server.createSession());
+    expect(noteStore.listRecords()).toEqual([editedNote]);
+  });
+
   test('hides unsent work from another user', async () => {
     await noteStore.saveRecords([unsentNote]);
     await receiveUnauthorized();
@@ -101,7 +111,7 @@ describe('a 401', () => {
     await writeCachedText('body', 'Please sign');
     await receiveUnauthorized();
     await startSession(server.createSession());
-    expect([await readCache('headers'), await readCachedText('body')]).toEqual([null, null]);
+    expect([await readCaches('headers'), await readCachedText('body')]).toEqual([[], null]);
   });
 
   test('for an earlier token leaves the current session', async () => {
@@ -151,7 +161,22 @@ describe('a full storage', () => {
     await writeCache('headers', 'x'.repeat(1000));
     setStorageQuota(2000);
     expect(await noteStore.saveRecords([unsentNote])).toBe(true);
-    expect(await readCache('headers')).toBeNull();
+    expect(await readCaches('headers')).toEqual([]);
+  });
+
+  test('evicts synced records for an unsent one', async () => {
+    await noteStore.saveRecords([{ ...syncedNote, text: unsentNote.text }]);
+    setStorageQuota(2000);
+    await noteStore.saveRecords([unsentNote]);
+    await noteStore.saveRecords([{ id: 'cursor', isUnsent: false }]);
+    await restartProcess();
+    expect(noteStore.listRecords()).toEqual([unsentNote]);
+  });
+
+  test('stores a small record while a large one does not fit', async () => {
+    setStorageQuota(500);
+    await noteStore.saveRecords([unsentNote]);
+    expect(await noteStore.saveRecords([{ id: 'small', isUnsent: true }])).toBe(true);
   });
 
   test('reports a record that still does not fit', async () => {

@@ -1,9 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { ESTIMATE_DELAY_MS, useCreditEstimate } from '../../../hooks/useAi';
+import { useCreditEstimate } from '../../../hooks/useAi';
 import { useChat } from '../../../hooks/useChat';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -30,9 +29,9 @@ export function AiChatScreen({ navigation, route }: StackScreenProps<'AiChat'>) 
     onThreadCreated: showThread,
   });
   const [question, setQuestion] = useState('');
-  const [estimatedQuestion] = useDebouncedValue(question, ESTIMATE_DELAY_MS);
+  // Once a turn and without the question, because each estimate fetches the mail from its provider.
   const estimate = useCreditEstimate(
-    thread ? { feature: 'chat', threadId, messageIds, question: estimatedQuestion } : null,
+    thread ? { feature: 'chat', threadId, messageIds } : null,
     thread?.turns.length,
   );
 

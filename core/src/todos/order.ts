@@ -1,7 +1,6 @@
 import type { Todo } from './schemas';
 
-export const DUE_SECTIONS = ['overdue', 'today', 'upcoming', 'noDate'] as const;
-export type DueSection = (typeof DUE_SECTIONS)[number];
+export type DueSection = 'overdue' | 'today' | 'upcoming' | 'noDate';
 
 type SortableTodo = Pick<Todo, 'id' | 'dueAt' | 'done' | 'doneAt' | 'createdAt' | 'updatedAt'>;
 
