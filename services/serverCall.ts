@@ -25,7 +25,9 @@ export async function runServerCall<Result>(
   try {
     const result = await sendRequest();
     if (token && token !== getSessionToken()) {
-      throw new ApiError('unauthorized', 'The session ended before the response arrived');
+      throw new ApiError('unauthorized', 'The session ended before the response arrived', {
+        reason: 'resultDiscarded',
+      });
     }
     setOnline(true);
     return result;

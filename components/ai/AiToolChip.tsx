@@ -28,14 +28,14 @@ export function AiToolChip({
   const tool = t(`tools.${feature}`);
   if (hasResult) return <FilterChip icon="checkmark" label={tool} onPress={onPress} />;
 
-  const estimateLabel = estimate && t('estimateLabel', { count: estimate });
-  const detail = isLocked ? t('locked') : estimateLabel;
+  // The name starts with the visible words and number, so that voice control finds it (WCAG 2.5.3).
+  const name = estimate ? t('toolWithEstimate', { tool, count: estimate }) : tool;
   return (
     <FilterChip
       icon={isLocked ? 'lock-closed' : 'sparkles'}
       label={tool}
       detail={estimate ? t('estimate', { credits: estimate }) : undefined}
-      aria-label={detail ? t('toolLabel', { tool, detail }) : tool}
+      aria-label={isLocked ? t('lockedTool', { name }) : name}
       onPress={isLocked ? showOutOfCreditToast : onPress}
       {...chipProps}
     />

@@ -17,7 +17,7 @@ test('Acceptance 5, Spending order: the allowance is spent before prepaid credit
   });
   await openMessage('The lease for Unit 4 renews on 1 March. '.repeat(50));
 
-  await page.getByRole('button', { name: /^Summarize, About \d+ credits/ }).click();
+  await page.getByRole('button', { name: /^Summarize, \d+ credits/ }).click();
   await expect(page.getByText('The lease renews', { exact: true })).toBeVisible();
   resumeAnswer();
 

@@ -6,7 +6,7 @@ test('Acceptance 6, Out of credit: AI is locked, while reading, sending and arch
 }) => {
   const mailbox = await openMessage('Please sign the form.');
 
-  await page.getByRole('button', { name: 'Translate, Locked' }).click();
+  await page.getByRole('button', { name: /^Translate.*Locked/ }).click();
   await expect(page.getByText('Out of AI credit')).toBeVisible();
 
   await expect(page.getByText('Please sign the form.').last()).toBeVisible();

@@ -29,7 +29,7 @@ async function openMessage(text = LONG_TEXT) {
 describe('the AI bar', () => {
   test('has no Summarize for 1,500 characters', async () => {
     await openMessage('a'.repeat(1500));
-    await screen.findByLabelText('Translate, About 3 credits');
+    await screen.findByLabelText('Translate, 3 credits estimated');
     expect(screen.queryByText('Summarize')).toBeNull();
   });
 
@@ -72,10 +72,10 @@ describe('the AI bar', () => {
 
   test('locks after a 402 and leads to Credits & Plan', async () => {
     await openMessage();
-    await screen.findByLabelText('Summarize, About 3 credits');
+    await screen.findByLabelText('Summarize, 3 credits estimated');
     server.getWallet().prepaidBalance = 2;
     await pressText('Summarize');
-    await pressLabel('Translate, Locked');
+    await pressLabel(/^Translate.*Locked/);
     await pressLabel('Credits & Plan');
     expect(await screen.findByText('Prepaid credit')).toBeOnTheScreen();
   });
