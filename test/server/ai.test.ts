@@ -6,7 +6,7 @@ import { parseActionItems } from '../../server/src/ai/action-items';
 import { createLanguageModel } from '../../server/src/ai/language-model';
 import { grantCredits } from '../../server/src/credits/adjustments';
 import { fitTokenBudget } from '../../server/src/mime/token-budget';
-import { linkMailbox, listMessages } from '../support/mail-account';
+import { linkMailbox, listMessages, syncMail } from '../support/mail-account';
 import { startImapkit } from '../support/mail-servers';
 import { startTestServer } from '../support/test-server';
 
@@ -265,6 +265,15 @@ describe('chat', () => {
     const { threadId } = await startThread([ids.tasks, ids.deleted]);
     await mailbox.expunge('INBOX', (await mailbox.list('INBOX')).at(-1).uid);
     expect((await callTool('chat', { threadId, question: 'The venue?' })).text).toContain('Friday');
+  });
+
+  test('a thread with no message left is refused', async () => {
+    const uid = await mailbox.append('INBOX', { subject: 'short-lived' });
+    await syncMail(client);
+    const { id } = (await listMessages(client)).find(({ subject }) => subject === 'short-lived');
+    const { threadId } = await startThread([id]);
+    await mailbox.expunge('INBOX', uid);
+    expect((await callTool('chat', { threadId, question: 'Why?' })).error.code).toBe('not_found');
   });
 
   test('deleting a thread also deletes its stored answers', async () => {

@@ -268,6 +268,16 @@ describe('plan events', () => {
     expect(await getWallet()).toMatchObject({ planStatus: 'expired', allowanceTotal: 0 });
   });
 
+  test('an old subscription that renews and expires does not end a newer one', async () => {
+    await postEvent('purchase', 0);
+    await postEvent('purchase', 1, { subscriptionId: 'b' });
+    await postEvent('renewal', 2);
+    await postEvent('expiry', 3);
+    expect((await getWallet()).planStatus).toBe('active');
+    await postEvent('expiry', 4, { subscriptionId: 'b' });
+    expect((await getWallet()).planStatus).toBe('expired');
+  });
+
   test('a plan expires 16 days after its period without an event', async () => {
     await postEvent('purchase', 0, { periodEnd: server.clock.now().toISOString() });
     server.clock.advance(15.9 * DAY_MS);

@@ -294,6 +294,11 @@ describe('replies and forwards', () => {
     );
   });
 
+  test('a forward of a message past a parsing limit attaches its source', async () => {
+    await sendMail({ forwardOf: (await appendMessage({ html: `${'<div>'.repeat(600)}Menu` })).id });
+    expect((await parseDelivery()).attachments).toMatchObject([{ filename: 'message.eml' }]);
+  });
+
   test('text typed above a forward does not become markup', async () => {
     await sendMail({
       forwardOf: (await appendMessage({ html: '<p>Menu</p>' })).id,
@@ -494,8 +499,9 @@ describe('drafts', () => {
     overrides.deleteDraft = rejectAsUnavailable;
     expect((await client.delete(`/drafts/${draftId}`)).status).toBe(204);
     delete overrides.deleteDraft;
-    await server.runJob('delete-drafts');
-    expect(await mailbox.list('Drafts')).toEqual([]);
+    await expect
+      .poll(() => server.runJob('delete-drafts').then(() => mailbox.list('Drafts')))
+      .toEqual([]);
   });
 
   test('a save in flight does not outlive the send', async () => {

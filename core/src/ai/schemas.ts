@@ -68,7 +68,7 @@ export const messageAiSchema = z.object({
 });
 export type MessageAi = z.infer<typeof messageAiSchema>;
 
-export const chatTurnSchema = z.object({
+const chatTurnSchema = z.object({
   role: z.enum(['user', 'assistant']),
   text: z.string(),
   /** Zero on the user's turns. */

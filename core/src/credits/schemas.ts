@@ -1,17 +1,10 @@
 import { z } from 'zod';
 import { idSchema, textSchema, timestampSchema } from '../api';
 
-export const aiFeatureSchema = z.enum([
-  'summarize',
-  'extract',
-  'draft',
-  'improve',
-  'translate',
-  'chat',
-]);
+const aiFeatureSchema = z.enum(['summarize', 'extract', 'draft', 'improve', 'translate', 'chat']);
 export type AiFeature = z.infer<typeof aiFeatureSchema>;
 
-export const planStatusSchema = z.enum(['none', 'active', 'grace', 'expired']);
+const planStatusSchema = z.enum(['none', 'active', 'grace', 'expired']);
 export type PlanStatus = z.infer<typeof planStatusSchema>;
 
 export const creditWalletSchema = z.object({

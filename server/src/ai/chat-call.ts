@@ -58,6 +58,8 @@ export async function prepareChatCall(
   }
 
   const messages = await loadChatMessages(context, user, messageRefs, earlierIds);
+  if (messages.length === 0)
+    throw new ApiError('not_found', 'No message of the chat exists any more');
   const question: ChatTurn = { role: 'user', text: request.question, credits: 0 };
   return {
     template: createChatPrompt(

@@ -2,12 +2,13 @@ import type { PlanEvent } from '@letterdone/core';
 import type { ServerContext } from '../context';
 import { expirePlan, hasLivePlan, lockWallet, saveWallet } from '../credits/wallets';
 import type { DatabaseTransaction } from '../db/database';
-import type { WalletRow } from '../db/tables/credits';
+import type { PlanEventRow, WalletRow } from '../db/tables/credits';
 
 /** Null where `event` does not apply to `wallet`. */
 function computeNextWallet(
   wallet: WalletRow,
   event: PlanEvent,
+  history: PlanEventRow[],
   allowance: number,
 ): WalletRow | null {
   const occurredAt = new Date(event.occurredAt);
@@ -30,7 +31,15 @@ function computeNextWallet(
     // `last_event_at` stays, so that the late purchase of a newer subscription still applies.
     return event.type === 'expiry' && wallet.plan_status === 'none' ? expirePlan(wallet) : null;
   }
-  if (event.type === 'expiry') return { ...expirePlan(wallet), last_event_at: occurredAt };
+  if (event.type === 'expiry') {
+    const successor = findNewerSubscription(history, event.subscriptionId);
+    if (!successor) return { ...expirePlan(wallet), last_event_at: occurredAt };
+    return {
+      ...wallet,
+      subscription_id: successor.subscription_id,
+      period_end: successor.period_end ?? wallet.period_end,
+    };
+  }
   if (!hasLivePlan(wallet)) return null;
   return {
     ...wallet,
@@ -50,6 +59,7 @@ async function recordEvent(transaction: DatabaseTransaction, event: PlanEvent): 
       type: event.type,
       subscription_id: event.subscriptionId,
       occurred_at: new Date(event.occurredAt),
+      period_end: event.periodEnd ? new Date(event.periodEnd) : null,
     })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
@@ -57,19 +67,34 @@ async function recordEvent(transaction: DatabaseTransaction, event: PlanEvent): 
   return row !== undefined;
 }
 
-async function hasLaterExpiry(
-  transaction: DatabaseTransaction,
-  event: PlanEvent,
-): Promise<boolean> {
-  const expiry = await transaction
+/** Oldest first. */
+function listEvents(transaction: DatabaseTransaction, userId: string): Promise<PlanEventRow[]> {
+  return transaction
     .selectFrom('plan_events')
-    .select('id')
-    .where('user_id', '=', event.userId)
-    .where('subscription_id', '=', event.subscriptionId)
-    .where('type', '=', 'expiry')
-    .where('occurred_at', '>', new Date(event.occurredAt))
-    .executeTakeFirst();
-  return expiry !== undefined;
+    .selectAll()
+    .where('user_id', '=', userId)
+    .orderBy('occurred_at')
+    .execute();
+}
+
+function hasLaterExpiry(history: PlanEventRow[], event: PlanEvent): boolean {
+  return history.some(
+    (row) =>
+      row.subscription_id === event.subscriptionId &&
+      row.type === 'expiry' &&
+      row.occurred_at > new Date(event.occurredAt),
+  );
+}
+
+/** The last event of a subscription that began after `subscriptionId` and has not expired. */
+function findNewerSubscription(
+  history: PlanEventRow[],
+  subscriptionId: string,
+): PlanEventRow | undefined {
+  // A Map keeps each key at its first position, with its last value.
+  const lastEvents = [...new Map(history.map((row) => [row.subscription_id, row])).values()];
+  const index = lastEvents.findIndex((row) => row.subscription_id === subscriptionId);
+  return lastEvents.slice(index + 1).findLast((row) => row.type !== 'expiry');
 }
 
 /** Returns whether the wallet changed. An unknown user is no error: the store would retry forever. */
@@ -87,9 +112,10 @@ export function applyPlanEvent(
     if (!user) return false;
     const wallet = await lockWallet(transaction, user.id, clock.now());
     if (!(await recordEvent(transaction, event))) return false;
-    if (await hasLaterExpiry(transaction, event)) return false;
+    const history = await listEvents(transaction, user.id);
+    if (hasLaterExpiry(history, event)) return false;
 
-    const nextWallet = computeNextWallet(wallet, event, settings.PLAN_ALLOWANCE);
+    const nextWallet = computeNextWallet(wallet, event, history, settings.PLAN_ALLOWANCE);
     if (nextWallet) await saveWallet(transaction, nextWallet);
     return nextWallet !== null;
   });

@@ -9,7 +9,7 @@ import { createForwardBody, type ComposedBody } from '../mime/forward-body';
 import type { Mailbox } from '../mime/headers';
 import type { OutgoingMessage } from '../providers/outgoing-mail';
 import { loadMessage } from '../reading/message-content';
-import { copyAttachments } from './uploads/copy-attachments';
+import { copyAttachments, copyMessageSource } from './uploads/copy-attachments';
 import { openUpload, renewUploads } from './uploads/uploads';
 import { assertMessageSize, findAnsweredMessage } from './validate-content';
 
@@ -67,10 +67,9 @@ async function buildBody(
   const original = await loadMessage(context, userId, forwardOf, { showRemoteImages: true });
   const { row } = await getUserMessage(context.db, userId, forwardOf);
   const attachments = original.attachments.filter(({ id }) => !omittedAttachmentIds.includes(id));
-  return {
-    body: createForwardBody(text, original),
-    copiedUploadIds: await copyAttachments(context, row, attachments),
-  };
+  const copiedUploadIds = await copyAttachments(context, row, attachments);
+  if (original.simplified) copiedUploadIds.push(await copyMessageSource(context, row));
+  return { body: createForwardBody(text, original), copiedUploadIds };
 }
 
 /** Builds the MIME message of a send or a draft. Throws `too_large` above the account's limit. */

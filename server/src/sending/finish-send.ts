@@ -31,7 +31,7 @@ async function saveSentCopy(
 export async function finishSend(context: ServerContext, delivery: Delivery): Promise<void> {
   const { db, clock } = context;
   const { sentRow } = delivery;
-  await runDraftDeletions(context, sentRow.user_id);
+  await runDraftDeletions(context, sentRow.account_id);
   const hasSentCopy = delivery.hasSentCopy || (await saveSentCopy(context, delivery));
   if (!hasSentCopy && sentRow.failure_count < MAX_COPY_FAILURE_COUNT) {
     const delayMs = FIRST_COPY_RETRY_DELAY_MS * 2 ** sentRow.failure_count;

@@ -24,6 +24,15 @@ async function* readRequestBody(request: Request): AsyncGenerator<Buffer> {
 
 export function createSendingFeature(context: ServerContext): Feature {
   const runner = new SendRunner(context);
+  let isDeletingDrafts = false;
+
+  /** Runs do not overlap, so that a stalled mail server takes at most one job slot. */
+  async function runQueuedDeletions(): Promise<void> {
+    if (isDeletingDrafts) return;
+    isDeletingDrafts = true;
+    await runDraftDeletions(context).finally(() => (isDeletingDrafts = false));
+  }
+
   return {
     routes: [
       defineRoute(transferEndpoints.uploadAttachment, ({ user, query, request }) => {
@@ -59,7 +68,7 @@ export function createSendingFeature(context: ServerContext): Feature {
     ],
     jobs: [
       { name: 'start-due-sends', intervalSeconds: 3, run: () => runner.startDueAttempts() },
-      { name: 'delete-drafts', intervalSeconds: 25, run: () => runDraftDeletions(context) },
+      { name: 'delete-drafts', intervalSeconds: 25, run: runQueuedDeletions },
       { name: 'sweep-outgoing-mail', intervalSeconds: 3600, run: () => sweepOutgoingMail(context) },
     ],
     exportUserData: async (userId) => ({

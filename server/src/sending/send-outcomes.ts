@@ -56,7 +56,9 @@ function planRetry(send: SendRow, error: ApiError, now: Date): SendUpdate | null
   if (error.code === 'needs_reauth')
     return { next_attempt_at: new Date(now.getTime() + MINUTE_MS) };
   const delayMs = RETRY_DELAYS_MS[send.failure_count];
-  if (error.status < 500 || delayMs === undefined) return null;
+  // Another forward of the same mail can delete a shared copy, which the next attempt makes again.
+  const isTemporary = error.status >= 500 || error.details?.field === 'attachmentIds';
+  if (!isTemporary || delayMs === undefined) return null;
   return {
     next_attempt_at: new Date(now.getTime() + delayMs),
     failure_count: send.failure_count + 1,

@@ -59,6 +59,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       type text not null,
       subscription_id text not null,
       occurred_at timestamptz not null,
+      period_end timestamptz,
       primary key (user_id, id),
       unique (user_id, subscription_id, type, occurred_at)
     );

@@ -63,7 +63,10 @@ interface PlanEventTable {
   type: PlanEvent['type'];
   subscription_id: string;
   occurred_at: Date;
+  period_end: Date | null;
 }
+
+export type PlanEventRow = Selectable<PlanEventTable>;
 
 export interface CreditTables {
   wallets: WalletTable;

@@ -13,7 +13,6 @@ interface UploadTable {
   is_complete: Generated<boolean>;
   expires_at: Date;
 }
-export type UploadRow = Selectable<UploadTable>;
 
 interface UploadChunkTable {
   upload_id: string;

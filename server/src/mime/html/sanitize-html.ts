@@ -38,7 +38,7 @@ const ALLOWLIST_OPTIONS: applyAllowlist.IOptions = {
   parseStyleAttributes: false,
 };
 
-export class HtmlLimitError extends Error {
+class HtmlLimitError extends Error {
   override readonly name = 'HtmlLimitError';
 }
 

@@ -18,12 +18,12 @@ export async function queueVersionDeletion(
     .execute();
 }
 
-/** Returns whether the draft existed. Its uploads stay, because a queued send may use them. */
+/** Returns the deleted draft's version. Its uploads stay, because a queued send may use them. */
 export async function queueDraftDeletion(
   transaction: DatabaseTransaction,
   userId: string,
   draftId: string,
-): Promise<boolean> {
+): Promise<DraftVersion | undefined> {
   const version = await transaction
     .deleteFrom('drafts')
     .where('user_id', '=', userId)
@@ -31,7 +31,7 @@ export async function queueDraftDeletion(
     .returning(['account_id', 'provider_id'])
     .executeTakeFirst();
   if (version) await queueVersionDeletion(transaction, version);
-  return version !== undefined;
+  return version;
 }
 
 /** Leaves the deletion queued where the provider is out of reach. */
@@ -54,14 +54,14 @@ async function runDraftDeletion(
   await requestSync(db, accountId);
 }
 
-/** Runs the queued deletions of one user, or of all. A deletion is safe to run twice. */
-export async function runDraftDeletions(context: ServerContext, userId?: string): Promise<void> {
+/** Runs the queued deletions of one account, or of all. A deletion is safe to run twice. */
+export async function runDraftDeletions(context: ServerContext, accountId?: string): Promise<void> {
   const query = context.db
     .selectFrom('draft_deletions')
     .innerJoin('mail_accounts', 'mail_accounts.id', 'account_id')
     .select(['account_id', 'provider_id'])
     .where('status', '<>', 'needsReauth');
-  const deletions = await (userId ? query.where('user_id', '=', userId) : query).execute();
+  const deletions = await (accountId ? query.where('account_id', '=', accountId) : query).execute();
   await Promise.all(
     deletions.map((deletion) =>
       runDraftDeletion(context, deletion.account_id, deletion.provider_id),
@@ -75,9 +75,9 @@ export async function deleteDraft(
   userId: string,
   draftId: string,
 ): Promise<boolean> {
-  const didExist = await context.db
+  const version = await context.db
     .transaction()
     .execute((transaction) => queueDraftDeletion(transaction, userId, draftId));
-  await runDraftDeletions(context, userId);
-  return didExist;
+  if (version) await runDraftDeletions(context, version.account_id);
+  return version !== undefined;
 }

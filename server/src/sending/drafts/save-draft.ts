@@ -9,14 +9,17 @@ import { requestSync } from '../../sync/sync-requests';
 import { buildMessage, createInternetMessageId } from '../build-message';
 import { decryptContent, encryptContent } from '../stored-content';
 import { validateContent } from '../validate-content';
-import { queueVersionDeletion, runDraftDeletions } from './draft-deletions';
+import { queueVersionDeletion, runDraftDeletions, type DraftVersion } from './draft-deletions';
 import { computeSourceHash } from './source-hash';
 
 const INDEX_POLL_INTERVAL_MS = 50;
 const MAX_INDEX_POLL_COUNT = 60;
 
-/** Of parallel saves the last one stays. Where the draft was deleted meanwhile, none does. */
-function replaceVersion(db: Database, newVersion: DraftRow): Promise<void> {
+/**
+ * Returns the version that is now obsolete. Of parallel saves the last one stays, and where the
+ * draft was deleted meanwhile, none does.
+ */
+function replaceVersion(db: Database, newVersion: DraftRow): Promise<DraftVersion> {
   return db.transaction().execute(async (transaction) => {
     const oldVersion = await transaction
       .selectFrom('drafts')
@@ -26,13 +29,14 @@ function replaceVersion(db: Database, newVersion: DraftRow): Promise<void> {
       .forUpdate()
       .executeTakeFirst();
     await queueVersionDeletion(transaction, oldVersion ?? newVersion);
-    if (!oldVersion) return;
+    if (!oldVersion) return newVersion;
     await transaction
       .updateTable('drafts')
       .set(newVersion)
       .where('user_id', '=', newVersion.user_id)
       .where('id', '=', newVersion.id)
       .execute();
+    return oldVersion;
   });
 }
 
@@ -118,12 +122,12 @@ export async function saveDraft(
     .withProvider(account.id, (provider) => provider.fetchMessage(providerId))
     .then((fetched) => fetched && computeSourceHash(context.mime, fetched))
     .catch(() => null);
-  await replaceVersion(db, {
+  const obsoleteVersion = await replaceVersion(db, {
     ...row,
     provider_id: providerId,
     source_hash: sourceHash,
     encrypted_content: encryptContent(secrets, draftId, content),
   });
-  await runDraftDeletions(context, userId);
+  await runDraftDeletions(context, obsoleteVersion.account_id);
   return waitForMessageId(db, account.id, providerId);
 }

@@ -1,7 +1,9 @@
 import type { Attachment } from '@letterdone/core';
+import { Readable } from 'node:stream';
 import type { ServerContext } from '../../context';
 import type { MessageRow } from '../../db/tables/mail-index';
 import { streamAttachment } from '../../reading/attachments';
+import { fetchMessageSource } from '../../reading/message-content';
 import { hashValues } from '../../sync/store/message-identity';
 import { storeUpload } from './store-upload';
 
@@ -32,4 +34,18 @@ export async function copyAttachments(
     });
   }
   return uploadIds;
+}
+
+/** For a message that could not be parsed in full, so that its forward loses nothing. */
+export async function copyMessageSource(
+  context: ServerContext,
+  message: MessageRow,
+): Promise<string> {
+  const { source } = await fetchMessageSource(context, message);
+  const upload = await storeUpload(context, message.user_id, {
+    name: 'message.eml',
+    contentType: 'message/rfc822',
+    content: Readable.from([source]),
+  });
+  return upload.id;
 }
