@@ -301,6 +301,28 @@ test('the purge leaves no row of a deleted message', async () => {
   }
 });
 
+test('removing an account leaves no row of its index', async () => {
+  const { account } = await createAccount();
+  await client.delete(`/accounts/${account.id}`);
+  for (const table of ['messages', 'thread_keys', 'search_entries', 'folder_entries']) {
+    expect(await server.db.selectFrom(table).selectAll().execute()).toEqual([]);
+  }
+});
+
+test('a sign-in mail that only its preview identifies gets no snippet', async () => {
+  overrides.listMessages = async (provider, ...args) => {
+    const page = await provider.listMessages(...args);
+    const toSummary = (message) => ({
+      ...message,
+      snippet: null,
+      headers: { ...message.headers, kind: 'regular' },
+    });
+    return { ...page, messages: page.messages.map(toSummary) };
+  };
+  await createAccount([{}, { text: '123456', headers: { 'X-Letterdone-Kind': 'sign-in' } }]);
+  expect(await listMessages(client)).toMatchObject([{ snippet: '' }, { snippet: 'Test body' }]);
+});
+
 describe('account ownership', () => {
   test('a second worker takes half of the accounts', async () => {
     await createAccount();

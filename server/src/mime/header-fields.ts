@@ -16,6 +16,9 @@ export interface Mailbox {
 /** Unfolded values by lowercase field name. Encoded words are not yet decoded. */
 export type HeaderFields = Record<string, string[] | undefined>;
 
+/** Parsed address fields by their text. Most of them repeat within a page of one mailbox. */
+export type AddressCache = Map<string, Mailbox[]>;
+
 /** `source` is a header block, or a whole message, whose body is ignored. */
 export function readHeaderFields(source: Buffer): HeaderFields {
   // libmime discards a field whose value holds a Unicode line or paragraph separator.
@@ -29,7 +32,7 @@ export function normalizeHeaderText(text: string, maxLength: number): string {
   return truncateText(line.trim(), maxLength);
 }
 
-function parseAddressField(values: string[] = []): Mailbox[] {
+function parseAddressField(values: string[]): Mailbox[] {
   // Punycode stays: every SMTP server accepts it, and it exposes a homograph domain.
   const { value } = parseAddressHeader(values, { flatten: true, decodePunycode: false });
   return value.slice(0, MAX_MAILBOX_COUNT).map((mailbox) => ({
@@ -38,13 +41,24 @@ function parseAddressField(values: string[] = []): Mailbox[] {
   }));
 }
 
+function readAddressField(values: string[] = [], cache?: AddressCache): Mailbox[] {
+  const cacheKey = values.join('\n');
+  const mailboxes = cache?.get(cacheKey) ?? parseAddressField(values);
+  cache?.set(cacheKey, mailboxes);
+  return mailboxes;
+}
+
 /** Flattens groups, and leaves out entries that have no address. */
-export function readMailboxes(fields: HeaderFields, fieldName: string): Mailbox[] {
-  return parseAddressField(fields[fieldName]).filter((mailbox) => mailbox.address !== '');
+export function readMailboxes(
+  fields: HeaderFields,
+  fieldName: string,
+  cache?: AddressCache,
+): Mailbox[] {
+  return readAddressField(fields[fieldName], cache).filter((mailbox) => mailbox.address !== '');
 }
 
 /** The address is empty where the message has none, as in `From: MAILER-DAEMON <>`. */
-export function readAuthor(fields: HeaderFields): Mailbox {
-  const authors = parseAddressField(fields.from ?? fields.sender);
+export function readAuthor(fields: HeaderFields, cache?: AddressCache): Mailbox {
+  const authors = readAddressField(fields.from ?? fields.sender, cache);
   return authors.find((author) => author.address !== '') ?? authors[0] ?? { address: '', name: '' };
 }

@@ -4,6 +4,7 @@ import {
   readAuthor,
   readHeaderFields,
   readMailboxes,
+  type AddressCache,
   type HeaderFields,
   type Mailbox,
 } from './header-fields';
@@ -14,8 +15,8 @@ export type { Mailbox };
 export const MESSAGE_KIND_HEADER_NAME = 'X-Letterdone-Kind';
 export const SIGN_IN_HEADER_VALUE = 'sign-in';
 
-/** The fields that `parseHeaders` reads. A provider need not fetch any other. */
-export const INDEXED_HEADER_FIELDS = [
+/** With only these fields, `parseHeaders` gets everything right except `kind`. */
+export const SUMMARY_HEADER_FIELDS = [
   'from',
   'sender',
   'to',
@@ -26,12 +27,24 @@ export const INDEXED_HEADER_FIELDS = [
   'references',
   'in-reply-to',
   'content-type',
+];
+
+/** The fields that `parseMessageKind` reads. */
+export const KIND_HEADER_FIELDS = [
+  'from',
+  'sender',
+  'content-type',
   'auto-submitted',
   'precedence',
   'x-autoreply',
   'x-autorespond',
   'x-failed-recipients',
   MESSAGE_KIND_HEADER_NAME.toLowerCase(),
+];
+
+/** The fields that `parseHeaders` reads. A provider need not fetch any other. */
+export const INDEXED_HEADER_FIELDS = [
+  ...new Set([...SUMMARY_HEADER_FIELDS, ...KIND_HEADER_FIELDS]),
 ];
 
 const MAX_SUBJECT_LENGTH = 1000;
@@ -114,17 +127,22 @@ function classifyMessage(fields: HeaderFields, from: Mailbox): MessageKind {
 }
 
 /** `source` is a header block or a whole message. Malformed fields give empty values, not errors. */
-export function parseHeaders(source: Buffer): ParsedHeaders {
+export function parseHeaders(source: Buffer, addressCache?: AddressCache): ParsedHeaders {
   const fields = readHeaderFields(source);
-  const from = readAuthor(fields);
+  const from = readAuthor(fields, addressCache);
   return {
     from,
-    to: readMailboxes(fields, 'to'),
-    cc: readMailboxes(fields, 'cc'),
+    to: readMailboxes(fields, 'to', addressCache),
+    cc: readMailboxes(fields, 'cc', addressCache),
     subject: readSubject(fields),
     sentAt: parseDate(fields.date?.[0]),
     internetMessageId: parseMessageIds(fields['message-id']?.[0])[0] ?? null,
     referenceIds: readReferenceIds(fields),
     kind: classifyMessage(fields, from),
   };
+}
+
+export function parseMessageKind(source: Buffer): MessageKind {
+  const fields = readHeaderFields(source);
+  return classifyMessage(fields, readAuthor(fields));
 }

@@ -35,6 +35,8 @@ export interface ProviderMessage {
 export interface MessagePreview {
   snippet: string;
   hasAttachments: boolean;
+  /** From a provider whose listing only estimates `headers.kind`. */
+  kind?: ParsedHeaders['kind'];
 }
 
 export interface MessageListPage {

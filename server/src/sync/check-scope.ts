@@ -70,8 +70,9 @@ export async function prepareMessages(
   const { db, account } = sync;
   const folders = await loadFoldersFor(sync, sources);
   const uniqueSources = new Map(sources.map((source) => [source.providerId, source]));
+  const now = sync.clock.now();
   const messages = [...uniqueSources.values()].map((source) =>
-    createFoundMessage(sync, source, folders, order),
+    createFoundMessage(source, folders, order, now),
   );
 
   const fingerprints = messages.map(({ row }) => row.fingerprint);
@@ -79,7 +80,7 @@ export async function prepareMessages(
   const duplicates = states.filter((state) => !uniqueSources.has(state.provider_id ?? ''));
   await checkFoldersOf(sync, duplicates, activeScopeIds);
   // Microsoft still returns a purged message, in a hidden folder.
-  return messages.filter(({ row }) => row.folder_ids.length > 0);
+  return messages.filter(({ row }) => row.provider_folder_ids.length > 0);
 }
 
 /** Returns the provider ids that it stored. */

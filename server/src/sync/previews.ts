@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { MailProvider, MessagePreview } from '../providers/mail-provider';
 import { getErrorKind } from './retry-policy';
 import { incrementRevision } from './store/folder-entries';
-import { toStorableText } from './store/message-rows';
+import { toStoredSnippet } from './store/message-rows';
 import { toRecordset } from './store/sql-values';
 import type { AccountSync } from './sync-context';
 
@@ -34,7 +34,7 @@ async function fetchReadablePreviews(
 async function fillPreviewBatch(sync: AccountSync): Promise<number> {
   const rows = await sync.db
     .selectFrom('messages')
-    .select(['id', 'provider_id', 'has_attachments'])
+    .select(['id', 'provider_id', 'has_attachments', 'kind'])
     .where('account_id', '=', sync.account.id)
     .where('snippet', 'is', null)
     .where('presence', '=', 'present')
@@ -46,15 +46,24 @@ async function fillPreviewBatch(sync: AccountSync): Promise<number> {
 
   const providerIds = rows.map((row) => row.provider_id);
   const previews = await fetchReadablePreviews(sync.provider, providerIds);
-  const fetchedRows = rows.map(({ id, provider_id, has_attachments }) => ({
-    id,
-    snippet: toStorableText(previews.get(provider_id)?.snippet ?? ''),
-    has_attachments: previews.get(provider_id)?.hasAttachments ?? has_attachments,
-  }));
+  const fetchedRows = rows.map((row) => {
+    const {
+      snippet = '',
+      hasAttachments = row.has_attachments,
+      kind = row.kind,
+    } = previews.get(row.provider_id) ?? {};
+    return {
+      id: row.id,
+      kind,
+      snippet: toStoredSnippet(snippet, kind),
+      has_attachments: hasAttachments,
+    };
+  });
   await sync.runTransaction(async (transaction) => {
     await sql`
       with updated as (
-        update messages set snippet = fetched.snippet, has_attachments = fetched.has_attachments
+        update messages
+        set kind = fetched.kind, snippet = fetched.snippet, has_attachments = fetched.has_attachments
         from ${toRecordset('messages', fetchedRows)} as fetched
         where messages.id = fetched.id
         returning messages.id, messages.has_attachments

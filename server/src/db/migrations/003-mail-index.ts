@@ -38,14 +38,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table messages (
       id uuid primary key,
       user_id uuid not null,
-      account_id uuid not null references mail_accounts on delete cascade,
+      account_id uuid not null,
       provider_id text collate "C",
       provider_folder_ids uuid[] not null,
       provider_unread boolean not null,
       presence text not null check (presence in ('present', 'unconfirmed', 'missing', 'gone')),
       presence_changed_at timestamptz,
       copied_at timestamptz,
-      is_stale boolean not null,
+      is_stale boolean not null default false,
       folder_ids uuid[] not null,
       unread boolean not null,
       sorted_at timestamptz(3) not null,
@@ -75,7 +75,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     create table folder_entries (
       message_id uuid not null,
-      folder_id uuid not null references folders on delete cascade,
+      folder_id uuid not null,
       thread_id uuid not null,
       sorted_at timestamptz(3) not null,
       unread boolean not null,
@@ -91,7 +91,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index folder_entries_thread on folder_entries (thread_id, folder_id, snoozed, sorted_at, message_id);
 
     create table thread_keys (
-      account_id uuid not null references mail_accounts on delete cascade,
+      account_id uuid not null,
       key_hash text collate "C" not null,
       thread_id uuid not null,
       subject_hash text,
@@ -99,7 +99,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
 
     create table search_entries (
-      account_id uuid not null references mail_accounts on delete cascade,
+      account_id uuid not null,
       received_at timestamptz(3) not null,
       message_id uuid not null,
       search_text text collate "C" not null,
@@ -144,5 +144,27 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (id, account_id)
     );
     create index on message_actions (account_id, state, sequence_number);
+  `.execute(db);
+
+  // These triggers replace cascading foreign keys, whose check of every inserted row slows a first
+  // sync. No orphan can be inserted, because every writer holds the account's row lock.
+  await sql`
+    create function delete_account_messages() returns trigger language plpgsql as $$
+    begin
+      delete from messages where account_id = old.id;
+      delete from thread_keys where account_id = old.id;
+      delete from search_entries where account_id = old.id;
+      return null;
+    end $$;
+    create trigger delete_account_messages after delete on mail_accounts
+      for each row execute function delete_account_messages();
+
+    create function delete_folder_entries() returns trigger language plpgsql as $$
+    begin
+      delete from folder_entries where folder_id = old.id;
+      return null;
+    end $$;
+    create trigger delete_folder_entries after delete on folders
+      for each row execute function delete_folder_entries();
   `.execute(db);
 }

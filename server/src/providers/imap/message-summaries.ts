@@ -1,5 +1,6 @@
 import type { FetchMessageObject, FetchQueryObject, ImapFlow } from 'imapflow';
-import { INDEXED_HEADER_FIELDS, parseHeaders } from '../../mime/headers';
+import type { AddressCache } from '../../mime/header-fields';
+import { INDEXED_HEADER_FIELDS, parseHeaders, SUMMARY_HEADER_FIELDS } from '../../mime/headers';
 import type { ProviderMessage } from '../mail-provider';
 import { hasAttachments } from '../parts/body-structure';
 import { fetchRows } from './fetch-rows';
@@ -12,10 +13,19 @@ import {
 } from './message-ids';
 import { fetchRowSnippets } from './snippets';
 
+/**
+ * Leaves the rest to `fetchPreviews`. BODYSTRUCTURE can make the server read each whole message,
+ * and every field name is echoed and parsed again for each message.
+ */
 const SUMMARY_QUERY: FetchQueryObject = {
   flags: true,
   internalDate: true,
-  headers: [...INDEXED_HEADER_FIELDS],
+  headers: SUMMARY_HEADER_FIELDS,
+};
+const FULL_QUERY: FetchQueryObject = {
+  ...SUMMARY_QUERY,
+  headers: INDEXED_HEADER_FIELDS,
+  bodyStructure: true,
 };
 
 const MIXED_CONTENT_PATTERN = /^content-type:\s*multipart\/mixed/im;
@@ -24,9 +34,10 @@ function toProviderMessage(
   folder: FolderIdentity,
   row: FetchMessageObject,
   snippet: string | null,
+  addressCache: AddressCache,
 ): ProviderMessage {
   const headerBlock = row.headers || Buffer.alloc(0);
-  const headers = parseHeaders(headerBlock);
+  const headers = parseHeaders(headerBlock, addressCache);
   const arrivalTime = row.internalDate instanceof Date ? row.internalDate : null;
   return {
     providerId: formatProviderId(folder, row.uid),
@@ -48,13 +59,18 @@ export async function fetchSummaries(
   group: MessageGroup,
   { withSnippets }: { withSnippets: boolean },
 ): Promise<ProviderMessage[]> {
-  // BODYSTRUCTURE can make the server read each whole message, so it waits for the snippet.
-  const query = { ...SUMMARY_QUERY, bodyStructure: withSnippets };
-  const fetchedRows = await fetchRows(client, group.uids, query);
+  const fetchedRows = await fetchRows(
+    client,
+    group.uids,
+    withSnippets ? FULL_QUERY : SUMMARY_QUERY,
+  );
   // A row without a date is an unsolicited flag update.
   const rows = fetchedRows.filter((row) => 'internalDate' in row && !row.flags?.has('\\Deleted'));
   const snippetsByUid = withSnippets ? await fetchRowSnippets(client, rows) : undefined;
-  return rows.map((row) => toProviderMessage(group, row, snippetsByUid?.get(row.uid) ?? null));
+  const addressCache: AddressCache = new Map();
+  return rows.map((row) =>
+    toProviderMessage(group, row, snippetsByUid?.get(row.uid) ?? null, addressCache),
+  );
 }
 
 export async function fetchHeaders(

@@ -1,4 +1,5 @@
 import type { FetchMessageObject, ImapFlow } from 'imapflow';
+import { KIND_HEADER_FIELDS, parseMessageKind } from '../../mime/headers';
 import { createSnippet, SNIPPET_HTML_BYTES, SNIPPET_TEXT_BYTES } from '../../mime/snippet';
 import type { MessagePreview } from '../mail-provider';
 import { hasAttachments, listBodyParts, type BodyPart } from '../parts/body-structure';
@@ -55,12 +56,16 @@ export async function fetchPreviews(
   const previewsById = new Map<string, MessagePreview>();
   for (const group of groupByFolder(providerIds)) {
     if (!isFolderSelected(client, group) && !(await selectKnownFolder(client, group))) continue;
-    const rows = await fetchRows(client, group.uids, { bodyStructure: true });
+    const rows = await fetchRows(client, group.uids, {
+      bodyStructure: true,
+      headers: KIND_HEADER_FIELDS,
+    });
     const snippetsByUid = await fetchRowSnippets(client, rows);
-    for (const { uid, bodyStructure } of rows) {
+    for (const { uid, bodyStructure, headers } of rows) {
       previewsById.set(formatProviderId(group, uid), {
         snippet: snippetsByUid.get(uid) ?? '',
         hasAttachments: hasAttachments(bodyStructure),
+        kind: parseMessageKind(headers || Buffer.alloc(0)),
       });
     }
   }

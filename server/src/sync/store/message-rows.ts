@@ -1,7 +1,6 @@
 import { removeUnstorableCharacters, truncateText } from '@letterdone/core';
 import type { FolderRow, MessageRow } from '../../db/tables/mail-index';
 import type { ProviderMessage } from '../../providers/mail-provider';
-import type { AccountSync } from '../sync-context';
 import { createFingerprint, createMessageId, type DiscoveryOrder } from './message-identity';
 
 const MAX_TEXT_LENGTH = 1000;
@@ -10,15 +9,33 @@ const MAX_INDEXED_TEXT_LENGTH = 800;
 const MAX_CLOCK_SKEW_MS = 24 * 60 * 60_000;
 export const MAX_STORED_TIME_MS = Date.UTC(9999, 0);
 
+/** The insert fills these in, which keeps them out of the JSON of every page. */
+type DerivedColumn =
+  | 'user_id'
+  | 'account_id'
+  | 'thread_id'
+  | 'folder_ids'
+  | 'unread'
+  | 'sorted_at'
+  | 'snoozed_until'
+  | 'presence_changed_at'
+  | 'copied_at'
+  | 'is_stale';
+
 /** A message from the provider, and the row that it gets unless the index already has one. */
 export interface FoundMessage {
   source: ProviderMessage;
   folderRoles: FolderRow['role'][];
-  row: Omit<MessageRow, 'thread_id'>;
+  row: Omit<MessageRow, DerivedColumn>;
 }
 
 export function toStorableText(text: string, maxLength = MAX_TEXT_LENGTH): string {
   return truncateText(removeUnstorableCharacters(text), maxLength);
+}
+
+/** The snippet of our own sign-in mail would hold its code. */
+export function toStoredSnippet(snippet: string | null, kind: MessageRow['kind']): string | null {
+  return kind === 'signIn' ? '' : snippet && toStorableText(snippet);
 }
 
 function toStorableDate(date: Date | null): Date | null {
@@ -33,10 +50,10 @@ function getArrivalTime(reportedTime: Date | null, now: Date): Date {
 
 /** Accepts any header values: a row that PostgreSQL rejects would fail its whole page. */
 export function createFoundMessage(
-  { account, clock }: Pick<AccountSync, 'account' | 'clock'>,
   source: ProviderMessage,
   accountFolders: FolderRow[],
   order: DiscoveryOrder,
+  now: Date,
 ): FoundMessage {
   const { headers, snippet } = source;
   const folders = accountFolders.filter(
@@ -44,22 +61,13 @@ export function createFoundMessage(
   );
   const folderIds = folders.map((folder) => folder.id);
   const sentAt = toStorableDate(headers.sentAt);
-  const receivedAt = getArrivalTime(toStorableDate(source.receivedAt) ?? sentAt, clock.now());
+  const receivedAt = getArrivalTime(toStorableDate(source.receivedAt) ?? sentAt, now);
   const row: FoundMessage['row'] = {
     id: createMessageId(order),
-    user_id: account.user_id,
-    account_id: account.id,
     provider_id: source.providerId,
     provider_folder_ids: folderIds,
     provider_unread: source.unread,
     presence: 'present',
-    presence_changed_at: null,
-    copied_at: null,
-    is_stale: false,
-    folder_ids: folderIds,
-    unread: source.unread,
-    sorted_at: receivedAt,
-    snoozed_until: null,
     fingerprint: createFingerprint(source),
     internet_message_id:
       headers.internetMessageId &&
@@ -69,8 +77,7 @@ export function createFoundMessage(
     from_name: toStorableText(headers.from.name),
     to_addresses: headers.to.map((recipient) => toStorableText(recipient.address)),
     subject: toStorableText(headers.subject),
-    // The snippet of our own sign-in mail would hold its code.
-    snippet: headers.kind === 'signIn' ? '' : snippet && toStorableText(snippet),
+    snippet: toStoredSnippet(snippet, headers.kind),
     sent_at: sentAt,
     received_at: receivedAt,
     has_attachments: source.hasAttachments,

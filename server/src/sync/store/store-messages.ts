@@ -14,6 +14,11 @@ import { insertSearchEntries } from './search-entries';
 import { toRecordset } from './sql-values';
 import { storeThreads } from './threads';
 
+const FOUND_COLUMNS = sql`
+  id, provider_id, provider_folder_ids, provider_unread, presence, fingerprint, internet_message_id,
+  kind, from_address, from_name, to_addresses, subject, snippet, sent_at, received_at, has_attachments
+`;
+
 interface Matches {
   /** What was found, under the ids of the rows that it matches. */
   matchedRows: FoundMessage['row'][];
@@ -71,19 +76,15 @@ async function refreshMatchedRows(
   rows: FoundMessage['row'][],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const previews = rows.map(({ id, snippet, has_attachments }) => ({
-    id,
-    snippet,
-    has_attachments,
-  }));
   await sql`
     update messages set
       snippet = coalesce(found.snippet, nullif(messages.snippet, '')),
       has_attachments = case
         when found.snippet is null then messages.has_attachments else found.has_attachments
       end,
+      kind = case when found.snippet is null then messages.kind else found.kind end,
       is_stale = false
-    from ${toRecordset('messages', previews)} as found
+    from ${toRecordset('messages', rows)} as found
     where messages.id = found.id
       and (found.snippet is not null or messages.snippet = '' or messages.is_stale)
   `.execute(transaction);
@@ -97,10 +98,14 @@ async function insertMessages(
   if (messages.length === 0) return;
   const sources = messages.map(({ source }) => source);
   const threadIds = await storeThreads(transaction, accountId, sources);
-  const rows = messages.map(({ row }, index) => ({ ...row, thread_id: threadIds[index] }));
-  await sql`insert into messages select * from ${toRecordset('messages', rows)}`.execute(
-    transaction,
-  );
+  const rows = messages.map(({ row }) => row);
+  await sql`
+    insert into messages (${FOUND_COLUMNS}, folder_ids, unread, sorted_at, thread_id, account_id, user_id)
+    select ${FOUND_COLUMNS}, provider_folder_ids, provider_unread, received_at,
+      (${threadIds}::uuid[])[ordinality], ${accountId},
+      (select user_id from mail_accounts where id = ${accountId})
+    from ${toRecordset('messages', rows)} with ordinality
+  `.execute(transaction);
   const messageIds = rows.map((row) => row.id);
   await insertFolderEntries(transaction, accountId, messageIds);
   await insertSearchEntries(transaction, accountId, messages);
