@@ -95,6 +95,13 @@ describe('provider sign-in', () => {
     expect((await signInWithProvider(mailbox)).body.user.id).toBe(first.body.user.id);
   });
 
+  test('gives one user for parallel first sign-ins', async () => {
+    const mailbox = addMailbox('microsoft');
+    const grants = [await getSignInGrant(mailbox), await getSignInGrant(mailbox)];
+    const [first, second] = await Promise.all(grants.map(postSignIn));
+    expect(first.body.user.id).toBe(second.body.user.id);
+  });
+
   test('asks for identity only', async () => {
     expect(new URL((await startSignIn({})).body.authorizationUrl).searchParams.get('scope')).toBe(
       'openid email',

@@ -4,10 +4,11 @@ import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { addDatabase, dropDatabase } from '../../dev/support/databases';
 import { findFreePort } from '../../dev/support/ports';
 import { bundleServer } from '../../server/bundle-server';
+import { startJobRunner } from '../../server/src/jobs/job-runner';
 import { createApiClient } from '../support/api-client';
 import { startImapkit } from '../support/mail-servers';
 import { uploadFile } from '../support/sending';
@@ -159,4 +160,23 @@ test('metrics are served on their own port only', async () => {
     'letterdone_request_duration_seconds_count{method="GET",path="/health",status="200"} 1',
   );
   expect((await fetch(`${proxiedProcess.url}/metrics`)).status).toBe(404);
+});
+
+test('a stalled job does not hold up the others', async () => {
+  const release = new AbortController();
+  const stalledJob = {
+    name: 'stalled',
+    intervalSeconds: 0.01,
+    run: () => once(release.signal, 'abort'),
+  };
+  const quickJob = { name: 'quick', intervalSeconds: 0.05, run: vi.fn(async () => {}) };
+  const runner = await startJobRunner(
+    server.context.pool,
+    [stalledJob, quickJob],
+    server.context.logger,
+  );
+  await expect.poll(() => quickJob.run.mock.calls.length).toBeGreaterThan(5);
+  stalledJob.run = async () => [];
+  release.abort();
+  await runner.stop();
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { emailAddressSchema, idSchema, textSchema, timestampSchema } from '../api';
 
 export const MAX_ACCOUNT_COUNT = 10;
+export const MAX_ACCOUNT_NAME_LENGTH = 40;
 
 export const accountKindSchema = z.enum(['google', 'microsoft', 'imap']);
 export type AccountKind = z.infer<typeof accountKindSchema>;
@@ -44,20 +45,20 @@ const portSchema = z.int().min(1).max(65535);
 export const imapAccountInputSchema = z.object({
   kind: z.literal('imap'),
   address: emailAddressSchema,
-  username: textSchema.trim().max(254).optional(),
+  username: textSchema.trim().max(254).nullish(),
   password: z.string().min(1).max(1024),
   imapHost: hostSchema,
   imapPort: portSchema,
   smtpHost: hostSchema,
   smtpPort: portSchema,
   tls: z.boolean().default(true),
-  displayName: textSchema.trim().max(40).optional(),
+  displayName: textSchema.trim().max(MAX_ACCOUNT_NAME_LENGTH).optional(),
 });
 export type ImapAccountInput = z.infer<typeof imapAccountInputSchema>;
 
 export const accountChangesSchema = z
   .object({
-    displayName: textSchema.trim().min(1).max(40),
+    displayName: textSchema.trim().min(1).max(MAX_ACCOUNT_NAME_LENGTH),
     senderName: textSchema.trim().max(100),
     colour: z
       .string()

@@ -23,7 +23,9 @@ export function createEmailSignInRoutes(context: ServerContext): Route[] {
       await mailsPerAddress.countCall(addressKey);
       await createSignInCode(context, body.email, async (code) => {
         try {
-          await mailer.sendMail(composeSignInMail(webApp.url, { ...body, code }));
+          const outcome = await mailer.sendMail(composeSignInMail(webApp.url, { ...body, code }));
+          // The caller still gets 202, so that nobody can probe for addresses.
+          if (outcome === 'recipientRefused') logger.warn('sign-in mail recipient refused');
         } catch (error) {
           logger.error({ err: error }, 'sign-in mail failed');
           await mailsPerAddress.refundCall(addressKey);

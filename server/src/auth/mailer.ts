@@ -14,8 +14,7 @@ export interface SystemMail {
 
 /** Sends Letterdone's own mail, as opposed to the mail of a linked account. */
 export interface Mailer {
-  /** Also resolves for an unknown recipient, so that callers cannot probe for addresses. */
-  sendMail(mail: SystemMail): Promise<void>;
+  sendMail(mail: SystemMail): Promise<'accepted' | 'recipientRefused'>;
 }
 
 /** A sign-in code is a password, and by default nodemailer falls back to plaintext. */
@@ -35,13 +34,15 @@ export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FRO
   });
   return {
     async sendMail(mail) {
-      await transport
-        .sendMail({ ...mail, from: settings.MAIL_FROM })
-        .catch(({ code, command, responseCode = 0 }: NodemailerError) => {
-          if (command === 'RCPT TO' && responseCode === 550) return;
-          // The server's reply text is left out, because it names the recipient.
-          throw new Error(`SMTP ${command} failed with ${code}, reply code ${responseCode}`);
-        });
+      try {
+        await transport.sendMail({ ...mail, from: settings.MAIL_FROM });
+        return 'accepted';
+      } catch (error) {
+        const { code, command, responseCode = 0 } = error as NodemailerError;
+        if (command === 'RCPT TO' && responseCode >= 500) return 'recipientRefused';
+        // The server's reply text is left out, because it names the recipient.
+        throw new Error(`SMTP ${command} failed with ${code}, reply code ${responseCode}`);
+      }
     },
   };
 }

@@ -1,8 +1,8 @@
-import { Logger as GraphileLogger, run, type TaskList } from 'graphile-worker';
+import { Logger as GraphileLogger, run, type Task } from 'graphile-worker';
 import type pg from 'pg';
 import type { Logger } from '../runtime/logger';
 
-/** Periodic work over our own tables. Runs can overlap, so `run` locks the rows that it takes. */
+/** Periodic work over our own tables. Several workers run it, so `run` locks its rows. */
 export interface RecurringJob {
   name: string;
   intervalSeconds: number;
@@ -13,10 +13,17 @@ export interface JobRunner {
   stop(): Promise<void>;
 }
 
-function createTaskList(jobs: RecurringJob[], logger: Logger): TaskList {
-  const createTask = (job: RecurringJob) => () =>
-    job.run().catch((error: unknown) => logger.error({ err: error, job: job.name }, 'job failed'));
-  return Object.fromEntries(jobs.map((job) => [job.name, createTask(job)]));
+/** Skips a job that is still running, so that a stalled one takes a single slot of the runner. */
+function createTask(job: RecurringJob, logger: Logger): Task {
+  let isRunning = false;
+  return async () => {
+    if (isRunning) return;
+    isRunning = true;
+    await job
+      .run()
+      .catch((error: unknown) => logger.error({ err: error, job: job.name }, 'job failed'));
+    isRunning = false;
+  };
 }
 
 export async function startJobRunner(
@@ -26,12 +33,12 @@ export async function startJobRunner(
 ): Promise<JobRunner> {
   const runner = await run({
     pgPool: pool,
-    concurrency: 4,
+    concurrency: jobs.length,
     noHandleSignals: true,
     parsedCronItems: [],
     // Without batching, a lost connection while a job is completed is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    taskList: createTaskList(jobs, logger),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(job, logger)])),
     logger: new GraphileLogger(() => (_level, message) => logger.debug(message)),
   });
 

@@ -1,4 +1,5 @@
 import type { User } from '@letterdone/core';
+import { sql } from 'kysely';
 import { convertUserRow, findOrCreateUser, UNKNOWN_REGION, updateUser } from '../auth/users';
 import type { ServerContext } from '../context';
 import type { ProviderIdentity } from './id-tokens';
@@ -18,8 +19,7 @@ async function createUnverifiedUser(
   );
 }
 
-/** An identity is its issuer and subject. It joins an existing user only on a verified address. */
-export async function findOrCreateIdentityUser(
+async function resolveIdentity(
   context: ServerContext,
   identity: ProviderIdentity,
   region?: string,
@@ -38,4 +38,19 @@ export async function findOrCreateIdentityUser(
     : await createUnverifiedUser(context, email, region);
   await context.db.insertInto('identities').values({ issuer, subject, user_id: user.id }).execute();
   return user;
+}
+
+/** An identity is its issuer and subject. It joins an existing user only on a verified address. */
+export function findOrCreateIdentityUser(
+  context: ServerContext,
+  identity: ProviderIdentity,
+  region?: string,
+): Promise<User> {
+  return context.db.transaction().execute(async (transaction) => {
+    // Parallel first sign-ins would otherwise create two users.
+    await sql`select pg_advisory_xact_lock(hashtext(${identity.issuer}), hashtext(${identity.subject}))`.execute(
+      transaction,
+    );
+    return resolveIdentity({ ...context, db: transaction }, identity, region);
+  });
 }
