@@ -104,11 +104,12 @@ describe('sending', () => {
     expect(deliveries[0].to).toEqual(['ann@other.example', 'hidden@other.example']);
   });
 
-  it('sends a message above the 5 MB limit of a JSON request', async () => {
-    const content = randomBytes(4 * 1024 * 1024);
-    await sendMessage({ attachments: [{ filename: 'large.pdf', content }] });
-    const { attachments } = await simpleParser(deliveries[0].source);
-    expect(attachments[0].content.equals(content)).toBe(true);
+  it('sends and downloads a 25 MiB attachment byte for byte', async () => {
+    const file = randomBytes(25 * 1024 * 1024);
+    const { provider } = await sendMessage({ attachments: [{ filename: 'a.pdf', content: file }] });
+    const [{ providerId }] = (await provider.listMessages(null, null)).messages;
+    const { content } = await provider.openAttachment(providerId, '1');
+    expect((await buffer(content)).equals(file)).toBe(true);
   });
 
   it('names the thread, and sends without it where it was deleted', async () => {

@@ -202,6 +202,28 @@ describe('moves', () => {
     },
   );
 
+  it('leaves one copy when the connection drops between COPY and STORE', async () => {
+    const { provider, imapkit, otherClient, deliverMessage } = await startMailbox({
+      hiddenExtensions: ['MOVE'],
+    });
+    const providerId = await deliverMessage();
+    imapkit.script.add({ on: 'command', command: 'UID STORE', times: 1, close: true });
+    const newIds = await provider.moveMessages([providerId], 'Archive');
+    expect(await otherClient.list('Archive')).toHaveLength(1);
+    expect(await otherClient.list('INBOX')).toEqual([]);
+    expect(await provider.fetchMessage(newIds.get(providerId))).not.toBeNull();
+  });
+
+  it('copies a message although the target has another with its Message-ID', async () => {
+    const { provider, otherClient, deliverMessage } = await startMailbox({
+      hiddenExtensions: ['MOVE'],
+    });
+    const fields = { messageId: '<shared@sender.example>', date: new Date() };
+    await otherClient.append('Archive', { ...fields, subject: 'A' });
+    await provider.moveMessages([await deliverMessage({ ...fields, subject: 'B' })], 'Archive');
+    expect(await otherClient.list('Archive')).toMatchObject([{ subject: 'A' }, { subject: 'B' }]);
+  });
+
   it('moves nothing by an id from before a UIDVALIDITY reset', async () => {
     const { provider, otherClient, deliverMessage } = await startMailbox();
     const providerId = await deliverMessage();

@@ -111,7 +111,9 @@ export function createTestMailbox(accountInput: ImapAccountInput, controls: Mail
         if (client.mailbox && client.mailbox.exists === 0) return [];
         const query = { uid: true, flags: true, envelope: true, source: true };
         const rows = await client.fetchAll('1:*', query, { uid: true });
+        // A row without a source is an unsolicited flag update.
         return rows
+          .filter((row) => row.source !== undefined)
           .map(({ uid, flags = [], envelope, source }) => ({
             uid,
             source,

@@ -7,9 +7,9 @@ import { ProviderError } from '../provider-error';
 import { fetchRows } from './fetch-rows';
 import { searchUids } from './folder-state';
 import { createFolder, listFolders, selectFolder, selectKnownFolder } from './folders';
-import { hasExtension } from './imap-client';
 import type { ImapConnection } from './imap-connection';
 import { runCheckedCommand } from './imap-errors';
+import { deleteMessages } from './message-actions';
 import { formatProviderId, parseProviderId } from './message-ids';
 import { fetchSummaries } from './message-summaries';
 import { toDateCriteria } from './search';
@@ -98,10 +98,5 @@ export async function deleteDraft(client: ImapFlow, providerId: string): Promise
   const draftsFolder = (await listFolders(client)).find(({ role }) => role === 'drafts');
   if (draftsFolder?.providerId !== location.path) return;
   if (!(await selectKnownFolder(client, location, WRITABLE))) return;
-  // Without UIDPLUS, EXPUNGE would also destroy what other clients flagged \Deleted.
-  await runCheckedCommand(client, () =>
-    hasExtension(client, 'UIDPLUS')
-      ? client.messageDelete([location.uid], { uid: true })
-      : client.messageFlagsAdd([location.uid], ['\\Deleted'], { uid: true }),
-  );
+  await deleteMessages(client, [location.uid]);
 }
