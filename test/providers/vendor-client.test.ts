@@ -1,5 +1,6 @@
 import { text } from 'node:stream/consumers';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { withOpenTimeout } from '../../server/src/providers/open-timeout';
 import { createVendorClient } from '../../server/src/providers/vendor-client';
 import { startScriptedServer } from './scripted-server';
 
@@ -58,6 +59,25 @@ describe('requests', () => {
 
   it('reads a response without a body as an empty object', async () => {
     const { client } = await connectClient([{ status: 204 }]);
+    expect(await client.requestJson(REQUEST)).toEqual({});
+  });
+
+  it('keeps a slot free of streams', async () => {
+    const { client } = await connectClient([sendPartialBody, { json: 'next' }], {
+      maxConcurrentRequests: 2,
+    });
+    const firstStream = await client.requestStream(REQUEST);
+    const queuedStream = client.requestStream(REQUEST);
+    expect(await client.requestJson(REQUEST)).toBe('next');
+    firstStream.body.destroy();
+    await queuedStream;
+  });
+
+  it('frees the slot of an open that timed out', async () => {
+    const { client, replies } = await connectClient([withholdResponse]);
+    const opening = withOpenTimeout((signal) => client.requestJson({ ...REQUEST, signal }), 100);
+    await expect(opening).rejects.toMatchObject({ kind: 'unavailable' });
+    replies.length = 0;
     expect(await client.requestJson(REQUEST)).toEqual({});
   });
 

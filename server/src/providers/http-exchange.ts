@@ -8,7 +8,8 @@ export interface HttpRequest {
   method: string;
   headers: Record<string, string>;
   body?: RequestBody;
-  signal: AbortSignal;
+  /** Each of them aborts the exchange. */
+  signals: AbortSignal[];
   /** The exchange is aborted after this long without a byte in either direction. */
   stallTimeoutMs: number;
   /** Maps a failure of the request, or of reading its response, to the error that is thrown. */
@@ -35,7 +36,7 @@ async function* readRequestBody(body: RequestBody, onProgress: () => void) {
 
 /** One `fetch` that may take any time while bytes move. It follows no redirect. */
 export async function exchangeHttp(request: HttpRequest): Promise<HttpResponse> {
-  const { body, signal, mapError } = request;
+  const { body, signals, mapError } = request;
   const controller = new AbortController();
   const abort = () => controller.abort();
   const stallTimer = setTimeout(
@@ -44,14 +45,14 @@ export async function exchangeHttp(request: HttpRequest): Promise<HttpResponse> 
   );
   const release = () => {
     clearTimeout(stallTimer);
-    signal.removeEventListener('abort', abort);
+    for (const signal of signals) signal.removeEventListener('abort', abort);
     abort();
   };
-  signal.addEventListener('abort', abort);
+  for (const signal of signals) signal.addEventListener('abort', abort);
 
   let response: Response;
   try {
-    signal.throwIfAborted();
+    for (const signal of signals) signal.throwIfAborted();
     response = await fetch(request.url, {
       method: request.method,
       headers: {

@@ -32,6 +32,7 @@ export interface VendorRequest {
   headers?: Record<string, string>;
   json?: unknown;
   body?: RequestBody;
+  signal?: AbortSignal;
 }
 
 /** The HTTP API of one mailbox. Any outcome but a 2xx response rejects with a ProviderError. */
@@ -39,7 +40,7 @@ export interface VendorClient {
   /** An empty response body resolves with `{}`. */
   requestJson<Result = unknown>(request: VendorRequest): Promise<Result>;
   requestBuffer(request: VendorRequest): Promise<Buffer>;
-  /** Counts as a concurrent request until the body ends or is destroyed. */
+  /** Holds a request slot until the body ends or is destroyed. Streams get half of the slots. */
   requestStream(request: VendorRequest): Promise<HttpResponse>;
   /** Sends no access token. The caller checks the origin of `url`. */
   requestPreauthorized(url: URL, request: Omit<VendorRequest, 'path' | 'query'>): Promise<Buffer>;
@@ -79,6 +80,7 @@ function parseErrorBody(body: Buffer): unknown {
 export function createVendorClient(options: VendorClientOptions): VendorClient {
   const { vendorName, apiOrigin, getAccessToken } = options;
   const limit = pLimit(options.maxConcurrentRequests);
+  const limitStreams = pLimit(Math.ceil(options.maxConcurrentRequests / 2));
   const closeController = new AbortController();
   const { signal } = closeController;
   setMaxListeners(0, signal);
@@ -107,7 +109,7 @@ export function createVendorClient(options: VendorClientOptions): VendorClient {
       method: request.method ?? 'GET',
       headers: { ...(hasJson && { 'Content-Type': 'application/json' }), ...request.headers },
       body: hasJson ? Buffer.from(JSON.stringify(request.json)) : request.body,
-      signal,
+      signals: request.signal ? [signal, request.signal] : [signal],
       stallTimeoutMs: options.stallTimeoutMs ?? DEFAULT_STALL_TIMEOUT_MS,
       mapError,
     });
@@ -156,11 +158,12 @@ export function createVendorClient(options: VendorClientOptions): VendorClient {
     },
     requestStream: (request) =>
       new Promise((resolve, reject) => {
-        limit(async () => {
+        async function streamResponse(): Promise<void> {
           const response = await sendAuthorized(request);
           resolve(response);
           await finished(response.body);
-        }).catch(reject);
+        }
+        limitStreams(() => limit(streamResponse)).catch(reject);
       }),
     requestPreauthorized: (url, request) =>
       limit(async () => buffer((await sendOnce(url, request)).body)),

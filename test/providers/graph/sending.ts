@@ -75,9 +75,15 @@ export function describeGraphSending(openMailbox): void {
   describe('the outcome of a send', () => {
     it('is unknown after a gateway timeout, with no second attempt', async () => {
       const { send, standIn } = await openSender();
-      standIn.faults = [{ match: SEND_REQUEST, status: 504, isExecuted: true }];
+      standIn.faults = [{ match: SEND_REQUEST, status: 504 }];
       expect(await send()).toEqual({ status: 'unknown' });
       expect(standIn.requests.filter((request) => SEND_REQUEST.test(request))).toHaveLength(1);
+    });
+
+    it('is sent after a gateway timeout where the draft has become a Sent copy', async () => {
+      const { send, standIn } = await openSender();
+      standIn.faults = [{ match: SEND_REQUEST, status: 504, isExecuted: true }];
+      expect(await send()).toMatchObject({ status: 'sent' });
     });
 
     it('is a rejection when the draft cannot be created', async () => {

@@ -1,5 +1,7 @@
 import type { Message } from '@microsoft/microsoft-graph-types';
 import type { FetchedMessage } from '../mail-provider';
+import { withOpenTimeout } from '../open-timeout';
+import type { VendorClient } from '../vendor-client';
 import { allowNotFound } from '../vendor-errors';
 import {
   describeAttachment,
@@ -72,7 +74,7 @@ async function fetchByParts(
 }
 
 /** It lists the attachments first, because `hasAttachments` ignores inline images of any size. */
-export async function fetchMessage(
+async function fetchWholeOrByParts(
   mailbox: GraphMailbox,
   providerId: string,
 ): Promise<FetchedMessage | null> {
@@ -84,4 +86,18 @@ export async function fetchMessage(
   const path = `${getMessagePath(providerId)}/$value`;
   const source = await allowNotFound(mailbox.client.requestBuffer({ path }));
   return source && { source, detachedAttachments: [] };
+}
+
+export function fetchMessage(
+  mailbox: GraphMailbox,
+  providerId: string,
+): Promise<FetchedMessage | null> {
+  return withOpenTimeout((signal) => {
+    const client: VendorClient = {
+      ...mailbox.client,
+      requestJson: (request) => mailbox.client.requestJson({ ...request, signal }),
+      requestBuffer: (request) => mailbox.client.requestBuffer({ ...request, signal }),
+    };
+    return fetchWholeOrByParts({ ...mailbox, client }, providerId);
+  });
 }

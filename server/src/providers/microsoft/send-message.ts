@@ -16,6 +16,13 @@ const REFUSAL_REASONS_BY_CODE = new Map<string | null, SendRefusalReason>([
   ['ErrorSendAsDenied', 'sender'],
 ]);
 
+/** A Sent copy has its draft's id, even where Exchange replaced the Message-ID. False on a failure. */
+async function hasSentCopy({ client }: GraphMailbox, draftId: string): Promise<boolean> {
+  const request = { path: getMessagePath(draftId), query: { $select: 'isDraft' } };
+  const message = await client.requestJson<{ isDraft?: boolean }>(request).catch(() => null);
+  return message?.isDraft === false;
+}
+
 /** Through a draft, because `sendMail` is limited to 4 MB and does not return the Message-ID. */
 async function sendThroughDraft(
   mailbox: GraphMailbox,
@@ -28,10 +35,12 @@ async function sendThroughDraft(
       path: `${getMessagePath(draft.id)}/send`,
     });
   } catch (error) {
+    if (!(error instanceof VendorError && error.mayHaveBeenApplied)) {
+      await discardDraft(mailbox, draft.id);
+      throw error;
+    }
     // The draft stays, since Exchange may be sending it.
-    if (error instanceof VendorError && error.mayHaveBeenApplied) return { status: 'unknown' };
-    await discardDraft(mailbox, draft.id);
-    throw error;
+    if (!(await hasSentCopy(mailbox, draft.id))) return { status: 'unknown' };
   }
   // Exchange reports a rejected recipient later, in a bounce.
   const internetMessageId = draft.internetMessageId ?? message.internetMessageId;
