@@ -1,6 +1,10 @@
 import { Logger as GraphileLogger, run, type Task } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 import type { Logger } from '../runtime/logger';
+
+const RESTART_DELAY_MS = 1000;
 
 /** Periodic work over our own tables. Several workers run it, so `run` locks its rows. */
 export interface RecurringJob {
@@ -31,23 +35,38 @@ export async function startJobRunner(
   jobs: RecurringJob[],
   logger: Logger,
 ): Promise<JobRunner> {
-  const runner = await run({
-    pgPool: pool,
-    concurrency: jobs.length,
-    noHandleSignals: true,
-    parsedCronItems: [],
-    // Without batching, a lost connection while a job is completed is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(job, logger)])),
-    logger: new GraphileLogger(() => (_level, message) => logger.debug(message)),
-  });
+  const taskList = Object.fromEntries(jobs.map((job) => [job.name, createTask(job, logger)]));
+  const startRunner = () =>
+    run({
+      pgPool: pool,
+      concurrency: jobs.length,
+      noHandleSignals: true,
+      parsedCronItems: [],
+      // Without batching, a lost connection while a job is completed is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      taskList,
+      logger: new GraphileLogger(() => (_level, message) => logger.debug(message)),
+    });
+  let runner = await startRunner();
 
-  // The runner gives up after a database outage of some minutes. Ending the process gets it
-  // restarted, where going on would leave scheduled sends and snoozes waiting for good.
-  let isStopRequested = false;
-  void runner.promise.then(() => {
-    if (!isStopRequested) throw new Error('The job runner stopped unexpectedly');
-  });
+  const shutdown = new AbortController();
+  const shutdownRequested = once(shutdown.signal, 'abort');
+
+  /** graphile-worker stops for good after some database failures. */
+  async function superviseRunner(): Promise<void> {
+    for (;;) {
+      const hasFailed = await Promise.race([
+        runner.promise.then(() => true),
+        shutdownRequested.then(() => false),
+      ]);
+      if (!hasFailed) return runner.stop();
+      if (shutdown.signal.aborted) return;
+      logger.warn('job runner stopped, and restarts');
+      await sleep(RESTART_DELAY_MS);
+      runner = await startRunner().catch(() => runner);
+    }
+  }
+  const supervision = superviseRunner();
 
   // The job key merges the requests of all workers. It also detaches a job that a crashed
   // worker holds, which would otherwise stay locked for four hours.
@@ -61,9 +80,9 @@ export async function startJobRunner(
 
   return {
     async stop() {
-      isStopRequested = true;
       timers.forEach(clearInterval);
-      await runner.stop();
+      shutdown.abort();
+      await supervision;
     },
   };
 }
