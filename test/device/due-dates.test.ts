@@ -1,3 +1,4 @@
+import { APP_LANGUAGES } from '@letterdone/core';
 import { getPresetDate, getReminderTime, replaceDueDay } from '../../utils/dueDates';
 import { findDuePhrase } from '../../utils/duePhrases';
 
@@ -27,6 +28,13 @@ test.each([
   'Order now',
 ])('"%s" names no due date', (text) => {
   expect(findDuePhrase(text, 'en-US', WEDNESDAY_NOON)).toBeNull();
+});
+
+test.each(APP_LANGUAGES)('the example title in %s names Friday at 17:00', (language) => {
+  const { titlePlaceholder } = require(`../../locales/${language}/todos.json`).edit;
+  expect(findDuePhrase(titlePlaceholder, language, WEDNESDAY_NOON).dueAt).toBe(
+    toTimestamp('2027-01-08T17:00'),
+  );
 });
 
 test.each([
