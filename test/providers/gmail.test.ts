@@ -228,6 +228,15 @@ describe('labels', () => {
     return { provider, ids, labelId, fetchFolderIds };
   }
 
+  it('restores a trashed message to Sent', async () => {
+    const { provider, control, listMessages } = await openFilledMailbox(0);
+    control.addMessage('Sent', { raw: 'Subject: Sent\r\n\r\n' });
+    const [{ providerId }] = await listMessages('SENT');
+    await provider.moveMessages([providerId], 'TRASH');
+    await provider.moveMessages([providerId], 'SENT');
+    expect(await listMessages('SENT')).toMatchObject([{ providerId }]);
+  });
+
   it('removes a label', async () => {
     const { provider, ids, labelId, fetchFolderIds } = await labelMessage();
     await provider.setLabel(ids, labelId, false);

@@ -240,6 +240,29 @@ describe('moves', () => {
   });
 });
 
+describe('search', () => {
+  it('does not delay opening a message', async () => {
+    const { provider, imapkit, deliverMessage } = await startMailbox();
+    const providerId = await deliverMessage();
+    const rule = imapkit.script.add({ on: 'command', command: 'UID SEARCH', drop: true });
+    provider.search({ text: 'ferry' }, 10).catch(() => undefined);
+    await expect.poll(() => rule.hits).toBe(1);
+    expect(await provider.fetchMessage(providerId)).not.toBeNull();
+  });
+
+  it('finds the newest of many hits where it has the lowest UID', async () => {
+    const { provider, imapkit, otherClient, deliverMessage } = await startMailbox();
+    const providerId = await deliverMessage();
+    const oldMessage = { raw: 'Subject: Old\r\n\r\n', internaldate: new Date('2020-01-01') };
+    const account = imapkit.control.account(otherClient.address);
+    for (let index = 0; index < 300; index++) account.addMessage('INBOX', oldMessage);
+    expect(await provider.search({ text: '' }, 1)).toMatchObject({
+      providerIds: [providerId],
+      hasMore: true,
+    });
+  });
+});
+
 describe('Gmail', () => {
   it('shows a message in the archive once another client removes it from the inbox', async () => {
     const mailbox = await startMailbox({ profile: 'gmail' });

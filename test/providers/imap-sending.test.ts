@@ -98,6 +98,22 @@ describe('sending over SMTP', () => {
   });
 });
 
+describe('saving a draft', () => {
+  it('appends once when the answer to APPEND is lost', async () => {
+    const { provider, mailbox, imapkit } = await startMailbox();
+    await provider.saveDraft(await buildOutgoingMessage(), null);
+    imapkit.script.add({
+      on: 'response',
+      command: 'APPEND',
+      untagged: false,
+      times: 1,
+      truncate: 1,
+    });
+    await provider.saveDraft(await buildOutgoingMessage(), null);
+    expect(await mailbox.list('Drafts')).toHaveLength(2);
+  });
+});
+
 describe('deleting a draft', () => {
   it.each([[[]], [['UIDPLUS']]])(
     "keeps another client's \\Deleted draft when %j is hidden",

@@ -81,6 +81,13 @@ function trashMessage(call: GmailCall, callImapkit: GmailHandler): Promise<Gmail
   return callImapkit(withJson({ ...call, path: call.path.replace(/trash$/, 'modify') }, change));
 }
 
+/** Gmail refuses to add or remove SENT and DRAFT. */
+async function modifyMessages(call: GmailCall, callImapkit: GmailHandler): Promise<GmailReply> {
+  if (!/"(SENT|DRAFT)"/.test(String(call.body))) return callImapkit(call);
+  const errors = [{ reason: 'invalidArgument' }];
+  return { status: 400, body: { error: { code: 400, message: 'Invalid label', errors } } };
+}
+
 function toDelivery(source: Buffer): Delivery {
   const fields = readHeaderFields(source);
   const readAddresses = (name: string) => readMailboxes(fields, name).map(({ address }) => address);
@@ -123,5 +130,6 @@ export function handleGmailCall(
   if (route === 'POST /labels') return createLabel(call, callImapkit);
   if (route === 'POST /messages/send') return sendMessage(call, callImapkit, onDelivery);
   if (/^POST \/messages\/\w+\/trash$/.test(route)) return trashMessage(call, callImapkit);
+  if (/modify$/i.test(route)) return modifyMessages(call, callImapkit);
   return callImapkit(call);
 }

@@ -4,6 +4,8 @@ import { ARCHIVE_FOLDER_ID } from './labels';
 import { QUOTA_UNITS } from './quota-window';
 
 const MAX_BATCH_SIZE = 1000;
+/** Only Gmail applies SENT and DRAFT. A trashed message still has them. */
+const UNASSIGNABLE_FOLDER_IDS = [ARCHIVE_FOLDER_ID, 'SENT', 'DRAFT'];
 
 interface LabelChange {
   addLabelIds?: string[];
@@ -68,7 +70,7 @@ export function moveMessages(
     );
   }
   return modifyMessages(client, messageIds, {
-    addLabelIds: targetFolderId === ARCHIVE_FOLDER_ID ? [] : [targetFolderId],
+    addLabelIds: UNASSIGNABLE_FOLDER_IDS.includes(targetFolderId) ? [] : [targetFolderId],
     removeLabelIds: ['INBOX', 'SPAM', 'TRASH'].filter((labelId) => labelId !== targetFolderId),
   });
 }

@@ -13,7 +13,7 @@ import { moveMessages, setUnread } from './message-actions';
 import { fetchHeaders } from './message-summaries';
 import { searchMessages } from './search';
 import { sendMessage } from './send-message';
-import { appendDraft, deleteDraft, ensureSentCopy, findSentMessage } from './sent-and-drafts';
+import { deleteDraft, ensureSentCopy, findSentMessage, saveDraft } from './sent-and-drafts';
 import { openSmtpSession } from './smtp-session';
 import { fetchPreviews } from './snippets';
 
@@ -22,11 +22,13 @@ function requirePath(folderProviderId: string | null): string {
   return folderProviderId;
 }
 
-/** Uses one connection for commands and, after `watchInbox`, a second one for IDLE. */
+/** Sync uses a second connection for IDLE, and the API one for searches and uploads. */
 export function createImapProvider(login: ImapLogin, resolveHost: HostResolver): MailProvider {
   const createClient: ImapClientFactory = async (options) =>
     createImapClient(await resolveHost(login.imap.host), login.imap, login, options);
   const connection = new ImapConnection(createClient);
+  // A message that the user opens must not wait for these.
+  const slowConnection = new ImapConnection(createClient);
   const smtpController = new AbortController();
   let watchController: AbortController | undefined;
 
@@ -48,7 +50,7 @@ export function createImapProvider(login: ImapLogin, resolveHost: HostResolver):
       connection.run((client) => setUnread(client, providerIds, unread)),
     moveMessages: (providerIds, targetPath) =>
       connection.run((client) => moveMessages(client, providerIds, targetPath)),
-    search: (query, limit) => searchMessages(connection, query, limit),
+    search: (query, limit) => searchMessages(slowConnection, query, limit),
 
     async send(message) {
       const host = await resolveHost(login.smtp.host);
@@ -56,12 +58,12 @@ export function createImapProvider(login: ImapLogin, resolveHost: HostResolver):
       return sendMessage(session, login.address, message).finally(() => session.close());
     },
     ensureSentCopy: (message, acceptedAt) =>
-      ensureSentCopy(connection, login.smtp.host, message, acceptedAt),
+      ensureSentCopy(slowConnection, login.smtp.host, message, acceptedAt),
     findSentMessage: (internetMessageId, sendStartedAt) =>
       connection.run((client) => findSentMessage(client, internetMessageId, sendStartedAt)),
 
     async saveDraft(message, replacedProviderId) {
-      const providerId = await connection.run((client) => appendDraft(client, message));
+      const providerId = await saveDraft(slowConnection, message);
       if (replacedProviderId)
         await connection.run((client) => deleteDraft(client, replacedProviderId));
       return providerId;
@@ -93,6 +95,7 @@ export function createImapProvider(login: ImapLogin, resolveHost: HostResolver):
       watchController?.abort();
       smtpController.abort();
       connection.close();
+      slowConnection.close();
       return Promise.resolve();
     },
   };

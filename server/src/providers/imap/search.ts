@@ -8,13 +8,17 @@ import {
   type SearchHit,
 } from '../search-query';
 import { hasAttachments } from '../parts/body-structure';
+import { ProviderError } from '../provider-error';
 import { fetchRows } from './fetch-rows';
 import { getListedCriteria, searchUids } from './folder-state';
 import { isFolderSelected, listFolders, selectFolder, selectKnownFolder } from './folders';
 import type { ImapConnection } from './imap-connection';
-import { formatProviderId, groupByFolder, toSequenceSets } from './message-ids';
+import { formatProviderId, groupByFolder, toSequenceSets, type MessageGroup } from './message-ids';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+/** Nobody waits for the result by then, so no further folder is searched. */
+const SEARCH_TIMEOUT_MS = 15_000;
+const MIN_DATE_BATCH_SIZE = 250;
 const ATTACHMENT_SCAN_BATCH_SIZE = 250;
 const MAX_ATTACHMENT_SCAN_COUNT = 5000;
 
@@ -54,11 +58,58 @@ async function ignoresText(client: ImapFlow, uid: number): Promise<boolean> {
   return (await searchUids(client, { uid, subject: randomUUID() })).length > 0;
 }
 
+function sortNewestFirst(hits: SearchHit[]): SearchHit[] {
+  return hits.toSorted((first, second) => second.receivedAtMs - first.receivedAtMs);
+}
+
+async function fetchHits(
+  client: ImapFlow,
+  group: MessageGroup,
+  query: ProviderSearchQuery,
+): Promise<SearchHit[]> {
+  const afterMs = query.after?.getTime() ?? -Infinity;
+  const beforeMs = query.before?.getTime() ?? Infinity;
+  const rows = await fetchRows(client, group.uids, { internalDate: true });
+  return rows
+    .map(({ uid, internalDate }) => ({
+      providerId: formatProviderId(group, uid),
+      receivedAtMs: internalDate instanceof Date ? internalDate.getTime() : 0,
+    }))
+    .filter(({ receivedAtMs }) => receivedAtMs >= afterMs && receivedAtMs < beforeMs);
+}
+
+/**
+ * At least the group's newest `minHitCount` hits. High UIDs are usually the newest, but not after
+ * a move or an import, so a SEARCH finds the lower UIDs that can compete with them.
+ */
+async function fetchNewestHits(
+  client: ImapFlow,
+  group: MessageGroup,
+  query: ProviderSearchQuery,
+  minHitCount: number,
+): Promise<SearchHit[]> {
+  const lowerUids = [...group.uids];
+  const hits: SearchHit[] = [];
+  while (hits.length < minHitCount && lowerUids.length > 0) {
+    const uids = lowerUids.splice(-Math.max(minHitCount, MIN_DATE_BATCH_SIZE));
+    hits.push(...(await fetchHits(client, { ...group, uids }, query)));
+  }
+  if (lowerUids.length === 0) return hits;
+
+  const after = new Date(sortNewestFirst(hits)[minHitCount - 1]?.receivedAtMs ?? 0);
+  const recentUids = new Set(
+    await searchUids(client, { deleted: false, ...toDateCriteria({ after }) }),
+  );
+  const uids = lowerUids.filter((uid) => recentUids.has(uid));
+  return hits.concat(await fetchHits(client, { ...group, uids }, query));
+}
+
 /** Null where the server cannot search text. */
 async function searchFolder(
   client: ImapFlow,
   path: string,
   query: ProviderSearchQuery,
+  minHitCount: number,
 ): Promise<SearchHit[] | null> {
   const textCriteria = toTextCriteria(query);
   // Coremail (163.com, 126.com) answers any text search with no message.
@@ -70,15 +121,7 @@ async function searchFolder(
   const uids = await searchAll(client, baseCriteria, textCriteria);
   if (textCriteria.length > 0 && uids[0] && (await ignoresText(client, uids[0]))) return null;
 
-  const afterMs = query.after?.getTime() ?? -Infinity;
-  const beforeMs = query.before?.getTime() ?? Infinity;
-  const rows = await fetchRows(client, uids, { internalDate: true });
-  return rows
-    .map(({ uid, internalDate }) => ({
-      providerId: formatProviderId(folder, uid),
-      receivedAtMs: internalDate instanceof Date ? internalDate.getTime() : 0,
-    }))
-    .filter(({ receivedAtMs }) => receivedAtMs >= afterMs && receivedAtMs < beforeMs);
+  return fetchNewestHits(client, { ...folder, uids }, query, minHitCount);
 }
 
 async function filterByAttachments(client: ImapFlow, hits: SearchHit[]): Promise<SearchHit[]> {
@@ -111,14 +154,20 @@ export async function searchMessages(
   query: ProviderSearchQuery,
   limit: number,
 ): Promise<ProviderSearchPage> {
+  const deadline = performance.now() + SEARCH_TIMEOUT_MS;
+  const minHitCount = (query.hasAttachment ? MAX_ATTACHMENT_SCAN_COUNT : limit) + 1;
   const hitLists: SearchHit[][] = [];
   for (const { providerId: path, role } of await connection.run(listFolders)) {
     if (role === 'trash' || role === 'spam') continue;
-    const folderHits = await connection.run((client) => searchFolder(client, path, query));
+    if (performance.now() > deadline)
+      throw new ProviderError('unavailable', 'The search timed out');
+    const folderHits = await connection.run((client) =>
+      searchFolder(client, path, query, minHitCount),
+    );
     if (folderHits === null) return { providerIds: [], hasMore: false, truncated: true };
     hitLists.push(folderHits);
   }
-  const hits = hitLists.flat().sort((first, second) => second.receivedAtMs - first.receivedAtMs);
+  const hits = sortNewestFirst(hitLists.flat());
   return query.hasAttachment
     ? toAttachmentPage(connection, hits, limit)
     : createSearchPage(hits, limit);

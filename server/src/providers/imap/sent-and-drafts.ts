@@ -16,6 +16,7 @@ import { toDateCriteria } from './search';
 
 const WRITABLE = { readOnly: false };
 const MAX_COMPARED_MESSAGE_COUNT = 500;
+const MIN_UPLOAD_BYTES_PER_SECOND = 50_000;
 
 const SENT_COPY_POLL_INTERVAL_MS = 1000;
 const SENT_COPY_WAIT_MS = { knownHost: 10_000, otherHost: 1000 };
@@ -32,6 +33,11 @@ async function findRecentUid(client: ImapFlow, internetMessageId: string, after:
   )?.uid;
 }
 
+/** A server sends nothing while it receives a message. */
+function getUploadOptions({ sourceBytes }: OutgoingMessage) {
+  return { stallTimeoutSeconds: 60 + sourceBytes / MIN_UPLOAD_BYTES_PER_SECOND };
+}
+
 /** The folder must be selected and writable: imapflow drops the flags that a selection forbids. */
 async function appendMessage(
   client: ImapFlow,
@@ -39,8 +45,13 @@ async function appendMessage(
   message: OutgoingMessage,
   flags: string[],
 ) {
-  const source = Buffer.concat((await message.openSource().toArray()) as Buffer[]);
-  return runCheckedCommand(client, () => client.append(path, source, flags));
+  const source = Buffer.alloc(message.sourceBytes);
+  let offset = 0;
+  for await (const chunk of message.openSource() as AsyncIterable<Buffer>) {
+    source.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return runCheckedCommand(client, () => client.append(path, source.subarray(0, offset), flags));
 }
 
 export async function findSentMessage(
@@ -78,19 +89,24 @@ export async function ensureSentCopy(
     return isOverdue;
   }
 
-  while (!(await connection.run(appendCopyIfOverdue))) await setTimeout(SENT_COPY_POLL_INTERVAL_MS);
+  while (!(await connection.run(appendCopyIfOverdue, getUploadOptions(message))))
+    await setTimeout(SENT_COPY_POLL_INTERVAL_MS);
 }
 
-export async function appendDraft(client: ImapFlow, message: OutgoingMessage): Promise<string> {
-  const { providerId: path } = await createFolder(client, 'Drafts', 'drafts');
-  const folder = await selectFolder(client, path, WRITABLE);
-  let { uid } = await appendMessage(client, path, message, ['\\Draft', '\\Seen']);
-  if (uid === undefined) {
-    await selectFolder(client, path);
-    uid = await findRecentUid(client, message.internetMessageId, new Date());
-  }
-  if (uid === undefined) throw new ProviderError('refused', 'The draft is missing after APPEND');
-  return formatProviderId(folder, uid);
+export function saveDraft(connection: ImapConnection, message: OutgoingMessage): Promise<string> {
+  let mayBeAppended = false;
+  return connection.run(async (client) => {
+    const { providerId: path } = await createFolder(client, 'Drafts', 'drafts');
+    const folder = await selectFolder(client, path, WRITABLE);
+    const findUid = () => findRecentUid(client, message.internetMessageId, new Date());
+    // This runs again after a dropped connection, which may have lost only the answer.
+    let uid = mayBeAppended ? await findUid() : undefined;
+    mayBeAppended = true;
+    uid ??= (await appendMessage(client, path, message, ['\\Draft', '\\Seen'])).uid;
+    uid ??= await selectFolder(client, path).then(findUid);
+    if (uid === undefined) throw new ProviderError('refused', 'The draft is missing after APPEND');
+    return formatProviderId(folder, uid);
+  }, getUploadOptions(message));
 }
 
 export async function deleteDraft(client: ImapFlow, providerId: string): Promise<void> {

@@ -38,7 +38,7 @@ export function listSecurityCandidates(port: number, tls: boolean): ConnectionSe
 }
 
 /** Whitespace can be pasted by accident or be part of the password. The likeliest form is first. */
-export function listPasswordCandidates(password: string): string[] {
+function listPasswordCandidates(password: string): string[] {
   const trimmed = password.trim();
   const compacted = password.replace(/\s/g, '');
   const candidates = GROUPED_APP_PASSWORD_PATTERN.test(trimmed)
