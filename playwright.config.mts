@@ -16,7 +16,11 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Without a GPU, Chromium would emulate one, which takes more CPU time than all the rest.
+      args: ['--disable-gpu', '--disable-software-rasterizer'],
+    },
   },
   projects: [
     { name: 'web-export', testMatch: 'web-export.setup.ts', timeout: 600_000 },
