@@ -286,6 +286,13 @@ describe('a Gmail account with more mail than its first sync takes', () => {
     ]);
   });
 
+  test('indexed mail stays listed when older mail cannot be fetched', async () => {
+    gmailFaults.push({ pattern: /messages/, reply: createErrorReply(400, 'failedPrecondition') });
+    expect(getSubjects(await listMessages(fixture.client, { folder: 'archive' }))).toEqual([
+      'searched',
+    ]);
+  });
+
   test('the unread filter finds old mail', async () => {
     const path = `/messages?unread=true&accountId=${fixture.account.id}`;
     expect(getSubjects(await listAllPages(fixture.client, path))).toEqual(['unopened']);

@@ -7,6 +7,8 @@ import { linkMailbox, listMessages, postAction, syncMail } from '../support/mail
 import { startImapkit } from '../support/mail-servers';
 import { startTestServer } from '../support/test-server';
 
+const MESSAGE_TABLES = ['messages', 'thread_keys', 'search_entries', 'folder_entries'];
+
 let server;
 let mailServer;
 let client;
@@ -149,6 +151,17 @@ describe('action queue', () => {
     await postAction(client, 'trash', ids);
     await syncMail(client);
     expect(await listIds('trash')).toEqual(ids);
+  });
+
+  test('repeats a move that wrongly found no message', async () => {
+    const { mailbox, ids } = await createAccount();
+    overrides.moveMessages = async () => {
+      delete overrides.moveMessages;
+      return new Map();
+    };
+    await postAction(client, 'trash', ids);
+    await syncMail(client);
+    expect(await mailbox.list('Trash')).toHaveLength(1);
   });
 
   test('follows a message that another client moved first', async () => {
@@ -296,7 +309,7 @@ test('the purge leaves no row of a deleted message', async () => {
   await syncMail(client);
   server.clock.advance(31 * 24 * 3_600_000);
   await server.runJob('purge-mail-index');
-  for (const table of ['messages', 'search_entries', 'folder_entries']) {
+  for (const table of MESSAGE_TABLES) {
     expect(await server.db.selectFrom(table).selectAll().execute()).toEqual([]);
   }
 });
@@ -304,7 +317,7 @@ test('the purge leaves no row of a deleted message', async () => {
 test('removing an account leaves no row of its index', async () => {
   const { account } = await createAccount();
   await client.delete(`/accounts/${account.id}`);
-  for (const table of ['messages', 'thread_keys', 'search_entries', 'folder_entries']) {
+  for (const table of MESSAGE_TABLES) {
     expect(await server.db.selectFrom(table).selectAll().execute()).toEqual([]);
   }
 });

@@ -102,6 +102,7 @@ export async function listMessages(
     folderIds: query.folder === 'snoozed' ? [] : folderIds,
     filter: getListFilter(query),
     limit: query.limit,
+    isFirstPage: !query.cursor,
     loadRows: () => loadPageRows(db, folderIds, query, query.limit + 1),
   });
   const lastRow = hasMore ? rows.at(-1) : undefined;

@@ -6,9 +6,11 @@ import { queueIndexRequest, runIndexRequest } from '../sync/index-requests';
 import { findHorizons, type Horizon } from '../sync/store/horizons';
 
 interface PageSource {
+  /** The folders whose horizons apply. */
   folderIds: string[];
   filter: ListFilter;
   limit: number;
+  isFirstPage: boolean;
   /** Up to `limit` + 1 rows of the index. */
   loadRows: () => Promise<MessageRow[]>;
 }
@@ -24,8 +26,9 @@ function isPassed(horizon: Horizon, row: MessageRow | undefined): boolean {
  */
 export async function loadPageWithinHorizons(
   db: Database,
-  { folderIds, filter, limit, loadRows }: PageSource,
+  source: PageSource,
 ): Promise<{ rows: MessageRow[]; hasMore: boolean }> {
+  const { folderIds, filter, limit, isFirstPage, loadRows } = source;
   const createRequest = ({ folderId, horizonAt }: Horizon): IndexRequest => ({
     type: 'olderMail',
     folderId,
@@ -53,12 +56,20 @@ export async function loadPageWithinHorizons(
 
     const { accountId } = newestHorizon;
     const isStuck = isDeepStrictEqual(newestHorizon, awaitedHorizon);
-    if (isStuck || !(await runIndexRequest(db, accountId, createRequest(newestHorizon)))) {
+    const state = isStuck
+      ? 'failed'
+      : await runIndexRequest(db, accountId, createRequest(newestHorizon));
+    awaitedHorizon = newestHorizon;
+    if (state === 'completed') continue;
+
+    // A gap in one account is better than no mail. Further down, a slow account is worth a retry.
+    if (indexedRows.length === 0 || (state === 'pending' && !isFirstPage)) {
       throw new ApiError(
         'provider_unavailable',
         `Older mail of account ${accountId} is out of reach`,
       );
     }
-    awaitedHorizon = newestHorizon;
+    const otherFolderIds = folderIds.filter((folderId) => folderId !== newestHorizon.folderId);
+    return loadPageWithinHorizons(db, { ...source, folderIds: otherFolderIds });
   }
 }

@@ -10,8 +10,16 @@ export async function purgeMailIndex(db: Database, now: Date): Promise<void> {
   await sql`
     with purged as (
       delete from messages where presence = 'gone' and presence_changed_at < ${cutoff}
-      returning account_id, received_at, id
+      returning account_id, received_at, id, thread_id
+    ), purged_keys as (
+      delete from thread_keys
+      where (account_id, thread_id) in (select account_id, thread_id from purged)
+        and not exists (
+          select id from messages where thread_id = thread_keys.thread_id
+            and not (presence = 'gone' and presence_changed_at < ${cutoff})
+        )
     )
-    delete from search_entries where (account_id, received_at, message_id) in (select * from purged)
+    delete from search_entries
+    where (account_id, received_at, message_id) in (select account_id, received_at, id from purged)
   `.execute(db);
 }

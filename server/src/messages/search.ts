@@ -1,7 +1,6 @@
 import type { endpoints, ParsedRequest, SearchPage } from '@letterdone/core';
-import { getAccountRow } from '../accounts/account-queries';
+import { getAccountRow, listAccountRows } from '../accounts/account-queries';
 import type { ServerContext } from '../context';
-import type { Database } from '../db/database';
 import type { MessageRow } from '../db/tables/mail-index';
 import { toMessageHeaders } from './message-headers';
 import { decodePageCursor, encodePageCursor } from './page-cursor';
@@ -33,16 +32,6 @@ function createSearchRequest({
   };
 }
 
-async function listSearchedAccounts(db: Database, userId: string, accountId?: string) {
-  const query = db
-    .selectFrom('mail_accounts')
-    .select(['id', 'status'])
-    .where('user_id', '=', userId);
-  if (!accountId) return query.orderBy('created_at').execute();
-  await getAccountRow(db, userId, accountId);
-  return query.where('id', '=', accountId).execute();
-}
-
 function mergeNewestFirst(rows: MessageRow[]): MessageRow[] {
   const uniqueRows = [...new Map(rows.map((row) => [row.id, row])).values()];
   return uniqueRows.sort(
@@ -59,7 +48,9 @@ export async function searchMessages(
 ): Promise<SearchPage> {
   const { db } = context;
   const request = createSearchRequest(query);
-  const accounts = await listSearchedAccounts(db, userId, query.accountId);
+  const accounts = query.accountId
+    ? [await getAccountRow(db, userId, query.accountId)]
+    : await listAccountRows(db, userId);
   const shownAccounts = accounts.filter(
     ({ status }) => query.accountId ?? status !== 'needsReauth',
   );

@@ -1,3 +1,4 @@
+import { listAccountRows } from '../accounts/account-queries';
 import type { Database } from '../db/database';
 import { syncAccount } from '../sync/sync-requests';
 
@@ -7,11 +8,7 @@ interface SyncOutcome {
 }
 
 export async function syncUserAccounts(db: Database, userId: string): Promise<SyncOutcome> {
-  const accounts = await db
-    .selectFrom('mail_accounts')
-    .select('id')
-    .where('user_id', '=', userId)
-    .execute();
+  const accounts = await listAccountRows(db, userId);
   const accountIds = accounts.map((account) => account.id);
   const states = await Promise.all(accountIds.map((accountId) => syncAccount(db, accountId)));
   return {

@@ -31,3 +31,13 @@ export async function checkAllFolders(
   }
   return startedAt;
 }
+
+export async function hasRefusedIndexedFolder({
+  db,
+  account,
+  refusedScopeIds,
+}: AccountSync): Promise<boolean> {
+  if (refusedScopeIds.size === 0) return false;
+  const scopes = await listScopes(db, account.id);
+  return scopes.some((scope) => scope.change_cursor !== null && refusedScopeIds.has(scope.id));
+}

@@ -1,6 +1,6 @@
 import type { ActionOperation, MessageActionRow } from '../db/tables/mail-index';
 import { ProviderError } from '../providers/provider-error';
-import { checkFoldersOf } from './check-scope';
+import { addMessages, checkFoldersOf } from './check-scope';
 import { applyOperation } from './store/action-queue';
 import { listFolderRows } from './store/folders';
 import {
@@ -110,6 +110,15 @@ function saveResultingStates(sync: AccountSync, states: MessageState[]): Promise
   });
 }
 
+/** No change would ever report a message that is still in place, so it would end up as gone. */
+async function verifyAbsence(sync: AccountSync, providerIds: string[]): Promise<void> {
+  if (providerIds.length === 0) return;
+  const foundIds = await addMessages(sync, await sync.provider.fetchHeaders(providerIds));
+  if (foundIds.length > 0) {
+    throw new ProviderError('unavailable', `An action missed ${foundIds.length} existing messages`);
+  }
+}
+
 /**
  * Carries out `action` at the provider, and is safe to repeat. Returns false where it has to run
  * again because sync has yet to locate some of its messages.
@@ -127,6 +136,10 @@ export async function executeAction(sync: AccountSync, action: MessageActionRow)
   const providerIdChanges = await callProvider(sync, operation, providerIds);
   const results = located.map((state) => getResultingState(state, operation, providerIdChanges));
   await saveResultingStates(sync, results);
+  await verifyAbsence(
+    sync,
+    providerIds.filter((providerId) => !providerIdChanges.has(providerId)),
+  );
   // A cursor that holds the old flag would not notice another client changing it back.
   // With labels, only the provider knows which of them a move has left.
   if (operation.type === 'setUnread' || sync.provider.capabilities.labels) {

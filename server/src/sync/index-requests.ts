@@ -1,7 +1,7 @@
 import type { Database } from '../db/database';
 import type { IndexRequest } from '../db/tables/mail-index';
 import { hashValues } from './store/message-identity';
-import { notifyQueuedWork, waitForSyncResult } from './sync-requests';
+import { notifyQueuedWork, waitForSyncResult, type SyncRequestState } from './sync-requests';
 
 /**
  * Asks the account's worker to index mail that an API request needs. The API does not do it
@@ -20,14 +20,14 @@ export async function queueIndexRequest(
   await notifyQueuedWork(db, accountId);
 }
 
-/** Queues `request` and returns whether the worker carried it out before the timeout. */
+/** Queues `request` and waits for the worker. The state is still `pending` after the timeout. */
 export async function runIndexRequest(
   db: Database,
   accountId: string,
   request: IndexRequest,
-): Promise<boolean> {
+): Promise<SyncRequestState> {
   await queueIndexRequest(db, accountId, request);
-  const isDone = await waitForSyncResult(async () => {
+  const state = await waitForSyncResult(async () => {
     const queued = await db
       .selectFrom('index_requests')
       .innerJoin('mail_accounts', 'mail_accounts.id', 'index_requests.account_id')
@@ -35,8 +35,8 @@ export async function runIndexRequest(
       .where('account_id', '=', accountId)
       .where('request_hash', '=', hashValues(request))
       .executeTakeFirst();
-    if (!queued) return true;
-    return queued.status === 'needsReauth' ? false : undefined;
+    if (!queued) return 'completed';
+    return queued.status === 'active' ? undefined : 'failed';
   });
-  return isDone ?? false;
+  return state ?? 'pending';
 }

@@ -62,7 +62,7 @@ export class LockConnection {
   }
 
   /** Locks up to `maxCount` of `accountIds` that no other worker holds, and returns those. */
-  async lockAccounts(accountIds: string[], maxCount: number): Promise<string[]> {
+  async tryLockAccounts(accountIds: string[], maxCount: number): Promise<string[]> {
     // Without a sort or a join, the executor stops calling the lock function at the limit.
     const { rows } = await this.client.query<{ id: string }>(
       `select id from unnest($1::text[]) as id

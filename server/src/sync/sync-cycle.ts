@@ -1,7 +1,7 @@
 import { ProviderError } from '../providers/provider-error';
 import { getLastRequestNumber, recordSyncSuccess } from './account-state';
 import { findScopeToList, listScopePages } from './backfill';
-import { checkAllFolders, checkInbox } from './check-account';
+import { checkAllFolders, checkInbox, hasRefusedIndexedFolder } from './check-account';
 import { addJitter, getErrorKind } from './retry-policy';
 import { runPendingActions } from './run-actions';
 import { fillPreviews } from './previews';
@@ -13,8 +13,8 @@ import type { AccountSync } from './sync-context';
 const FULL_CHECK_INTERVAL_MS = 60_000;
 const INBOX_POLL_INTERVAL_MS = 15_000;
 const WATCH_RETRY_INTERVAL_MS = 60_000;
-/** After this many, a refused folder no longer keeps a missing message from being gone. */
-const MAX_INCOMPLETE_CHECK_COUNT = 2;
+/** About a minute of backoff. A refused folder then no longer keeps missing mail from being gone. */
+const MAX_INCOMPLETE_CHECK_COUNT = 9;
 /** How long an action may keep failing while the rest of the account works. */
 const ACTION_TIMEOUT_MS = 15 * 60_000;
 
@@ -34,7 +34,7 @@ export class SyncCycle {
   private isSuccessRecorded = false;
   private isInboxWatched = false;
   private lastCheckStartedAt = new Date(0);
-  /** Consecutive checks of all folders in which the provider refused a folder. */
+  /** Consecutive checks of all folders in which the provider refused a folder that it once opened. */
   private incompleteCheckCount = 0;
   private failingAction: { id: string; since: Date } | null = null;
 
@@ -102,8 +102,8 @@ export class SyncCycle {
       if (this.isWorkQueued) await this.runActions();
       await this.checkInboxIfDue();
     });
-    this.incompleteCheckCount =
-      this.sync.refusedScopeIds.size > 0 ? this.incompleteCheckCount + 1 : 0;
+    const isIncomplete = await hasRefusedIndexedFolder(this.sync);
+    this.incompleteCheckCount = isIncomplete ? this.incompleteCheckCount + 1 : 0;
     this.fullCheckTime = performance.now() + addJitter(FULL_CHECK_INTERVAL_MS);
   }
 

@@ -48,7 +48,7 @@ async function runSession(context: SyncContext, stopSignal: AbortSignal): Promis
 
     const otherIds = accounts.map(({ id }) => id).filter((id) => !runners.has(id));
     const lockedIds = new Set(
-      await connection.lockAccounts(otherIds, maxRunnerCount - keptIds.size),
+      await connection.tryLockAccounts(otherIds, maxRunnerCount - keptIds.size),
     );
     for (const account of accounts.filter(({ id }) => lockedIds.has(id))) {
       const runner = new AccountRunner(context, account, limitTransactions);
