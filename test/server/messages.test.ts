@@ -294,6 +294,8 @@ describe('GET /search', () => {
     ]);
     client = first.client;
     await first.mailbox.append('Trash', { subject: 'Deleted budget' });
+    await first.mailbox.createFolder('Trash/Old');
+    await first.mailbox.append('Trash/Old', { subject: 'Budget in a deleted folder' });
     await first.mailbox.append('Junk', { subject: 'Spam budget' });
     const messages = [
       { subject: 'Budget', date: getDate(4) },

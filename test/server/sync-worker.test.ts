@@ -153,6 +153,22 @@ describe('action queue', () => {
     expect(await listIds('trash')).toEqual(ids);
   });
 
+  test.each(['unknown', 'absent'])(
+    'keeps the id where a move is synced half done, and ends as %s',
+    async (result) => {
+      const { mailbox, ids } = await createAccount();
+      await mailbox.copy('INBOX', 1, 'Trash');
+      await syncMail(client);
+      overrides.moveMessages = async (_provider, [providerId]) => {
+        await mailbox.expunge('INBOX', 1);
+        return new Map(result === 'unknown' ? [[providerId, null]] : []);
+      };
+      await postAction(client, 'trash', ids);
+      await syncMail(client);
+      expect(await listIds('trash')).toEqual(ids);
+    },
+  );
+
   test('repeats a move that wrongly found no message', async () => {
     const { mailbox, ids } = await createAccount();
     overrides.moveMessages = async () => {

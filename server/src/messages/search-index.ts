@@ -3,7 +3,6 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db/database';
 import type { MessageRow } from '../db/tables/mail-index';
 import type { ProviderSearchQuery } from '../providers/search-query';
-import { hasFolderRole } from './message-headers';
 import type { PagePosition } from './page-cursor';
 
 export interface SearchRequest {
@@ -13,9 +12,13 @@ export interface SearchRequest {
   rowCount: number;
 }
 
-/** SQL condition on `messages`. */
+/** SQL condition on `messages`. Mail clients delete a folder by moving it under Trash. */
 export const IS_SEARCHABLE = sql<boolean>`(
-  presence in ('present', 'unconfirmed') and not ${hasFolderRole('messages', ['trash', 'spam'])}
+  presence in ('present', 'unconfirmed') and not exists (
+    select from folders as folder join folders as excluded using (account_id)
+    where folder.id = any(messages.folder_ids) and excluded.role in ('trash', 'spam')
+      and starts_with(folder.name || '/', excluded.name || '/')
+  )
 )`;
 
 function getEntryConditions({ query, position }: SearchRequest): RawBuilder<unknown>[] {

@@ -16,7 +16,7 @@ export async function hasUnlocatedMessages(db: Database, accountId: string): Pro
 }
 
 /**
- * A client without MOVE copies a message and then deletes the original. Where sync ran in
+ * Without MOVE, we or another client copy a message and then delete it. Where sync ran in
  * between, the original takes over the copy's location. Mail to oneself is no such pair.
  */
 async function mergeRecentCopies(
@@ -29,10 +29,15 @@ async function mergeRecentCopies(
     from messages as original
     join messages as duplicate using (account_id, fingerprint, received_at)
     where account_id = ${accountId}
-      and original.presence = 'missing' and original.presence_changed_at <= ${checkStartedAt}
+      and original.presence in ('unconfirmed', 'missing')
+      and original.presence_changed_at <= ${checkStartedAt}
       and duplicate.presence = 'present'
       and duplicate.copied_at > original.presence_changed_at - interval '10 minutes'
-      and not duplicate.provider_folder_ids && original.provider_folder_ids
+      and (
+        not duplicate.provider_folder_ids && original.provider_folder_ids
+        -- After our own move without COPYUID, the original already names the target folder.
+        or (original.presence = 'unconfirmed' and original.provider_id is null)
+      )
       and not exists (
         select from folders
         where id = any(original.provider_folder_ids || duplicate.provider_folder_ids)
