@@ -1,4 +1,9 @@
-import { getDueSection, sortTodos, type DueSection, type MessageHeader } from '@letterdone/core';
+import {
+  groupByDueSection,
+  sortTodos,
+  type DueSection,
+  type MessageHeader,
+} from '@letterdone/core';
 import { useMemo } from 'react';
 import {
   cursorStore,
@@ -27,15 +32,10 @@ function getTodoItem(todo: DeviceTodo): TodoListItem {
 }
 
 function buildOpenItems(openTodos: DeviceTodo[], now: number): TodoListItem[] {
-  const items: TodoListItem[] = [];
-  let currentSection: DueSection | undefined;
-  for (const todo of sortTodos(openTodos)) {
-    const section = getDueSection(todo.dueAt, now);
-    if (section !== currentSection) items.push({ type: 'section', key: section });
-    currentSection = section;
-    items.push(getTodoItem(todo));
-  }
-  return items;
+  return [...groupByDueSection(openTodos, now)].flatMap(([section, todos]): TodoListItem[] => [
+    { type: 'section', key: section },
+    ...todos.map(getTodoItem),
+  ]);
 }
 
 function buildCompletedItems(
@@ -76,11 +76,12 @@ export function useTodo(todoId: string | undefined): DeviceTodo | undefined {
   return todo?.deleted ? undefined : todo;
 }
 
-/** `hasSynced` is false until this device has fetched the user's to-dos once. */
+/** `hasSynced` is false until the store holds the result of a complete sync. */
 export function useTodoSyncStatus() {
-  const hasSynced = cursorStore.useStore((state) => state.records.has('todos'));
+  const isLoaded = todoStore.useStore((state) => state.isLoaded);
+  const hasCursor = cursorStore.useStore((state) => state.records.has('todos'));
   const error = useTodoSyncStore((state) => state.error);
-  return { hasSynced, error };
+  return { hasSynced: isLoaded && hasCursor, error };
 }
 
 export function useOpenTodo(message: MessageHeader): DeviceTodo | undefined {

@@ -19,6 +19,8 @@ export interface BackgroundLoop {
   start: (backend: Backend) => () => void;
   /** Runs the task now, or once more after the current iteration. Never rejects. */
   requestRun: () => Promise<void>;
+  /** Like `requestRun`, but also in a headless process, where it leaves no timer behind. */
+  runOnce: (backend: Backend) => Promise<void>;
 }
 
 function createRunner(task: LoopTask, context: LoopContext): () => Promise<void> {
@@ -66,10 +68,11 @@ function createRunner(task: LoopTask, context: LoopContext): () => Promise<void>
  * A task that rejects is retried with exponential backoff. Add the loop to backgroundLoops.ts.
  */
 export function createBackgroundLoop(task: LoopTask): BackgroundLoop {
-  let requestRun = () => Promise.resolve();
+  /** Null while the loop is stopped. */
+  let requestRun: (() => Promise<void>) | null = null;
 
   function requestRunIf(condition: boolean) {
-    if (condition) void requestRun();
+    if (condition) void requestRun?.();
   }
 
   return {
@@ -80,11 +83,18 @@ export function createBackgroundLoop(task: LoopTask): BackgroundLoop {
       const unsubscribeFromFocus = focusManager.subscribe(requestRunIf);
       void requestRun();
       return () => {
+        requestRun = null;
         controller.abort();
         unsubscribeFromOnline();
         unsubscribeFromFocus();
       };
     },
-    requestRun: () => requestRun(),
+    requestRun: async () => requestRun?.(),
+    async runOnce(backend) {
+      if (requestRun) return requestRun();
+      const controller = new AbortController();
+      await createRunner(task, { backend, signal: controller.signal })();
+      controller.abort();
+    },
   };
 }

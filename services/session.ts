@@ -2,7 +2,12 @@ import type { Session, User } from '@letterdone/core';
 import { readValue, removeValues, removeValuesByPrefix, writeValues } from '../store/deviceStorage';
 import { getSessionToken, useSessionStore } from '../store/session';
 import { CACHE_PREFIX, getUserPrefix, SESSION_KEY } from '../store/storageKeys';
-import { listSyncedKeys, loadUserStores, resetUserStores } from '../store/userStores';
+import {
+  listSyncedKeys,
+  loadUserStores,
+  resetUserStores,
+  waitForUserStores,
+} from '../store/userStores';
 import type { Backend } from './backend';
 import { clearFileCache, clearUserDocuments } from './fileStore';
 import { clearQueries, restoreQueries } from './queryPersistence';
@@ -67,7 +72,8 @@ export function updateSessionUser(user: User): Promise<void> {
 export function expireSession(token: string): Promise<void> {
   return enqueueTransition(async () => {
     if (token !== getSessionToken()) return;
-    // This comes first, because an open draft then saves itself and is no longer synced.
+    await waitForUserStores();
+    // Before the keys are listed, because an open draft then saves itself and is no longer synced.
     useSessionStore.setState({ session: null, hasExpired: true });
     const syncedKeys = listSyncedKeys();
     resetUserStores();

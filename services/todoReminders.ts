@@ -51,6 +51,7 @@ function listNextReminders(): ScheduledNotification[] {
 /** Schedules a notification for each of the next open to-dos, and cancels all others. */
 export async function updateReminders(): Promise<void> {
   if ((await getNotificationPermission()) !== 'granted') return;
+  await todoStore.waitUntilLoaded();
   await replaceScheduledNotifications(listNextReminders());
   // The session may have ended during the calls above.
   if (!getLoadedUserId()) await clearNotifications();

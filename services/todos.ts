@@ -19,6 +19,7 @@ export type TodoChanges = Partial<EditableFields & Pick<DeviceTodo, 'done'>>;
 
 export const todoSyncLoop = createBackgroundLoop(async (context) => {
   try {
+    await todoStore.waitUntilLoaded();
     await syncTodos({ ...context, todoStore, cursorStore });
   } catch (error) {
     if (!context.signal.aborted) useTodoSyncStore.setState({ error });

@@ -6,12 +6,14 @@ import { registerUserStore } from './userStores';
 export interface RecordState<Item> {
   /** By id, in no defined order. An unchanged record keeps its identity. */
   records: ReadonlyMap<string, Item>;
+  isLoaded: boolean;
 }
 
 export interface RecordStore<Item> {
   useStore: UseBoundStore<StoreApi<RecordState<Item>>>;
   getRecord: (id: string) => Item | undefined;
   listRecords: () => Item[];
+  waitUntilLoaded: () => Promise<void>;
   /** Updates memory synchronously. Resolves to whether storage accepted the write. */
   saveRecords: (items: Item[]) => Promise<boolean>;
   removeRecords: (ids: string[]) => Promise<void>;
@@ -22,6 +24,8 @@ interface RecordStoreOptions<Item> {
   name: string;
   /** Whether only this device has `item`. Such an item survives a 401, and sign-out warns of it. */
   isUnsent: (item: Item) => boolean;
+  /** For a large store: the session starts before it has loaded. */
+  isDeferred?: boolean;
 }
 
 /**
@@ -31,11 +35,14 @@ interface RecordStoreOptions<Item> {
 export function createRecordStore<Item extends { id: string }>({
   name,
   isUnsent,
+  isDeferred = false,
 }: RecordStoreOptions<Item>): RecordStore<Item> {
-  const useStore = create<RecordState<Item>>(() => ({ records: new Map() }));
+  const useStore = create<RecordState<Item>>(() => ({ records: new Map(), isLoaded: false }));
+  let loading = Promise.resolve();
   /** Null while no user is signed in. */
   let keyPrefix: string | null = null;
 
+  const waitUntilLoaded = () => loading;
   const getKey = (id: string) => `${keyPrefix}${id}`;
   const getRecord = (id: string) => useStore.getState().records.get(id);
   const listRecords = () => [...useStore.getState().records.values()];
@@ -59,18 +66,27 @@ export function createRecordStore<Item extends { id: string }>({
     await removeValues(ids.map(getKey));
   }
 
+  async function loadRecords(loadedPrefix: string) {
+    const items = await readValues<Item>(loadedPrefix);
+    if (keyPrefix !== loadedPrefix) return;
+    // A record that was saved during the read is newer than its stored version.
+    const records = new Map([...items, ...listRecords()].map((item) => [item.id, item]));
+    useStore.setState({ records, isLoaded: true });
+  }
+
   registerUserStore({
     async load(userId) {
-      const loadedPrefix = `${getUserPrefix(userId)}${name}/`;
-      keyPrefix = loadedPrefix;
-      const items = await readValues<Item>(loadedPrefix);
-      if (keyPrefix === loadedPrefix) updateMemory(items.filter((item) => !getRecord(item.id)));
+      keyPrefix = `${getUserPrefix(userId)}${name}/`;
+      loading = loadRecords(keyPrefix);
+      if (!isDeferred) await loading;
     },
     reset() {
       keyPrefix = null;
-      useStore.setState({ records: new Map() });
+      useStore.setState({ records: new Map(), isLoaded: false });
     },
+    waitUntilLoaded,
     async reloadKey(key) {
+      await loading;
       if (!keyPrefix || !key.startsWith(keyPrefix)) return;
       const id = key.slice(keyPrefix.length);
       const itemBeforeRead = getRecord(id);
@@ -87,5 +103,5 @@ export function createRecordStore<Item extends { id: string }>({
         .map((item) => getKey(item.id)),
   });
 
-  return { useStore, getRecord, listRecords, saveRecords, removeRecords };
+  return { useStore, getRecord, listRecords, waitUntilLoaded, saveRecords, removeRecords };
 }

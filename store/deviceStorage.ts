@@ -3,6 +3,8 @@ import { create } from 'zustand';
 import { CACHE_PREFIX } from './storageKeys';
 import { listSyncedKeys, registerUserStore } from './userStores';
 
+const READ_BATCH_SIZE = 250;
+
 export type StorageEntry<Value = unknown> = [key: string, value: Value];
 
 /** `hasUnsavedWrites` is true while a value exists only in memory because storage refused it. */
@@ -12,6 +14,7 @@ export const useStorageStatusStore = create(() => ({ hasUnsavedWrites: false }))
 const unsavedValues = new Map<string, string>();
 /** Once set, synced records stay in memory, so that no stored cursor covers an evicted record. */
 let areSyncedRecordsEvicted = false;
+let queuedKeyListing: Promise<readonly string[]> | null = null;
 let lastOperation: Promise<unknown> = Promise.resolve();
 
 /** Serializes operations, so that a retried write cannot overtake a later write or removal. */
@@ -72,13 +75,28 @@ export function readValue<Value>(key: string): Promise<Value | null> {
   return enqueueOperation(async () => parseJson<Value>(await AsyncStorage.getItem(key)));
 }
 
-/** Reads the values of all keys that start with `prefix`. */
-export function readValues<Value>(prefix: string): Promise<Value[]> {
-  return enqueueOperation(async () => {
-    const keys = await listKeys(prefix);
-    const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-    return entries.map(([, json]) => parseJson<Value>(json)).filter((value) => value !== null);
+/** The stores load together, and share one listing of the keys. */
+function listKeysForRead(): Promise<readonly string[]> {
+  queuedKeyListing ??= enqueueOperation(() => {
+    queuedKeyListing = null;
+    return AsyncStorage.getAllKeys();
   });
+  return queuedKeyListing;
+}
+
+/** Reads the values of all keys that start with `prefix`. Rendering can run between two batches. */
+export async function readValues<Value>(prefix: string): Promise<Value[]> {
+  const keys = (await listKeysForRead()).filter((key) => key.startsWith(prefix));
+  const values: Value[] = [];
+  for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+    if (index > 0) await new Promise((resolve) => setTimeout(resolve));
+    const batchKeys = keys.slice(index, index + READ_BATCH_SIZE);
+    const entries = await enqueueOperation(() => AsyncStorage.multiGet(batchKeys));
+    values.push(
+      ...entries.map(([, json]) => parseJson<Value>(json)).filter((value) => value !== null),
+    );
+  }
+  return values;
 }
 
 /**

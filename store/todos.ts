@@ -15,6 +15,7 @@ export interface DeviceTodo extends Omit<Todo, 'userId'> {
 export const todoStore = createRecordStore<DeviceTodo>({
   name: 'todos',
   isUnsent: (todo) => todo.isUnsent === true,
+  isDeferred: true,
 });
 
 export interface SyncCursor {

@@ -1,7 +1,9 @@
 /** A store whose content belongs to the signed-in user. */
 export interface UserStore {
-  /** Reads the stored state. The session starts after every store has loaded. */
+  /** Reads the stored state. The session starts after this resolves. */
   load?(userId: string): Promise<void>;
+  /** For a store that goes on reading after `load` has resolved. */
+  waitUntilLoaded?(): Promise<void>;
   /** Empties the in-memory state when the session ends. */
   reset(): void;
   /** Reads `key` again, if it belongs to this store, after another browser tab changed it. */
@@ -28,6 +30,10 @@ export function getLoadedUserId(): string | null {
 export async function loadUserStores(userId: string): Promise<void> {
   loadedUserId = userId;
   await Promise.all(userStores.map(async (store) => store.load?.(userId)));
+}
+
+export async function waitForUserStores(): Promise<void> {
+  await Promise.allSettled(userStores.map(async (store) => store.waitUntilLoaded?.()));
 }
 
 export function resetUserStores(): void {

@@ -179,6 +179,13 @@ describe('with fake timers', () => {
     expect(task).toHaveBeenCalledTimes(4);
   });
 
+  test('runOnce of a stopped loop runs one iteration and schedules no other', async () => {
+    const task = jest.fn().mockResolvedValue(1000);
+    await createBackgroundLoop(task).runOnce();
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(task).toHaveBeenCalledTimes(1);
+  });
+
   test('a background loop stops with the session', async () => {
     const task = jest.fn().mockResolvedValue(1000);
     const { endSession } = startLoop(task);

@@ -14,6 +14,11 @@ import { clearAppMemory } from '../support/app/app-memory';
 import { createMemoryServer } from '../support/app/backend';
 
 const noteStore = createRecordStore({ name: 'notes', isUnsent: (note) => note.isUnsent });
+const deferredStore = createRecordStore({
+  name: 'deferred',
+  isUnsent: () => false,
+  isDeferred: true,
+});
 const useLayoutStore = createPreferenceStore('layout', { isCompact: false });
 const unsentNote = { id: 'unsent', isUnsent: true, text: 'x'.repeat(1000) };
 const syncedNote = { id: 'synced', isUnsent: false };
@@ -73,6 +78,32 @@ describe('a restart', () => {
     await AsyncStorage.setItem(`${getUserPrefix(server.user.id)}notes/corrupt`, '{"id":');
     await restartProcess();
     expect(noteStore.listRecords()).toEqual([unsentNote]);
+  });
+});
+
+describe('a deferred store', () => {
+  const items = Array.from({ length: 600 }, (_, index) => ({ id: String(index) }));
+
+  beforeEach(async () => {
+    await deferredStore.saveRecords(items);
+    await restartProcess();
+  });
+
+  test('loads after the session has started', async () => {
+    expect(deferredStore.listRecords()).toEqual([]);
+    await deferredStore.waitUntilLoaded();
+    expect(deferredStore.listRecords()).toEqual(items);
+  });
+
+  test('keeps a record that is saved while it loads', async () => {
+    deferredStore.saveRecords([{ id: '0', text: 'Edited' }]);
+    await deferredStore.waitUntilLoaded();
+    expect(deferredStore.getRecord('0').text).toBe('Edited');
+  });
+
+  test('is cleared by a 401 that arrives while it loads', async () => {
+    await receiveUnauthorized();
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 });
 
