@@ -3,7 +3,9 @@ import ranks from 'js-tiktoken/ranks/cl100k_base';
 
 /** Byte-pair encoding is quadratic in the length of a word, so longer runs are counted in pieces. */
 const PIECE = / ?(?:[!-~]{1,32}|\S{1,10})|\s{1,16}/gu;
+const MAX_CACHED_PIECE_COUNT = 50_000;
 
+const tokenCountByPiece = new Map<string, number>();
 let encoder: Tiktoken | undefined;
 
 export interface FittedTexts {
@@ -16,18 +18,19 @@ export function loadEncoder(): Tiktoken {
   return (encoder ??= new Tiktoken(ranks));
 }
 
-function createPieceCounter(): (piece: string) => number {
-  const tokenCountByPiece = new Map<string, number>();
-  return (piece) => {
-    // The empty lists make special tokens such as <|endoftext|> count as ordinary text.
-    const tokenCount = tokenCountByPiece.get(piece) ?? loadEncoder().encode(piece, [], []).length;
-    tokenCountByPiece.set(piece, tokenCount);
-    return tokenCount;
-  };
+/** Cached, because words repeat and each tool's estimate counts the same mail again. */
+function countPieceTokens(piece: string): number {
+  const cachedCount = tokenCountByPiece.get(piece);
+  if (cachedCount !== undefined) return cachedCount;
+  // The empty lists make special tokens such as <|endoftext|> count as ordinary text.
+  const tokenCount = loadEncoder().encode(piece, [], []).length;
+  if (tokenCountByPiece.size >= MAX_CACHED_PIECE_COUNT) tokenCountByPiece.clear();
+  // A copy, since V8 would keep the whole mail alive for a substring of it.
+  tokenCountByPiece.set(structuredClone(piece), tokenCount);
+  return tokenCount;
 }
 
 function truncateToTokens(text: string, maxTokens: number) {
-  const countPieceTokens = createPieceCounter();
   let tokenCount = 0;
   for (const { 0: piece, index } of text.matchAll(PIECE)) {
     const nextCount = tokenCount + countPieceTokens(piece);
