@@ -9,6 +9,8 @@ export function registerServiceWorker(): void {
     // A failed registration is repeated at the next start.
     navigator.serviceWorker
       .register(`${appConfig.experiments.baseUrl}/service-worker.js`)
+      // The browser's own check for a new build can come much later.
+      .then((registration) => registration.update())
       .catch(() => undefined);
   });
 }

@@ -1,4 +1,9 @@
-import { folderRoleSchema, messageActionSchema, type MessageHeader } from '@letterdone/core';
+import {
+  ApiError,
+  folderRoleSchema,
+  messageActionSchema,
+  type MessageHeader,
+} from '@letterdone/core';
 import { i18n } from '../locales';
 import { useMailStatusStore } from '../store/mailStatus';
 import {
@@ -23,6 +28,17 @@ import { applyActionToCaches } from './messageLists';
 import { queryClient } from './queryClient';
 import { MAIL_QUERY_KEY } from './queryKeys';
 
+/** With the loop's backoff, this many attempts take about two minutes. */
+const MAX_SERVER_ERROR_COUNT = 9;
+
+/** Counts a 500, and returns whether to give `action` up so that later actions can be sent. */
+function recordServerError(action: PendingMailAction, error: unknown): boolean {
+  if (!(error instanceof ApiError) || error.code !== 'internal_error') return false;
+  const serverErrorCount = (action.serverErrorCount ?? 0) + 1;
+  void pendingMailActions.saveRecords([{ ...action, serverErrorCount }]);
+  return serverErrorCount >= MAX_SERVER_ERROR_COUNT;
+}
+
 /** Creates the action's new folder, if it has one. Repeating the creation changes nothing. */
 async function prepareRequest(backend: Backend, action: PendingMailAction) {
   const { id, accountId, messageIds, operation } = action;
@@ -40,7 +56,8 @@ async function sendAction(backend: Backend, action: PendingMailAction): Promise<
     await backend.applyMessageAction({ body: await prepareRequest(backend, action) });
     return true;
   } catch (error) {
-    if (!isPermanentRefusal(error)) throw error;
+    const isFinal = isPermanentRefusal(error) || recordServerError(action, error);
+    if (!isFinal || !(error instanceof ApiError)) throw error;
     // The message was deleted elsewhere, so there is nothing left to change or to report.
     if (error.code === 'not_found' && action.messageIds.length === 1) return false;
     showToast({
@@ -62,10 +79,14 @@ function commitAction(action: MailAction): void {
 async function settleAction(backend: Backend, action: PendingMailAction): Promise<void> {
   const isAccepted = await sendAction(backend, action);
   // A response that is still in flight may predate the action, and would bring its rows back.
+  const inFlightQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: MAIL_QUERY_KEY, fetchStatus: 'fetching' });
   await queryClient.cancelQueries({ queryKey: MAIL_QUERY_KEY });
   if (isAccepted) commitAction(action);
   void pendingMailActions.removeRecords([action.id]);
-  void queryClient.invalidateQueries({ queryKey: MAIL_QUERY_KEY });
+  // The status poll refetches the other queries, once for a whole series of actions.
+  void queryClient.invalidateQueries({ predicate: (query) => inFlightQueries.includes(query) });
 }
 
 /** Sends the pending actions one at a time, oldest first. */

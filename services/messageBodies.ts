@@ -18,7 +18,8 @@ async function loadBody(backend: Backend, messageId: string): Promise<MessageBod
   const cachedBody = await readCachedJson(getCacheKey(messageId), messageBodySchema);
   if (cachedBody) return cachedBody;
   const body = await fetchBody(backend, messageId);
-  void writeCachedJson(getCacheKey(messageId), body);
+  // A busy server may simplify a body that it can format on the next request.
+  if (!body.simplified) void writeCachedJson(getCacheKey(messageId), body);
   return body;
 }
 

@@ -5,6 +5,7 @@ export interface PendingMailAction extends MailAction {
   /** The idempotency key of the request. */
   id: string;
   sequenceNumber: number;
+  serverErrorCount?: number;
 }
 
 /** The actions that the server has not acknowledged. */

@@ -10,7 +10,7 @@ const TRAILING_PUNCTUATION = ".,;:!?'*’”»";
 const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[' };
 
 export function isExternalUrl(url: string): boolean {
-  return /^(https?|mailto|tel):/i.test(url);
+  return /^(https?|mailto|tel|sms):/i.test(url);
 }
 
 /** Removes the sentence's punctuation, but keeps a bracket that the link itself opened. */

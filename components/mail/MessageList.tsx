@@ -10,7 +10,10 @@ import { Platform } from 'react-native';
 import { getRowKey } from '../../utils/messageFilter';
 import { useContentInsets } from '../ui';
 import { MessageRow, type MessageRowHandlers } from './MessageRow';
+import { useRowContext } from './useRowContext';
 
+/** FlashList renders twice this distance beyond the viewport, also on each change of filter. */
+const DRAW_DISTANCE = 120;
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 export interface MessageListContent extends MessageRowHandlers {
@@ -43,6 +46,7 @@ export function MessageList({
   ...listProps
 }: MessageListProps) {
   const contentInsets = useContentInsets();
+  const rowContext = useRowContext();
   const [isAtTop, setIsAtTop] = useState(true);
   const listRef = useRef<FlashListRef<MessageHeader>>(null);
 
@@ -66,6 +70,7 @@ export function MessageList({
     ({ item }) => (
       <MessageRow
         message={item}
+        context={rowContext}
         isSelected={selectedKeys.size > 0 ? selectedKeys.has(getRowKey(item)) : undefined}
         isCurrent={item.id === cursorId}
         onOpen={onOpen}
@@ -73,13 +78,14 @@ export function MessageList({
         onMakeTodo={onMakeTodo}
       />
     ),
-    [selectedKeys, cursorId, onOpen, onToggle, onMakeTodo],
+    [rowContext, selectedKeys, cursorId, onOpen, onToggle, onMakeTodo],
   );
 
   return (
     <FlashList
       ref={listRef}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getRowKey}
       renderItem={renderRow}
       contentContainerStyle={contentInsets}

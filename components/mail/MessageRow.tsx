@@ -1,12 +1,12 @@
 import type { MessageHeader } from '@letterdone/core';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { runUndoableAction } from '../../services/mailActionQueue';
 import { colours } from '../ui';
 import { getArchiveToggle } from './archiveToggle';
 import { MessageCard } from './MessageCard';
 import { SwipeRow, type SwipeAction } from './SwipeRow';
+import type { RowContext } from './useRowContext';
 
 /** The functions must keep their identity, or each row renders again with the list. */
 export interface MessageRowHandlers {
@@ -20,27 +20,29 @@ interface MessageRowProps extends MessageRowHandlers {
   /** Undefined while the list has no selection. */
   isSelected: boolean | undefined;
   isCurrent: boolean;
+  context: RowContext;
 }
 
 export const MessageRow = memo(function MessageRow({
   message,
   isSelected,
   isCurrent,
+  context,
   onOpen,
   onToggle,
   onMakeTodo,
 }: MessageRowProps) {
-  const { t } = useTranslation('mail');
+  const { labels } = context;
   const { labelKey, icon, operation } = getArchiveToggle([message]);
   const isSelecting = isSelected !== undefined;
   const rightSwipe: SwipeAction = {
-    label: t(labelKey),
+    label: labels[labelKey],
     icon,
     colour: colours.successStrong,
     onTrigger: () => runUndoableAction(operation, [message]),
   };
   const leftSwipe: SwipeAction = {
-    label: t('action.makeTodo'),
+    label: labels.makeTodo,
     icon: 'checkbox',
     colour: colours.accentStrong,
     onTrigger: () => onMakeTodo(message),
@@ -66,11 +68,12 @@ export const MessageRow = memo(function MessageRow({
             isSelected={isSelected}
             isCurrent={isCurrent}
             testID="message-row"
-            contentClassName={isSwiping ? 'active:opacity-100' : undefined}
+            context={context}
+            className={isSwiping ? 'active:opacity-100' : 'active:opacity-60'}
             accessibilityActions={[
               { name: 'archive', label: rightSwipe.label },
               { name: 'makeTodo', label: leftSwipe.label },
-              { name: 'select', label: t('action.select') },
+              { name: 'select', label: labels.select },
             ]}
             onAccessibilityAction={handleAccessibilityAction}
             onPress={() => {

@@ -262,6 +262,10 @@ describe('splitQuotation', () => {
     });
   });
 
+  test("keeps the sender's own sentence before a quotation", () => {
+    expect(splitQuotation('Hi,\nThis is wrong:\n> Friday').ownText).toBe('Hi,\nThis is wrong:');
+  });
+
   test.each(['> Friday?\nYes.', 'Ana wrote:\n> Friday?'])('keeps %j whole', (text) => {
     expect(splitQuotation(text)).toEqual({ ownText: text, quotation: '' });
   });

@@ -7,6 +7,7 @@ import { randomUUID } from 'node:crypto';
 import { Linking, RefreshControl } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { mailActionLoop } from '../../services/mailActionQueue';
 import { mailStatusLoop } from '../../services/mailStatus';
 import { createMemoryServer, renderApp, restartApp, setAirplaneMode } from '../support/app';
 
@@ -163,6 +164,15 @@ describe('Inbox', () => {
     runRowAction('archive');
     expect(await screen.findByText("Couldn't update 1 email")).toBeOnTheScreen();
     expect(await screen.findByText('Lease renewal')).toBeOnTheScreen();
+  });
+
+  test('an action that always fails with a 500 is given up and reported', async () => {
+    await renderInbox();
+    server.handlers.applyMessageAction = () =>
+      Promise.reject(new ApiError('internal_error', 'Bug'));
+    runRowAction('archive');
+    for (let attempt = 0; attempt < 9; attempt++) await act(() => mailActionLoop.requestRun());
+    expect(await screen.findByText("Couldn't update 1 email")).toBeOnTheScreen();
   });
 
   test('an action that the provider refuses later is reported', async () => {

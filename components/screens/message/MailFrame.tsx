@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { WebView, type WebViewProps } from 'react-native-webview';
+import { isExternalUrl } from '../../../utils/links';
 import { useMailDocument, type MailFrameProps } from './useMailDocument';
 
 const DOCUMENT_URL = 'about:blank';
@@ -22,6 +23,7 @@ const FRAME_STYLES = `
 /** Shows HTML mail without scripts. The frame grows to its content, so that the screen scrolls it. */
 export function MailFrame({ label, onOpenLink, ...content }: MailFrameProps) {
   const [contentHeight, setContentHeight] = useState<number | null>(null);
+  const [reloadCount, setReloadCount] = useState(0);
   const mailDocument = useMailDocument(content, FRAME_STYLES);
 
   function handleNavigationRequest({ url }: { url: string }): boolean {
@@ -45,6 +47,7 @@ export function MailFrame({ label, onOpenLink, ...content }: MailFrameProps) {
       style={{ height: Math.min(contentHeight ?? INITIAL_HEIGHT, MAX_HEIGHT) }}
     >
       <WebView
+        key={reloadCount}
         source={{ html: mailDocument }}
         accessibilityLabel={label}
         javaScriptEnabled={false}
@@ -59,6 +62,10 @@ export function MailFrame({ label, onOpenLink, ...content }: MailFrameProps) {
         // Links with a target then reach onShouldStartLoadWithRequest on Android too.
         setSupportMultipleWindows={false}
         onShouldStartLoadWithRequest={handleNavigationRequest}
+        // Android follows a link that the handler above has not refused within 250 ms.
+        onNavigationStateChange={({ url }) => {
+          if (isExternalUrl(url)) setReloadCount(reloadCount + 1);
+        }}
         onScroll={handleScroll}
       />
     </View>

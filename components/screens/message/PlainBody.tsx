@@ -1,9 +1,13 @@
+import { truncateText } from '@letterdone/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { splitLinks } from '../../../utils/links';
 import { splitQuotation } from '../../../utils/quotations';
-import { AppText, Icon, mergeClasses, Panel } from '../../ui';
+import { AppText, Icon, mergeClasses, Panel, TextButton } from '../../ui';
+
+/** Laying out megabytes of text at once would block a phone's UI thread. */
+const PAGE_LENGTH = 50_000;
 
 interface PlainBodyProps {
   text: string;
@@ -12,7 +16,11 @@ interface PlainBodyProps {
 
 export function PlainBody({ text, onOpenLink }: PlainBodyProps) {
   const { t } = useTranslation('mail');
-  const { ownText, quotation } = useMemo(() => splitQuotation(text), [text]);
+  const [shownLength, setShownLength] = useState(PAGE_LENGTH);
+  const { ownText, quotation } = useMemo(
+    () => splitQuotation(truncateText(text, shownLength)),
+    [text, shownLength],
+  );
   const [isQuotationShown, setIsQuotationShown] = useState(false);
 
   return (
@@ -37,6 +45,14 @@ export function PlainBody({ text, onOpenLink }: PlainBodyProps) {
         <View className="mt-3 border-l-2 border-outline pl-3">
           <LinkedText onOpenLink={onOpenLink} text={quotation} className="text-secondary" />
         </View>
+      )}
+      {text.length > shownLength && (
+        <TextButton
+          variant="secondary"
+          className="mt-4"
+          label={t('message.showMore')}
+          onPress={() => setShownLength(shownLength + PAGE_LENGTH)}
+        />
       )}
     </Panel>
   );
