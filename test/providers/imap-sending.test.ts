@@ -101,7 +101,7 @@ describe('sending over SMTP', () => {
 describe('saving a draft', () => {
   it('appends once when the answer to APPEND is lost', async () => {
     const { provider, mailbox, imapkit } = await startMailbox();
-    await provider.saveDraft(await buildOutgoingMessage(), null);
+    await provider.saveDraft(await buildOutgoingMessage());
     imapkit.script.add({
       on: 'response',
       command: 'APPEND',
@@ -109,7 +109,7 @@ describe('saving a draft', () => {
       times: 1,
       truncate: 1,
     });
-    await provider.saveDraft(await buildOutgoingMessage(), null);
+    await provider.saveDraft(await buildOutgoingMessage());
     expect(await mailbox.list('Drafts')).toHaveLength(2);
   });
 });
@@ -120,7 +120,7 @@ describe('deleting a draft', () => {
     async (hiddenExtensions) => {
       const { provider, mailbox } = await startMailbox({ hiddenExtensions });
       await mailbox.append('Drafts', { subject: 'flagged' }, { flags: ['\\Deleted'] });
-      await provider.deleteDraft(await provider.saveDraft(await buildOutgoingMessage(), null));
+      await provider.deleteDraft(await provider.saveDraft(await buildOutgoingMessage()));
       expect((await mailbox.list('Drafts'))[0].subject).toBe('flagged');
     },
   );

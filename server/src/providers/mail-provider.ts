@@ -112,8 +112,8 @@ export interface MailProvider {
   ensureSentCopy(message: OutgoingMessage, acceptedAt: Date): Promise<void>;
   /** The Sent copy of a send, by the Message-ID of the source that `send` was given. */
   findSentMessage(internetMessageId: string, sendStartedAt: Date): Promise<ProviderMessage | null>;
-  /** Resolves with the draft's provider id, which can change. A replaced draft may be gone. */
-  saveDraft(message: OutgoingMessage, replacedProviderId: string | null): Promise<string>;
+  /** Adds a draft, and resolves with its provider id. */
+  saveDraft(message: OutgoingMessage): Promise<string>;
   /** Permanent. Does nothing where the message is gone or is not a draft. */
   deleteDraft(providerId: string): Promise<void>;
   /** Calls `onChange` when the inbox may have changed, until `close`. False where the caller has to poll. */

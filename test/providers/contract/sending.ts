@@ -53,11 +53,8 @@ export function describeSending(createFixture: FixtureFactory): void {
   async function saveFirstDraft() {
     const mailbox = await openMailbox(createFixture);
     const { provider } = mailbox;
-    const saveDraft = async (subject, replacedId = null) =>
-      provider.saveDraft(
-        await buildOutgoingMessage({ subject, bcc: 'bo@other.example' }),
-        replacedId,
-      );
+    const saveDraft = async (subject) =>
+      provider.saveDraft(await buildOutgoingMessage({ subject, bcc: 'bo@other.example' }));
     const listDrafts = () => mailbox.listMessages(mailbox.getFolderId('drafts'));
     return { provider, saveDraft, listDrafts, draftId: await saveDraft('first') };
   }
@@ -69,17 +66,11 @@ export function describeSending(createFixture: FixtureFactory): void {
       expect(bcc.value).toMatchObject([{ address: 'bo@other.example' }]);
     });
 
-    it('replaces a draft', async () => {
-      const { saveDraft, listDrafts, draftId } = await saveFirstDraft();
-      const providerId = await saveDraft('second', draftId);
-      expect(await listDrafts()).toMatchObject([{ providerId, headers: { subject: 'second' } }]);
-    });
-
-    it('saves a draft whose predecessor is gone', async () => {
-      const { provider, saveDraft, listDrafts, draftId } = await saveFirstDraft();
-      await provider.deleteDraft(draftId);
-      await saveDraft('second', draftId);
-      expect(getSubjects(await listDrafts())).toEqual(['second']);
+    it('lists a saved draft under the id that it reports', async () => {
+      const { listDrafts, draftId } = await saveFirstDraft();
+      expect(await listDrafts()).toMatchObject([
+        { providerId: draftId, headers: { subject: 'first' } },
+      ]);
     });
 
     it('deletes only the selected draft, also when repeated', async () => {

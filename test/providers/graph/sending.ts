@@ -129,7 +129,7 @@ export function describeGraphSending(openMailbox): void {
   describe('a draft', () => {
     it('is from the mailbox where it names no sender', async () => {
       const { provider, address } = await openSender();
-      const draftId = await provider.saveDraft(await buildOutgoingMessage({ from: '' }), null);
+      const draftId = await provider.saveDraft(await buildOutgoingMessage({ from: '' }));
       expect(await provider.fetchHeaders([draftId])).toMatchObject([
         { headers: { from: { address } } },
       ]);
@@ -138,7 +138,7 @@ export function describeGraphSending(openMailbox): void {
     it('leaves Drafts where the mailbox refuses permanentDelete', async () => {
       const { provider, standIn, listSources } = await openSender();
       standIn.faults = [{ match: /permanentDelete/, status: 400 }];
-      await provider.deleteDraft(await provider.saveDraft(await buildOutgoingMessage(), null));
+      await provider.deleteDraft(await provider.saveDraft(await buildOutgoingMessage()));
       expect(listSources('Drafts')).toEqual([]);
     });
   });

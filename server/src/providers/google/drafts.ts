@@ -4,8 +4,6 @@ import { allowNotFound } from '../vendor-errors';
 import { API_PATH, type GmailClient } from './gmail-client';
 import { buildUploadRequest, uploadToThread } from './upload';
 
-type Draft = gmail_v1.Schema$Draft;
-
 /** A draft has its own id besides that of its current message. Null where it is no draft. */
 async function findDraftPath(client: GmailClient, messageId: string): Promise<string | null> {
   let pageToken: string | undefined;
@@ -21,28 +19,14 @@ async function findDraftPath(client: GmailClient, messageId: string): Promise<st
   return null;
 }
 
-function createDraft(client: GmailClient, message: OutgoingMessage): Promise<Draft> {
-  return uploadToThread(message, (thread) =>
-    client.requestJson('createDraft', buildUploadRequest('/drafts', { message: thread }, message)),
+/** Resolves with the id of the draft's message. */
+export async function saveDraft(client: GmailClient, message: OutgoingMessage): Promise<string> {
+  const draft = await uploadToThread(message, (thread) =>
+    client.requestJson<gmail_v1.Schema$Draft>(
+      'createDraft',
+      buildUploadRequest('/drafts', { message: thread }, message),
+    ),
   );
-}
-
-function updateDraft(client: GmailClient, path: string, message: OutgoingMessage): Promise<Draft> {
-  return uploadToThread(message, (thread) => {
-    const request = buildUploadRequest(path, { message: thread }, message);
-    return client.requestJson('updateDraft', { ...request, method: 'PUT' });
-  });
-}
-
-/** Resolves with the id of the draft's message, which every update replaces. */
-export async function saveDraft(
-  client: GmailClient,
-  message: OutgoingMessage,
-  replacedMessageId: string | null,
-): Promise<string> {
-  const path = replacedMessageId ? await findDraftPath(client, replacedMessageId) : null;
-  const updatedDraft = path ? await allowNotFound(updateDraft(client, path, message)) : null;
-  const draft = updatedDraft ?? (await createDraft(client, message));
   return draft.message?.id ?? '';
 }
 

@@ -1,10 +1,11 @@
 import { ApiError } from '@letterdone/core';
 import type { MailProvider } from '../mail-provider';
 import type { MailboxProfile, OAuthAdapter } from '../oauth-adapter';
+import { withOpenTimeout } from '../open-timeout';
 import { hasStatus } from '../vendor-errors';
 import { deleteDraft, saveDraft } from './drafts';
 import { fetchMessage, openAttachment } from './fetch-message';
-import { createGmailClient, type GmailClient, type GmailOptions } from './gmail-client';
+import { bindSignal, createGmailClient, type GmailClient, type GmailOptions } from './gmail-client';
 import { createFolder, listFolders } from './labels';
 import { listChanges } from './list-changes';
 import { fetchProfile, listMessages } from './list-messages';
@@ -47,7 +48,8 @@ function createGmailProvider(client: GmailClient): MailProvider {
         ]),
       );
     },
-    fetchMessage: (messageId) => fetchMessage(client, messageId),
+    fetchMessage: (messageId) =>
+      withOpenTimeout((signal) => fetchMessage(bindSignal(client, signal), messageId)),
     openAttachment: (messageId, attachmentId) => openAttachment(client, messageId, attachmentId),
 
     setUnread: (messageIds, unread) => setLabel(client, messageIds, 'UNREAD', unread),
@@ -62,7 +64,7 @@ function createGmailProvider(client: GmailClient): MailProvider {
     ensureSentCopy: () => Promise.resolve(),
     findSentMessage: (internetMessageId, sendStartedAt) =>
       findSentMessage(client, internetMessageId, sendStartedAt),
-    saveDraft: (message, replacedMessageId) => saveDraft(client, message, replacedMessageId),
+    saveDraft: (message) => saveDraft(client, message),
     deleteDraft: (messageId) => deleteDraft(client, messageId),
 
     // Gmail pushes changes only through Cloud Pub/Sub.

@@ -99,3 +99,12 @@ export function createGmailClient(
     close: () => client.close(),
   };
 }
+
+/** A view of `client` whose requests abort with `signal`. */
+export function bindSignal(client: GmailClient, signal: AbortSignal): GmailClient {
+  return {
+    ...client,
+    requestJson: (call, request) => client.requestJson(call, { ...request, signal }),
+    requestStream: (call, request) => client.requestStream(call, { ...request, signal }),
+  };
+}

@@ -17,7 +17,6 @@ export const QUOTA_UNITS = {
   sendMessage: 100,
   listDrafts: 5,
   createDraft: 10,
-  updateDraft: 15,
   deleteDraft: 10,
 };
 

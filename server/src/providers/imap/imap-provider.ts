@@ -62,12 +62,7 @@ export function createImapProvider(login: ImapLogin, resolveHost: HostResolver):
     findSentMessage: (internetMessageId, sendStartedAt) =>
       connection.run((client) => findSentMessage(client, internetMessageId, sendStartedAt)),
 
-    async saveDraft(message, replacedProviderId) {
-      const providerId = await saveDraft(slowConnection, message);
-      if (replacedProviderId)
-        await connection.run((client) => deleteDraft(client, replacedProviderId));
-      return providerId;
-    },
+    saveDraft: (message) => saveDraft(slowConnection, message),
     deleteDraft: (providerId) => connection.run((client) => deleteDraft(client, providerId)),
 
     async watchInbox(onChange) {

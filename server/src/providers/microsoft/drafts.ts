@@ -86,19 +86,3 @@ export async function createDraft(
   }
   return draft;
 }
-
-/** Graph cannot replace a draft's MIME content. The old draft goes only once the new one exists. */
-export async function saveDraft(
-  mailbox: GraphMailbox,
-  message: OutgoingMessage,
-  replacedProviderId: string | null,
-): Promise<string> {
-  const { id } = await createDraft(mailbox, message);
-  try {
-    if (replacedProviderId) await deleteDraft(mailbox, replacedProviderId);
-  } catch (error) {
-    await discardDraft(mailbox, id);
-    throw error;
-  }
-  return id;
-}

@@ -2,7 +2,7 @@ import type { MailProvider } from '../mail-provider';
 import { ProviderError } from '../provider-error';
 import { openAttachment } from './attachments';
 import { listChanges, listMessages } from './delta';
-import { deleteDraft, saveDraft } from './drafts';
+import { createDraft, deleteDraft } from './drafts';
 import { fetchMessage } from './fetch-message';
 import { GraphFolders } from './folders';
 import type { GraphMailbox } from './graph-client';
@@ -38,7 +38,7 @@ export function createGraphProvider(mailbox: GraphMailbox): MailProvider {
     // Exchange saves the Sent copy.
     ensureSentCopy: async () => undefined,
     findSentMessage: (internetMessageId) => findSentMessage(mailbox, internetMessageId),
-    saveDraft: (message, replacedProviderId) => saveDraft(mailbox, message, replacedProviderId),
+    saveDraft: async (message) => (await createDraft(mailbox, message)).id,
     deleteDraft: (providerId) => deleteDraft(mailbox, providerId),
     // Change notifications need an address that Microsoft can reach, so the inbox is polled.
     watchInbox: async () => false,

@@ -115,7 +115,7 @@ export async function saveDraft(
     date: row.saved_at,
   });
   const providerId = await accountProviders.withProvider(account.id, (provider) =>
-    provider.saveDraft(message, null),
+    provider.saveDraft(message),
   );
   // Without the hash, reopening parses the draft, so a failed fetch does not fail the save.
   const sourceHash = await accountProviders
