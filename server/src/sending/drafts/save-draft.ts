@@ -128,6 +128,12 @@ export async function saveDraft(
     source_hash: sourceHash,
     encrypted_content: encryptContent(secrets, draftId, content),
   });
-  await runDraftDeletions(context, obsoleteVersion.account_id);
-  return waitForMessageId(db, account.id, providerId);
+  try {
+    await runDraftDeletions(context, obsoleteVersion.account_id);
+    return await waitForMessageId(db, account.id, providerId);
+  } catch (error) {
+    // The draft is saved, and the deletion stays queued.
+    context.logger.warn({ err: error, accountId: account.id }, 'draft clean-up failed');
+    return null;
+  }
 }
