@@ -2,8 +2,8 @@
 import 'intl-pluralrules';
 
 import type { Services } from '../hooks/useServices';
-import { defineMailCheckTask } from '../services/mailCheckTask';
+import { defineBackgroundTask } from '../services/backgroundTask';
 
 export function setUpPlatform({ backend }: Services): void {
-  defineMailCheckTask(backend);
+  defineBackgroundTask(backend);
 }

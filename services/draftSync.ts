@@ -1,5 +1,7 @@
 import { draftRecords, type DraftRecord } from '../store/drafts';
 import { outboxItems } from '../store/outbox';
+import { listRecipients } from '../utils/drafts';
+import { isValidRecipient } from '../utils/recipients';
 import { isPermanentRefusal, type Backend } from './backend';
 import { createBackgroundLoop } from './createBackgroundLoop';
 import { removeStoredDraft } from './drafts';
@@ -35,7 +37,8 @@ async function pushDraft(backend: Backend, record: DraftRecord): Promise<void> {
     if (isInOutbox(record)) await backend.deleteDraft({ params });
     return;
   }
-  const pushedStatus = response ? 'synced' : 'refused';
+  const isComplete = listRecipients(record.draft).every(isValidRecipient);
+  const pushedStatus = response && isComplete ? 'synced' : 'refused';
   await draftRecords.saveRecords([
     {
       ...currentRecord,

@@ -1,4 +1,5 @@
-import type { MailAccount, Message } from '@letterdone/core';
+import type { EditableContent, MailAccount, Message } from '@letterdone/core';
+import { useConnectionStore } from '../store/connection';
 import { draftRecords } from '../store/drafts';
 import type { ComposeRequest } from '../utils/composeRequest';
 import { createDraftFromContent } from '../utils/draftContent';
@@ -35,16 +36,22 @@ function findStoredDraft({ draftId, mode, messageId }: ComposeRequest): Draft | 
     .find((draft) => draft.id === draftId || (mode === 'draft' && draft.messageId === messageId));
 }
 
+/** Another client may have changed a synced draft in place, and its uploads may have expired. */
+function shouldReloadDraft({ id, messageId }: Draft): boolean {
+  const isSynced = draftRecords.getRecord(id)?.status === 'synced';
+  return isSynced && messageId !== null && useConnectionStore.getState().isOnline;
+}
+
 /** The draft for a `request` that needs no message to be loaded. */
 export function getImmediateDraft(
   request: ComposeRequest,
   accounts: MailAccount[],
 ): InitialDraft | undefined {
   const storedDraft = findStoredDraft(request);
-  if (storedDraft)
-    return {
-      draft: { ...storedDraft, accountId: selectAccount(accounts, storedDraft.accountId).id },
-    };
+  if (storedDraft) {
+    const accountId = selectAccount(accounts, storedDraft.accountId).id;
+    return shouldReloadDraft(storedDraft) ? undefined : { draft: { ...storedDraft, accountId } };
+  }
   if (request.messageId) return undefined;
   const fields = request.mailto ? parseMailto(request.mailto) : {};
   return { draft: createDraft(selectAccount(accounts, request.accountId), fields) };
@@ -56,21 +63,51 @@ async function loadMessage(backend: Backend, id: string): Promise<Message> {
   return { ...header, ...(await queryClient.ensureQueryData(createBodyQuery(backend, id))) };
 }
 
-/** The draft for a `request` that names a message. */
-export async function loadMessageDraft(
+/** The server names only the omitted attachments of a forward, so the others come from the original. */
+export async function restoreDraft(
   backend: Backend,
-  { mode = 'reply', messageId = '' }: ComposeRequest,
+  content: EditableContent,
+  accounts: MailAccount[],
+): Promise<Draft> {
+  const draft = createDraftFromContent(content, accounts);
+  if (!draft.forwardOf) return draft;
+  // The user's own text must open even where the original is gone.
+  const original = await queryClient
+    .ensureQueryData(createBodyQuery(backend, draft.forwardOf))
+    .catch(() => null);
+  const forwardedAttachments = (original?.attachments ?? [])
+    .filter(({ id }) => !draft.omittedAttachmentIds.includes(id))
+    .map((attachment) => ({ ...attachment, origin: 'forward' as const }));
+  return { ...draft, attachments: [...forwardedAttachments, ...draft.attachments] };
+}
+
+async function loadServerDraft(
+  backend: Backend,
+  messageId: string,
   accounts: MailAccount[],
 ): Promise<InitialDraft> {
-  if (mode === 'draft') {
-    const { draftId, formattingRemoved, ...content } = await backend.openDraft({
-      params: { id: messageId },
-    });
-    return {
-      draft: { ...createDraftFromContent(content, accounts), id: draftId, messageId },
-      formattingRemoved,
-    };
+  const { draftId, formattingRemoved, ...content } = await backend.openDraft({
+    params: { id: messageId },
+  });
+  const draft = await restoreDraft(backend, content, accounts);
+  const remindAt = draftRecords.getRecord(draftId)?.draft.remindAt ?? null;
+  return { draft: { ...draft, id: draftId, messageId, remindAt }, formattingRemoved };
+}
+
+/** The draft for a `request` that `getImmediateDraft` has none for. */
+export async function loadMessageDraft(
+  backend: Backend,
+  request: ComposeRequest,
+  accounts: MailAccount[],
+): Promise<InitialDraft> {
+  const { mode = 'reply', messageId = '' } = request;
+  const storedDraft = findStoredDraft(request);
+  if (storedDraft?.messageId) {
+    return loadServerDraft(backend, storedDraft.messageId, accounts).catch(() => ({
+      draft: storedDraft,
+    }));
   }
+  if (mode === 'draft') return loadServerDraft(backend, messageId, accounts);
   const message = await loadMessage(backend, messageId);
   const account = selectAccount(accounts, message.accountId);
   const userAddresses = { accountAddress: account.address, ownAddresses: listAddresses(accounts) };

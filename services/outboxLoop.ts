@@ -98,7 +98,8 @@ async function processItem(backend: Backend, itemId: string): Promise<void> {
     if (result) recordResult(item, result);
   } catch (error) {
     if (!(error instanceof ApiError) || error.code === 'unauthorized') throw error;
-    recordFailure(item, error);
+    const attemptedItem = outboxItems.getRecord(itemId);
+    if (attemptedItem) recordFailure(attemptedItem, error);
   }
 }
 

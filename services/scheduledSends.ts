@@ -1,11 +1,12 @@
-import type { MailAccount } from '@letterdone/core';
+import type { EditableContent, MailAccount, ScheduledSend } from '@letterdone/core';
 import { draftRecords } from '../store/drafts';
-import { pendingCancellations } from '../store/outbox';
-import { createDraftFromContent } from '../utils/draftContent';
+import { pendingCancellations, type PendingCancellation } from '../store/outbox';
+import { todoStore } from '../store/todos';
 import { isPermanentRefusal, type Backend } from './backend';
 import { createBackgroundLoop } from './createBackgroundLoop';
 import { storeDraft } from './drafts';
 import { showErrorToast } from './errorText';
+import { restoreDraft } from './initialDraft';
 import { processEach } from './processEach';
 import { queryClient } from './queryClient';
 import { ACCOUNTS_QUERY_KEY, MAIL_QUERY_KEY } from './queryKeys';
@@ -13,14 +14,30 @@ import { removeWaitingTodo } from './waitingTodos';
 
 export const SCHEDULED_SENDS_QUERY_KEY = [...MAIL_QUERY_KEY, 'scheduledSends'] as const;
 
-async function runCancellation(backend: Backend, sendId: string): Promise<void> {
+/** The draft takes the id of the send, so a repeated cancellation creates no second draft. */
+async function storeCancelledSend(
+  backend: Backend,
+  sendId: string,
+  content: EditableContent,
+): Promise<void> {
+  if (draftRecords.getRecord(sendId)) return;
+  const accounts = queryClient.getQueryData<MailAccount[]>(ACCOUNTS_QUERY_KEY) ?? [];
+  const waitingTodo = todoStore.getRecord(sendId);
+  const remindAt = waitingTodo?.deleted ? null : (waitingTodo?.dueAt ?? null);
+  const draft = await restoreDraft(backend, content, accounts);
+  // The cancellation is gone if the session ended while the original of a forward was loading.
+  if (!pendingCancellations.getRecord(sendId)) return;
+  await storeDraft({ ...draft, id: sendId, remindAt });
+  removeWaitingTodo(sendId);
+}
+
+async function runCancellation(
+  backend: Backend,
+  { id: sendId, isDelivered }: PendingCancellation,
+): Promise<void> {
   try {
     const content = await backend.cancelScheduledSend({ params: { id: sendId } });
-    const accounts = queryClient.getQueryData<MailAccount[]>(ACCOUNTS_QUERY_KEY) ?? [];
-    // The draft takes the id of the send, so a repeated cancellation creates no second draft.
-    if (!draftRecords.getRecord(sendId))
-      await storeDraft({ ...createDraftFromContent(content, accounts), id: sendId });
-    removeWaitingTodo(sendId);
+    if (!isDelivered) await storeCancelledSend(backend, sendId, content);
   } catch (error) {
     if (!isPermanentRefusal(error)) throw error;
     showErrorToast(error);
@@ -30,12 +47,14 @@ async function runCancellation(backend: Backend, sendId: string): Promise<void> 
 }
 
 export const sendCancellationLoop = createBackgroundLoop(({ backend, signal }) =>
-  processEach(pendingCancellations.listRecords(), signal, ({ id }) => runCancellation(backend, id)),
+  processEach(pendingCancellations.listRecords(), signal, (cancellation) =>
+    runCancellation(backend, cancellation),
+  ),
 );
 
-/** Resolves to whether the message is now a draft with the id `sendId`. Offline, that follows later. */
-export async function cancelScheduledSend(sendId: string): Promise<boolean> {
-  await pendingCancellations.saveRecords([{ id: sendId }]);
+/** Resolves to whether the message is now a draft with the same `id`. Offline, that follows later. */
+export async function cancelScheduledSend({ id, rejected }: ScheduledSend): Promise<boolean> {
+  await pendingCancellations.saveRecords([{ id, isDelivered: rejected.length > 0 }]);
   await sendCancellationLoop.requestRun();
-  return draftRecords.getRecord(sendId) !== undefined;
+  return draftRecords.getRecord(id) !== undefined;
 }

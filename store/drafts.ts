@@ -8,7 +8,7 @@ export interface DraftRecord {
   /**
    * - `changed`: newer than the copy in the account's Drafts folder.
    * - `synced`: equal to that copy, and kept so that it opens offline.
-   * - `refused`: the server does not accept this version.
+   * - `refused`: the server does not accept this version, or one of its recipients.
    * - `discarded`: the copy still has to be deleted.
    */
   status: 'changed' | 'synced' | 'refused' | 'discarded';

@@ -6,8 +6,15 @@ export const outboxItems = createRecordStore<OutboxItem>({
   isUnsent: ({ state }) => state !== 'sent',
 });
 
+export interface PendingCancellation {
+  /** The id of the send. */
+  id: string;
+  /** The message went to some of its recipients, so only its report is dismissed. */
+  isDelivered: boolean;
+}
+
 /** The scheduled sends that the user has cancelled, until the server has returned their content. */
-export const pendingCancellations = createRecordStore<{ id: string }>({
+export const pendingCancellations = createRecordStore<PendingCancellation>({
   name: 'sendCancellations',
   isUnsent: () => true,
 });

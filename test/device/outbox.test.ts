@@ -2,8 +2,12 @@ import { ApiError } from '@letterdone/core';
 import { AppState } from 'react-native';
 import { UnreachableError } from '../../services/backend';
 import { createDraftEditor } from '../../services/draftEditor';
+import { storeDraft } from '../../services/drafts';
+import { draftSyncLoop } from '../../services/draftSync';
+import { getImmediateDraft, loadMessageDraft } from '../../services/initialDraft';
 import { queueDraft, resendOutboxItem, restoreOutboxDraft } from '../../services/outbox';
 import { outboxLoop } from '../../services/outboxLoop';
+import { cancelScheduledSend, sendCancellationLoop } from '../../services/scheduledSends';
 import { expireSession, restoreSession, startSession } from '../../services/session';
 import { draftRecords } from '../../store/drafts';
 import { outboxItems } from '../../store/outbox';
@@ -109,6 +113,29 @@ describe('the Outbox', () => {
     expect(restoreOutboxDraft(itemId)).toBeNull();
   });
 
+  test.each(['internal_error', 'service_unavailable', 'rate_limited'])(
+    'does not give back a message whose repeat gets %s',
+    async (errorCode) => {
+      server.failNextCall('sendMessage', new UnreachableError('Scripted failure'));
+      failNextSend(errorCode);
+      const itemId = queueDraft(draft, null);
+      await advanceTime(30_000);
+      expect(listSendIds()).toHaveLength(2);
+      expect(restoreOutboxDraft(itemId)).toBeNull();
+    },
+  );
+
+  test('reports an unknown outcome when every answer is inconclusive', async () => {
+    server.handlers.sendMessage = () =>
+      Promise.reject(new ApiError('internal_error', 'Scripted failure'));
+    const itemId = queueDraft(draft, null);
+    await advanceTime(30 * MINUTE_MS);
+    expect(outboxItems.getRecord(itemId)).toMatchObject({
+      state: 'failed',
+      lastError: 'send_outcome_unknown',
+    });
+  });
+
   test('repeats the call while the server is still sending', async () => {
     jest.spyOn(server.handlers, 'sendMessage').mockReturnValueOnce({ state: 'sending' });
     const itemId = queueDraft(draft, null);
@@ -123,6 +150,78 @@ describe('the Outbox', () => {
     resendOutboxItem(itemId);
     await advanceTime(0);
     expect(listSendIds()).toEqual([itemId, expect.not.stringMatching(itemId)]);
+  });
+});
+
+describe('a cancelled scheduled send', () => {
+  async function scheduleAndCancel(fields, rejected = []) {
+    const id = queueDraft({ ...draft, ...fields }, '2099-01-01T08:00:00Z');
+    await advanceTime(5000);
+    const stopCancellations = sendCancellationLoop.start(server.backend);
+    await cancelScheduledSend({ id, rejected });
+    stopCancellations();
+    return draftRecords.getRecord(id)?.draft;
+  }
+
+  test('lists the attachments that its forward keeps', async () => {
+    const attachments = ['1', '2'].map((id) => ({
+      id,
+      name: `${id}.pdf`,
+      size: 1,
+      contentType: 'application/pdf',
+    }));
+    const forwardOf = server.addMessage({ attachments }).id;
+    expect(await scheduleAndCancel({ forwardOf, omittedAttachmentIds: ['1'] })).toMatchObject({
+      attachments: [{ id: '2', origin: 'forward' }],
+    });
+  });
+
+  test('keeps its reply reminder', async () => {
+    expect(await scheduleAndCancel({ remindAt: '2099-01-04' })).toMatchObject({
+      remindAt: '2099-01-04',
+    });
+  });
+
+  test('does not become a draft if it reached some recipients', async () => {
+    expect(await scheduleAndCancel({}, ['bo@b.example'])).toBeUndefined();
+  });
+});
+
+describe('a draft that was saved to the server', () => {
+  async function syncDraft(fields) {
+    await storeDraft({ ...draft, ...fields });
+    const stopSync = draftSyncLoop.start(server.backend);
+    await draftSyncLoop.requestRun();
+    stopSync();
+  }
+
+  async function openDraftText() {
+    const request = { draftId: draft.id };
+    const accounts = server.listAccounts();
+    const initialDraft =
+      getImmediateDraft(request, accounts) ??
+      (await loadMessageDraft(server.backend, request, accounts));
+    return initialDraft.draft.text;
+  }
+
+  test("opens with another client's change", async () => {
+    await syncDraft({ text: 'Monday' });
+    server.drafts.get(draft.id).body = 'Tuesday';
+    expect(await openDraftText()).toBe('Tuesday');
+  });
+
+  test('opens from the device while the server is unreachable', async () => {
+    await syncDraft({ text: 'Monday' });
+    server.isReachable = false;
+    expect(await openDraftText()).toBe('Monday');
+  });
+
+  test('keeps an invalid recipient across a 401', async () => {
+    const to = [{ address: 'ada@', name: '' }];
+    await syncDraft({ to });
+    await expireSession(getSessionToken());
+    await startSession(server.createSession());
+    expect(draftRecords.getRecord(draft.id).draft.to).toEqual(to);
   });
 });
 

@@ -1,11 +1,15 @@
 import { ApiError, MAX_ATTACHMENT_BYTES } from '@letterdone/core';
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { AppState } from 'react-native';
 import { retryOutboxItem } from '../../services/outbox';
 import { outboxLoop } from '../../services/outboxLoop';
 import { outboxItems } from '../../store/outbox';
 import { createMemoryServer, renderApp, restartApp, setAirplaneMode } from '../support/app';
+import { clearAppMemory } from '../support/app/app-memory';
+import { registeredTaskNames, runBackgroundTasks } from '../support/app/background-tasks';
 import { isNetworkConnected } from '../support/app/device';
 import { mockIncomingUrls, pressButton, typeText } from '../support/app/interactions';
 
@@ -34,6 +38,8 @@ beforeEach(() => {
     return { status: 201, body: JSON.stringify(upload) };
   });
 });
+
+afterEach(() => focusManager.setFocused(undefined));
 
 async function writeMessage(recipients = 'ada@a.example') {
   await renderApp(server);
@@ -129,6 +135,23 @@ test('sends a file that was picked offline, after a restart', async () => {
   await waitFor(() =>
     expect(listDeliveredFiles()).toMatchObject([{ name: 'Form.pdf', text: '%PDF' }]),
   );
+});
+
+test('the background task sends a queued message while the app is not running', async () => {
+  AppState.addEventListener.mockClear();
+  await writeMessage();
+  await setAirplaneMode(true);
+  await pressButton('Send');
+  await act(async () => {
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener('background');
+  });
+  const taskNames = [...registeredTaskNames];
+  screen.unmount();
+  await clearAppMemory();
+
+  await setAirplaneMode(false);
+  await runBackgroundTasks(taskNames);
+  expect(server.deliveries).toHaveLength(1);
 });
 
 test('uploads a file again when its upload has expired', async () => {

@@ -28,7 +28,7 @@ export function OutboxItemCard({ item }: OutboxItemCardProps) {
   const openCompose = useOpenCompose();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isAwaitingRetry =
-    state === 'queued' && isOnline && lastError !== null && lastError !== 'needs_reauth';
+    state !== 'failed' && isOnline && lastError !== null && lastError !== 'needs_reauth';
 
   function editItem() {
     const draftId = restoreOutboxDraft(id);

@@ -16,22 +16,23 @@ export function ScheduledSendCard({ send }: ScheduledSendCardProps) {
   const { t } = useTranslation('compose', { keyPrefix: 'outbox' });
   const openCompose = useOpenCompose();
   const isCancelling = pendingCancellations.useStore(({ records }) => records.has(send.id));
+  const isDelivered = send.rejected.length > 0;
   const hasFailed = send.state === 'failed';
 
-  async function moveToDrafts() {
-    if (!(await cancelScheduledSend(send.id))) return;
+  async function cancelSend() {
+    if (!(await cancelScheduledSend(send))) return;
     showToast({ title: t('movedToDrafts') });
     void draftSyncLoop.requestRun();
   }
 
   async function editSend() {
-    if (await cancelScheduledSend(send.id)) openCompose({ draftId: send.id });
+    if (await cancelScheduledSend(send)) openCompose({ draftId: send.id });
   }
 
   const actions: OutboxAction[] = [
-    { name: hasFailed ? 'dismiss' : 'cancel', onPress: () => void moveToDrafts() },
-    { name: 'edit', onPress: () => void editSend() },
+    { name: hasFailed ? 'dismiss' : 'cancel', onPress: () => void cancelSend() },
   ];
+  if (!isDelivered) actions.push({ name: 'edit', onPress: () => void editSend() });
   const sendTime = hasFailed ? undefined : formatDateTime(send.sendAt);
 
   return (
@@ -39,7 +40,7 @@ export function ScheduledSendCard({ send }: ScheduledSendCardProps) {
       recipientLabels={send.recipients}
       subject={send.subject}
       accountId={send.accountId}
-      state={send.rejected.length > 0 ? 'sent' : send.state}
+      state={isDelivered ? 'sent' : send.state}
       errorCode={send.errorCode}
       rejected={send.rejected}
       note={isCancelling ? t('cancelling') : sendTime}
