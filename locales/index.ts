@@ -24,10 +24,17 @@ void i18n.use(initReactI18next).init({
 });
 
 /** The browser downloads a translation only when it is used. */
-const TRANSLATION_LOADERS: Partial<Record<AppLanguage, () => Promise<ResourceLanguage>>> = {};
+const LANGUAGE_LOADERS: Record<AppLanguage, () => Promise<ResourceLanguage>> = {
+  en: () => Promise.resolve(en),
+  es: async () => (await import('./es')).es,
+  fr: async () => (await import('./fr')).fr,
+  de: async () => (await import('./de')).de,
+  ja: async () => (await import('./ja')).ja,
+};
 
 export async function loadLanguage(language: AppLanguage): Promise<void> {
-  const namespaces = (await TRANSLATION_LOADERS[language]?.()) ?? {};
+  if (i18n.hasResourceBundle(language, 'common')) return;
+  const namespaces = await LANGUAGE_LOADERS[language]();
   for (const [namespace, texts] of Object.entries(namespaces)) {
     i18n.addResourceBundle(language, namespace, texts);
   }

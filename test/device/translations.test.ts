@@ -1,10 +1,6 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
+import { APP_LANGUAGES } from '@letterdone/core';
 
-const LOCALES_DIRECTORY = path.join(__dirname, '../../locales');
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
-
-const languages = readdirSync(LOCALES_DIRECTORY).filter((name) => !name.includes('.'));
 
 function flattenTexts(node, prefix = '') {
   return Object.entries(node).flatMap(([key, value]) =>
@@ -26,7 +22,7 @@ function listPlaceholders(text: string, key: string) {
 
 const englishTexts = readTexts('en');
 
-describe.each(languages)('%s', (language) => {
+describe.each(APP_LANGUAGES)('%s', (language) => {
   const texts = readTexts(language);
 
   test('has exactly the English keys, each plural in all forms of the language', () => {

@@ -41,3 +41,17 @@ test('Export my data downloads a JSON file', async ({ page, user }) => {
   const json = await readFile(await (await download).path(), 'utf8');
   expect(JSON.parse(json).user.id).toBe(user.user.id);
 });
+
+test.describe('on a German device', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('a chosen language replaces German, also after a reload', async ({ page }) => {
+    await page.goto('settings');
+    await expect(page.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
+    await page.getByRole('button', { name: 'App-Sprache' }).click();
+    await page.getByRole('radio', { name: '日本語' }).click();
+    await expect(page.getByRole('heading', { name: '設定', exact: true })).toBeVisible();
+    await page.reload();
+    await expect(page.locator('html')).toHaveAttribute('lang', 'ja');
+  });
+});

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { createRecordStore } from '../../store/createRecordStore';
 import { createMemoryServer, renderApp } from '../support/app';
 import { clearAppMemory } from '../support/app/app-memory';
 import { registeredTaskNames, runBackgroundTasks } from '../support/app/background-tasks';
@@ -10,6 +11,7 @@ import { notificationCentre, pressNotification } from '../support/app/notificati
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+const unsentItemStore = createRecordStore({ name: 'unsent-items', isUnsent: () => true });
 let server;
 
 beforeEach(async () => {
@@ -100,4 +102,18 @@ test('Delete my account leaves nothing of the user on the device', async () => {
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(server.getCalls('deleteUser')).toHaveLength(1);
   expect(JSON.stringify(entries)).not.toContain(server.user.id);
+});
+
+test('Delete my account erases the device when another call gets a 401 first', async () => {
+  await act(async () => unsentItemStore.saveRecords([{ id: 'draft' }]));
+  const { deleteUser } = server.handlers;
+  server.handlers.deleteUser = async (request) => {
+    deleteUser(request);
+    await server.backend.getUser().catch(() => undefined);
+  };
+  await pressButton(/Delete my account/);
+  await pressButton('Delete everything');
+  await waitFor(async () =>
+    expect((await AsyncStorage.getAllKeys()).join()).not.toContain(server.user.id),
+  );
 });
