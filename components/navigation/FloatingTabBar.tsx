@@ -21,9 +21,16 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 
 /** The left pill of the bottom bar. Its padding leaves room for the screen's `mainAction` pill. */
 export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps) {
+  const hasMainAction = state.routes[state.index]?.name !== 'Settings';
   const isWideScreen = useIsWideScreen();
   return (
-    <BottomBar className={mergeClasses('items-start pr-[76px]', isWideScreen && 'self-start')}>
+    <BottomBar
+      className={mergeClasses(
+        'items-start',
+        hasMainAction && 'pr-[76px]',
+        isWideScreen && 'self-start',
+      )}
+    >
       <Pill role="tablist" className="max-w-full">
         {state.routes.map((route, index) => (
           <TabButton

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { HeaderSearch, type HeaderSearchProps } from './HeaderSearch';
 import { Icon } from './Icon';
@@ -8,6 +8,9 @@ import { IconButton } from './IconButton';
 import { mergeClasses } from './mergeClasses';
 import { PILL_MAX_FONT_SCALE, PillBar } from './PillBar';
 import { colours } from './theme';
+
+/** Below this width, a title beside actions takes less room. */
+const COMPACT_WIDTH = 360;
 
 export interface HeaderBarProps {
   title?: string;
@@ -45,17 +48,23 @@ export function HeaderBar(props: HeaderBarProps) {
   return <PillBar left={left} leftClassName="shrink" right={actions} />;
 }
 
-function HeaderTitle({ title, subtitle, titleAction, onBack, onClose }: HeaderBarProps) {
+function HeaderTitle({ title, subtitle, titleAction, onBack, onClose, actions }: HeaderBarProps) {
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH && Boolean(actions);
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: PILL_MAX_FONT_SCALE };
   return (
     <View
       className={mergeClasses(
         'min-h-11 shrink justify-center pr-4',
         onBack || onClose ? 'pl-1' : 'pl-4',
+        isCompact && (onBack || onClose ? 'pl-0 pr-2' : 'pl-2 pr-1'),
       )}
     >
       <View className="flex-row items-center gap-1">
-        <AppText role="heading" className="shrink font-bold text-xl" {...textProps}>
+        <AppText
+          role="heading"
+          className={mergeClasses('shrink font-bold', !isCompact && 'text-xl')}
+          {...textProps}
+        >
           {title}
         </AppText>
         {titleAction && <Icon name="chevron-down" size={16} />}

@@ -22,7 +22,7 @@ export function ServerFields({ form }: ServerFieldsProps) {
         />
         <TextField
           {...form.getFieldProps('imapPort', 'smtpHost')}
-          className={isStacked ? undefined : 'w-28'}
+          className={isStacked ? undefined : 'w-24'}
           inputMode="numeric"
         />
       </View>
@@ -35,7 +35,7 @@ export function ServerFields({ form }: ServerFieldsProps) {
         />
         <TextField
           {...form.getFieldProps('smtpPort', 'username')}
-          className={isStacked ? undefined : 'w-28'}
+          className={isStacked ? undefined : 'w-24'}
           inputMode="numeric"
         />
       </View>
