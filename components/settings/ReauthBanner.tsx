@@ -1,10 +1,7 @@
-import type { MailAccount } from '@letterdone/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../hooks/useAccounts';
-import { useRequestConsent } from '../../hooks/useConsent';
 import { Banner } from '../ui';
-import { PasswordSheet } from './PasswordSheet';
+import { useReauthentication } from './useReauthentication';
 
 interface ReauthBannerProps {
   /** Limits the banner to one account. */
@@ -16,21 +13,10 @@ interface ReauthBannerProps {
 export function ReauthBanner({ accountId, className }: ReauthBannerProps) {
   const { t } = useTranslation('accounts');
   const { data: accounts } = useAccounts();
-  const consentRequest = useRequestConsent();
-  const [passwordAccount, setPasswordAccount] = useState<MailAccount | null>(null);
+  const { startSignIn, isPending, passwordSheet } = useReauthentication();
   const account = accounts?.find(
     ({ id, status }) => status === 'needsReauth' && (!accountId || id === accountId),
   );
-
-  function startSignIn(targetAccount: MailAccount) {
-    if (targetAccount.kind === 'imap') setPasswordAccount(targetAccount);
-    else
-      consentRequest.mutate({
-        type: 'reauth',
-        provider: targetAccount.kind,
-        accountId: targetAccount.id,
-      });
-  }
 
   return (
     <>
@@ -43,14 +29,12 @@ export function ReauthBanner({ accountId, className }: ReauthBannerProps) {
           message={t('reauth.message')}
           action={{
             label: t('reauth.action'),
-            busy: consentRequest.isPending,
+            busy: isPending,
             onPress: () => startSignIn(account),
           }}
         />
       )}
-      {passwordAccount && (
-        <PasswordSheet account={passwordAccount} onClose={() => setPasswordAccount(null)} />
-      )}
+      {passwordSheet}
     </>
   );
 }

@@ -2,7 +2,8 @@ import type { MailAccount } from '@letterdone/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDateTime } from '../../../utils/dates';
-import { AppText, Panel, SectionHeading } from '../../ui';
+import { useReauthentication } from '../../settings/useReauthentication';
+import { AppText, Panel, SectionHeading, TextButton } from '../../ui';
 
 interface AccountConnectionProps {
   account: MailAccount;
@@ -10,6 +11,7 @@ interface AccountConnectionProps {
 
 export function AccountConnection({ account }: AccountConnectionProps) {
   const { t } = useTranslation('accounts');
+  const { startSignIn, isPending, passwordSheet } = useReauthentication();
   const status = account.status === 'active' && account.syncing ? 'syncing' : account.status;
   return (
     <>
@@ -39,6 +41,14 @@ export function AccountConnection({ account }: AccountConnectionProps) {
           </>
         )}
       </Panel>
+      <TextButton
+        variant="secondary"
+        icon="key-outline"
+        label={t('reauth.sheetTitle')}
+        busy={isPending}
+        onPress={() => startSignIn(account)}
+      />
+      {passwordSheet}
     </>
   );
 }

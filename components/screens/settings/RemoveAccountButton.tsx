@@ -26,7 +26,7 @@ export function RemoveAccountButton({ account }: RemoveAccountButtonProps) {
       <TextButton
         variant="plainDanger"
         icon="trash-outline"
-        className="mt-2 border border-border bg-surface"
+        className="border border-border bg-surface"
         label={t('remove.open')}
         onPress={openDialog}
       />
