@@ -80,6 +80,7 @@ export async function startCluster(services: ServiceGroup, directory: string) {
     db: database.db,
     databaseProxy: database.proxy,
     secretKey,
+    isInjectingFaults: false,
     mailHosts,
     apiProxies,
     processes,

@@ -112,8 +112,9 @@ export async function injectFaults(cluster: Cluster, seed: number, faultCount: n
   const faultCounts = Object.fromEntries(faultKinds.map(({ name }) => [name, 0]));
   const getTotalCount = () => Object.values(faultCounts).reduce((total, count) => total + count);
 
-  // Sampling without replacement gives even a short run every kind.
+  // Sampling without replacement keeps a short run close to the weights.
   const remainingKinds = [];
+  cluster.isInjectingFaults = true;
   while (getTotalCount() < faultCount) {
     await setTimeout(FAULT_INTERVAL_MS);
     if (remainingKinds.length === 0) {
@@ -123,6 +124,7 @@ export async function injectFaults(cluster: Cluster, seed: number, faultCount: n
     inject(() => (faultCounts[name] += 1));
   }
 
+  cluster.isInjectingFaults = false;
   stallController.abort();
   for (const proxy of [databaseProxy, ...apiProxies, ...imapProxies, ...smtpProxies])
     proxy.clearTriggers();

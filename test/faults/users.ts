@@ -13,12 +13,14 @@ export const GRANTED_CREDITS = 100_000;
 /** The app's own timeout. */
 const REQUEST_TIMEOUT_MS = 15_000;
 const RETRY_DELAY_MS = 250;
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 180_000;
+/** Counts only time without faults. */
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 120_000;
 
 export type User = Awaited<ReturnType<typeof createUser>>;
 
 /** A signed-in user whose requests alternate between the API processes. */
-export async function createUser({ db, secretKey, apiProxies }: Cluster) {
+export async function createUser(cluster: Cluster) {
+  const { db, secretKey, apiProxies } = cluster;
   const context = { db, clock: systemClock, secrets: createSecrets(secretKey) };
   const { id } = await findOrCreateUser(context, `${randomUUID()}@example.org`, 'US');
   const token = await createSession(context, id);
@@ -43,11 +45,12 @@ export async function createUser({ db, secretKey, apiProxies }: Cluster) {
 
   /** Repeats the same request, as the app does, until its answer is final. */
   async function requestUntilAnswered(method: string, path: string, body?: unknown) {
-    const deadline = Date.now() + ACKNOWLEDGEMENT_TIMEOUT_MS;
+    let deadline = Date.now() + ACKNOWLEDGEMENT_TIMEOUT_MS;
     while (Date.now() < deadline) {
       const response = await requestOnce(method, path, body);
       const isInProgress = response?.status === 202 && ['/send', '/sync'].includes(path);
       if (response && response.status < 500 && !isInProgress) return response;
+      if (cluster.isInjectingFaults) deadline = Date.now() + ACKNOWLEDGEMENT_TIMEOUT_MS;
       await setTimeout(RETRY_DELAY_MS);
     }
     throw new Error(`${method} ${path} had no final answer in ${ACKNOWLEDGEMENT_TIMEOUT_MS} ms`);
