@@ -1,13 +1,10 @@
 import type { MessageHeader } from '@letterdone/core';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTodoNavigation } from '../../hooks/useTodoNavigation';
 import { useOpenTodo } from '../../hooks/useTodos';
 import { makeTodoFromMessage } from '../../services/todoCommands';
 import { TextButton } from '../ui';
-
-/** In a narrower window, the icon would truncate the label beside the reply buttons. */
-const MIN_WIDTH_FOR_ICON = 360;
 
 interface MakeTodoButtonProps {
   message: MessageHeader;
@@ -18,7 +15,8 @@ export function MakeTodoButton({ message }: MakeTodoButtonProps) {
   const { t } = useTranslation('todos');
   const { openTodo } = useTodoNavigation();
   const existingTodo = useOpenTodo(message);
-  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
+  // In a narrow window, the icon would truncate the label beside the reply buttons.
+  const hasIcon = !useIsNarrowWindow();
 
   if (existingTodo) {
     return (

@@ -1,7 +1,8 @@
 import type { MessageHeader } from '@letterdone/core';
 import { useTranslation } from 'react-i18next';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useHasOpenTodo } from '../../hooks/useTodos';
-import { colours, Tag } from '../ui';
+import { colours, Icon, Tag } from '../ui';
 
 interface TodoBadgeProps {
   message: MessageHeader;
@@ -11,6 +12,12 @@ interface TodoBadgeProps {
 export function TodoBadge({ message }: TodoBadgeProps) {
   const { t } = useTranslation('todos');
   const hasOpenTodo = useHasOpenTodo(message);
+  const isNarrowWindow = useIsNarrowWindow();
+
   if (!hasOpenTodo) return null;
+  // The label would truncate the sender's name, which shares the line.
+  if (isNarrowWindow) {
+    return <Icon name="checkbox-outline" size={16} label={t('badge')} colour={colours.accent} />;
+  }
   return <Tag icon="checkbox-outline" label={t('badge')} colour={colours.accent} />;
 }
