@@ -266,6 +266,12 @@ describe('snooze', () => {
     expect(await listMessages(client)).toMatchObject([{}, { subject: 'snoozed', unread: false }]);
   });
 
+  test('ends with a move to the inbox', async () => {
+    const { client, ids } = await createSnoozedMessage();
+    await postAction(client, 'move', [ids[1]], { folder: 'inbox' });
+    expect(await listSubjects(client)).toEqual(['newer', 'snoozed']);
+  });
+
   test('ends when another client archives the message', async () => {
     const { client, mailbox } = await createSnoozedMessage();
     await syncMail(client);
@@ -322,6 +328,10 @@ describe('GET /search', () => {
 
   test.each([1, 2, 50])('merges body matches by date in pages of %i', async (limit) => {
     expect(await search({ q: 'budget', limit })).toEqual(['d', 'c', 'b', 'a', 'Budget']);
+  });
+
+  test('hasAttachment=false leaves out mail with an attachment', async () => {
+    expect(await search({ hasAttachment: false, before: '2026-01-03' })).toEqual(['Café menu']);
   });
 
   test('filters by account', async () => {

@@ -118,6 +118,15 @@ describe('action queue', () => {
     ]);
   });
 
+  test('a refused move keeps the snooze', async () => {
+    const { ids } = await createAccount();
+    await postAction(client, 'snooze', ids, { until: '2099-01-01T00:00:00Z' });
+    overrides.moveMessages = rejectWith('refused');
+    await postAction(client, 'trash', ids);
+    await syncMail(client);
+    expect(await listIds('snoozed')).toEqual(ids);
+  });
+
   test('rolls back an action that keeps failing in a working account', async () => {
     const { ids } = await createAccount();
     overrides.moveMessages = () => {

@@ -2,7 +2,7 @@ import { ApiError, type AccountFeature, type MessageAction, type User } from '@l
 import { getAccountRow } from '../accounts/account-queries';
 import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../db/database';
-import type { MessageActionRow } from '../db/tables/mail-index';
+import type { ActionOperation, MessageActionRow } from '../db/tables/mail-index';
 import { requireAccountFeature } from '../flags/flags';
 import { lockAccounts } from '../sync/account-state';
 import { findMessageStates, saveMessageStates } from '../sync/store/message-states';
@@ -45,6 +45,28 @@ async function isActionStored(db: Database, userId: string, actionId: string): P
   return action !== undefined;
 }
 
+/** A move out of the inbox keeps the time, which has no effect there, in case it is rolled back. */
+async function updateSnooze(
+  transaction: DatabaseTransaction,
+  messageIds: string[],
+  request: MessageAction,
+  operation: ActionOperation,
+): Promise<void> {
+  const update = transaction
+    .updateTable('messages')
+    .set({ snoozed_until: request.action === 'snooze' ? new Date(request.until) : null })
+    .where('id', '=', toAnyOf(messageIds));
+  if (request.action === 'snooze' || request.action === 'unsnooze') {
+    await update.execute();
+  } else if (request.action === 'move' && operation.type === 'move') {
+    const targetRole = transaction
+      .selectFrom('folders')
+      .select('role')
+      .where('folders.id', '=', operation.folderId);
+    await update.where('snoozed_until', 'is not', null).where(targetRole, '=', 'inbox').execute();
+  }
+}
+
 async function applyInAccount(
   transaction: DatabaseTransaction,
   accountId: string,
@@ -52,14 +74,7 @@ async function applyInAccount(
   request: MessageAction,
 ): Promise<void> {
   const operation = await planOperation(transaction, accountId, request);
-  if (operation.type === 'move' || request.action === 'snooze' || request.action === 'unsnooze') {
-    await transaction
-      .updateTable('messages')
-      .set({ snoozed_until: request.action === 'snooze' ? new Date(request.until) : null })
-      .where('id', '=', toAnyOf(messageIds))
-      .$if(request.action !== 'snooze', (query) => query.where('snoozed_until', 'is not', null))
-      .execute();
-  }
+  await updateSnooze(transaction, messageIds, request, operation);
   const { id, action } = request;
   await queueAction(transaction, {
     id,

@@ -2,7 +2,7 @@ import { ApiError, type FolderRole, type MessageAction } from '@letterdone/core'
 import type { DatabaseTransaction } from '../db/database';
 import type { ActionOperation, FolderRow } from '../db/tables/mail-index';
 import { listFolderRows } from '../sync/store/folders';
-import { hasLabels, isFolderRole } from './folders';
+import { isFolderRole } from './folders';
 
 const FOLDER_NAME_BY_ROLE: Record<FolderRole, string> = {
   inbox: 'INBOX',
@@ -38,13 +38,19 @@ async function planMove(
   accountId: string,
   reference: string,
 ): Promise<ActionOperation> {
-  const folders = await listFolderRows(transaction, accountId);
+  const folders = await transaction
+    .selectFrom('folders')
+    .leftJoin('sync_states', 'sync_states.account_id', 'folders.account_id')
+    .selectAll('folders')
+    .select('has_labels')
+    .where('folders.account_id', '=', accountId)
+    .orderBy('name')
+    .execute();
   const target = await resolveFolder(transaction, accountId, folders, reference);
-  const keepsLabels =
-    target.role !== 'trash' && target.role !== 'spam' && (await hasLabels(transaction, accountId));
-  const labels = keepsLabels
-    ? folders.filter(({ is_label, role }) => is_label || role === 'sent')
-    : [];
+  const keepsLabels = target.role !== 'trash' && target.role !== 'spam';
+  const labels = folders.filter(
+    ({ has_labels, is_label, role }) => keepsLabels && has_labels && (is_label || role === 'sent'),
+  );
   return { type: 'move', folderId: target.id, keptFolderIds: labels.map(({ id }) => id) };
 }
 

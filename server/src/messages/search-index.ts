@@ -47,6 +47,7 @@ export async function searchIndex(
   accountIds: string[],
   request: SearchRequest,
 ): Promise<MessageRow[]> {
+  const { hasAttachment } = request.query;
   const { rows } = await sql<MessageRow>`
     select account_page.* from unnest(${accountIds}::uuid[]) as account (id)
     cross join lateral (
@@ -58,7 +59,7 @@ export async function searchIndex(
       cross join lateral (
         select * from messages
         where id = entry.message_id and ${IS_SEARCHABLE}
-          and ${request.query.hasAttachment ? sql`has_attachments` : sql`true`}
+          and ${hasAttachment === undefined ? sql`true` : sql`has_attachments = ${hasAttachment}`}
         offset 0
       ) as message
       order by entry.received_at desc, entry.message_id desc limit ${request.rowCount}

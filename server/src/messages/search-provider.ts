@@ -72,7 +72,9 @@ async function collectHits(
     );
     signal.throwIfAborted();
     const rows = await loadHitRows(db, accountId, page.providerIds, signal);
-    hits.rows.push(...rows.filter((row) => row.is_searchable && isPastPosition(row, request)));
+    // Providers can only require an attachment, and not exclude one.
+    const matches = rows.filter((row) => query.hasAttachment !== false || !row.has_attachments);
+    hits.rows.push(...matches.filter((row) => row.is_searchable && isPastPosition(row, request)));
     if (page.truncated || rows.length < new Set(page.providerIds).size) hits.outcome = 'truncated';
     if (!page.hasMore) break;
 

@@ -29,12 +29,13 @@ export async function insertFolderEntries(
       join folders on folders.id = membership.folder_id
       where messages.id = any(${messageIds}) and presence in ('present', 'unconfirmed')
       returning folder_id, unread and not snoozed as is_counted
+    ), incremented_revision as (
+      update sync_states set revision = revision + 1 where account_id = ${accountId}
     )
     update folders set unread_count = unread_count + counts.count
     from (select folder_id, count(*) from inserted where is_counted group by folder_id) as counts
     where folders.id = counts.folder_id
   `.execute(transaction);
-  await incrementRevision(transaction, accountId);
 }
 
 /** Call it after changing rows of `messages`. */
