@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { ServicesContext, type Services } from '../hooks/useServices';
 import { startDataLayer } from '../services/dataLayer';
-import { queryClient } from '../services/queryClient';
+import { queryClient } from '../services/api/queryClient';
 
 interface DataProviderProps {
   services: Services;

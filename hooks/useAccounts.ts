@@ -6,8 +6,8 @@ import {
 } from '@letterdone/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { z } from 'zod';
-import { applyRemovedAccount, applySavedAccount } from '../services/accountChanges';
-import { ACCOUNTS_QUERY_KEY } from '../services/queryKeys';
+import { applyRemovedAccount, applySavedAccount } from '../services/account/accountChanges';
+import { ACCOUNTS_QUERY_KEY } from '../services/api/queryKeys';
 import { useServices } from './useServices';
 
 export type AccountChanges = z.infer<typeof accountChangesSchema>;

@@ -1,10 +1,10 @@
 import type { AiAnswer, Endpoints, RequestInput, User } from '@letterdone/core';
 import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { isOutOfCredit, runAiTool } from '../services/aiTools';
-import type { AiToolRequest } from '../services/backend';
-import { showErrorToast } from '../services/errorText';
-import { updateSessionUser } from '../services/session';
+import { isOutOfCredit, runAiTool } from '../services/ai/aiTools';
+import type { AiToolRequest } from '../services/api/backend';
+import { showErrorToast } from '../services/api/errorText';
+import { updateSessionUser } from '../services/account/session';
 import { useSessionStore } from '../store/session';
 import { useAccountFeatures } from './useAccountFeatures';
 import { useOutOfCreditToast } from './useCredits';

@@ -1,6 +1,6 @@
 import { useLocales } from 'expo-localization';
 import { useEffect } from 'react';
-import { restoreAppLanguage } from '../services/appLanguage';
+import { restoreAppLanguage } from '../services/account/appLanguage';
 import { useAppLanguageStore } from '../store/appLanguage';
 
 /** Applies the app's language, again when the device's changes, and returns whether it is ready. */

@@ -1,8 +1,8 @@
 import type { Attachment } from '@letterdone/core';
 import { useEffect, useRef, useState } from 'react';
-import type { AttachmentRequest } from '../services/attachmentRequest';
-import { openAttachment, saveAttachment } from '../services/attachments';
-import { showErrorToast } from '../services/errorText';
+import type { AttachmentRequest } from '../services/mail/attachmentRequest';
+import { openAttachment, saveAttachment } from '../services/mail/attachments';
+import { showErrorToast } from '../services/api/errorText';
 import { useServices } from './useServices';
 
 /** Opens or saves one attachment. Unmounting cancels the download. */

@@ -1,7 +1,7 @@
 import type { AiAnswer, ChatThread } from '@letterdone/core';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { queryClient } from '../services/queryClient';
+import { queryClient } from '../services/api/queryClient';
 import { getTimeZone } from '../utils/dateParts';
 import { useAiTool } from './useAi';
 import { useServices } from './useServices';

@@ -3,17 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { i18n } from '../locales';
-import { applySavedAccount } from '../services/accountChanges';
-import type { Backend } from '../services/backend';
+import { applySavedAccount } from '../services/account/accountChanges';
+import type { Backend } from '../services/api/backend';
 import {
   findPendingConsent,
   removePendingConsent,
   requestConsent,
   type ConsentPurpose,
   type ConsentResponse,
-} from '../services/consent';
-import { showErrorToast } from '../services/errorText';
-import { startSession } from '../services/session';
+} from '../services/account/consent';
+import { showErrorToast } from '../services/api/errorText';
+import { startSession } from '../services/account/session';
 import { getDeviceRegion } from '../utils/deviceRegion';
 import { hideToast, showToast } from '../utils/toast';
 import { useServices } from './useServices';

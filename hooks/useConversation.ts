@@ -1,8 +1,8 @@
 import type { MessageHeader } from '@letterdone/core';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { listCachedHeaders } from '../services/messageLists';
-import { createThreadQuery } from '../services/messageHeaders';
+import { listCachedHeaders } from '../services/mail/messageLists';
+import { createThreadQuery } from '../services/mail/messageHeaders';
 import { useMailPreferences } from '../store/mailPreferences';
 import { createConversationRow, isOutgoing } from '../utils/conversations';
 import { applyActionToHeaders } from '../utils/mailActions';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createUsageQuery, createWalletQuery, refreshCredits } from '../services/credits';
+import { createUsageQuery, createWalletQuery, refreshCredits } from '../services/ai/credits';
 import { useAiLockStore } from '../store/aiLock';
 import { showToast } from '../utils/toast';
 import { useFlags } from './useFlags';

@@ -1,7 +1,7 @@
 import type { AiResult } from '@letterdone/core';
 import { useState } from 'react';
-import type { AiToolRequest } from '../services/backend';
-import type { DraftEditor } from '../services/draftEditor';
+import type { AiToolRequest } from '../services/api/backend';
+import type { DraftEditor } from '../services/compose/draftEditor';
 import { useAiTool } from './useAi';
 
 interface Rewrite {

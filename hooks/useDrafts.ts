@@ -1,7 +1,7 @@
 import type { MailAccount } from '@letterdone/core';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { getImmediateDraft, loadMessageDraft } from '../services/initialDraft';
+import { getImmediateDraft, loadMessageDraft } from '../services/compose/initialDraft';
 import { draftRecords, type DraftRecord } from '../store/drafts';
 import { outboxItems } from '../store/outbox';
 import type { ComposeRequest } from '../utils/composeRequest';

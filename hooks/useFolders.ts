@@ -1,6 +1,6 @@
 import type { Folder } from '@letterdone/core';
 import { useQuery } from '@tanstack/react-query';
-import { FOLDERS_QUERY_KEY } from '../services/queryKeys';
+import { FOLDERS_QUERY_KEY } from '../services/api/queryKeys';
 import type { MailAction } from '../utils/mailActions';
 import { usePendingMailActions } from './usePendingMailActions';
 import { useServices } from './useServices';

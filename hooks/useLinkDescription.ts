@@ -1,6 +1,6 @@
 import type { TodoLink } from '@letterdone/core';
 import { useTranslation } from 'react-i18next';
-import { isSentCopyPending } from '../services/waitingTodos';
+import { isSentCopyPending } from '../services/todos/waitingTodos';
 import type { DeviceTodo } from '../store/todos';
 import { useAccounts } from './useAccounts';
 

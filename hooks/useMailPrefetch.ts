@@ -1,6 +1,6 @@
 import type { MessageHeader } from '@letterdone/core';
 import { useEffect } from 'react';
-import { prefetchRows } from '../services/mailPrefetch';
+import { prefetchRows } from '../services/mail/mailPrefetch';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 

@@ -1,8 +1,8 @@
 import type { SearchPage } from '@letterdone/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { listSearchableHeaders } from '../services/messageLists';
-import { SEARCH_QUERY_KEY } from '../services/queryKeys';
+import { listSearchableHeaders } from '../services/mail/messageLists';
+import { SEARCH_QUERY_KEY } from '../services/api/queryKeys';
 import { applyActionToHeaders } from '../utils/mailActions';
 import {
   hasSearchCriteria,

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { showErrorToast } from '../services/errorText';
-import { refreshMail } from '../services/mailStatus';
+import { showErrorToast } from '../services/api/errorText';
+import { refreshMail } from '../services/mail/mailStatus';
 import { useMailStatusStore } from '../store/mailStatus';
 import { applyActionToUnreadCounts } from '../utils/listChanges';
 import { usePendingMailActions } from './usePendingMailActions';

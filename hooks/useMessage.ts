@@ -1,10 +1,10 @@
 import type { MessageHeader } from '@letterdone/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
-import { showErrorToast } from '../services/errorText';
-import { runMailAction } from '../services/mailActionQueue';
-import { createBodyQuery, fetchBodyWithRemoteContent } from '../services/messageBodies';
-import { createHeaderQuery } from '../services/messageHeaders';
+import { showErrorToast } from '../services/api/errorText';
+import { runMailAction } from '../services/mail/mailActionQueue';
+import { createBodyQuery, fetchBodyWithRemoteContent } from '../services/mail/messageBodies';
+import { createHeaderQuery } from '../services/mail/messageHeaders';
 import { applyActionToHeader } from '../utils/mailActions';
 import { omitThread } from '../utils/messageFilter';
 import { usePendingMailActions } from './usePendingMailActions';

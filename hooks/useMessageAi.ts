@@ -1,6 +1,6 @@
 import type { AiAnswer } from '@letterdone/core';
 import { useQuery } from '@tanstack/react-query';
-import { createEstimatesQuery, createResultsQuery, storeResults } from '../services/aiResults';
+import { createEstimatesQuery, createResultsQuery, storeResults } from '../services/ai/aiResults';
 import { useAiTool } from './useAi';
 import { useMessageBody } from './useMessage';
 import { useServices } from './useServices';

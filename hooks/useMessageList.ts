@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { createProvisionalPages, fetchListPage } from '../services/messageLists';
-import { getListQueryKey, MAIL_QUERY_KEY } from '../services/queryKeys';
+import { createProvisionalPages, fetchListPage } from '../services/mail/messageLists';
+import { getListQueryKey, MAIL_QUERY_KEY } from '../services/api/queryKeys';
 import type { MessageFilter } from '../utils/messageFilter';
 import { applyActionToPages, findDueCursor, listRows } from '../utils/messagePages';
 import { usePendingMailActions } from './usePendingMailActions';

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import {
   getNotificationPermission,
   requestNotificationPermission,
-} from '../services/notifications';
-import { reminderLoop } from '../services/todoReminders';
+} from '../services/device/notifications';
+import { reminderLoop } from '../services/todos/todoReminders';
 
 export function useNotificationPermission() {
   // Always stale, so that it is read again on a return from the system's settings.

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { subscribeToNotificationPresses } from '../services/notifications';
+import { subscribeToNotificationPresses } from '../services/device/notifications';
 
 /** Opens the to-do or the mail of a pressed notification. Mount it once while signed in. */
 export function useNotificationPresses(): void {

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { SCHEDULED_SENDS_QUERY_KEY } from '../services/scheduledSends';
+import { SCHEDULED_SENDS_QUERY_KEY } from '../services/compose/scheduledSends';
 import { outboxItems } from '../store/outbox';
 import { needsUserAction } from '../utils/outboxRules';
 import { useServices } from './useServices';

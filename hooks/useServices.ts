@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
-import type { Backend } from '../services/backend';
-import type { Billing } from '../services/billing';
+import type { Backend } from '../services/api/backend';
+import type { Billing } from '../services/ai/billing';
 
 /** What an entry point hands to `createApp`. */
 export interface Services {

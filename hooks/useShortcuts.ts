@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { subscribeToShortcutKeys } from '../services/keyboard';
+import { subscribeToShortcutKeys } from '../services/device/keyboard';
 import { useMailPreferences } from '../store/mailPreferences';
 import { SHORTCUT_COMMANDS, SHORTCUT_KEYS, type ShortcutCommand } from '../utils/shortcuts';
 

@@ -2,10 +2,10 @@ import { appLanguageSchema, type OAuthProvider, type Session } from '@letterdone
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { i18n } from '../locales';
-import type { Backend } from '../services/backend';
-import { subscribeToIncomingLinks } from '../services/incomingLinks';
-import { queryClient } from '../services/queryClient';
-import { signOut, startSession } from '../services/session';
+import type { Backend } from '../services/api/backend';
+import { subscribeToIncomingLinks } from '../services/device/incomingLinks';
+import { queryClient } from '../services/api/queryClient';
+import { signOut, startSession } from '../services/account/session';
 import { removeRequestedAddress, saveRequestedAddress } from '../store/requestedSignIn';
 import { useSessionStore } from '../store/session';
 import { useSignInLinkStore } from '../store/signInLink';

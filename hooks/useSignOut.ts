@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { signOut } from '../services/session';
+import { signOut } from '../services/account/session';
 import { useServices } from './useServices';
 
 export function useSignOut() {

@@ -1,8 +1,8 @@
 import { ApiError } from '@letterdone/core';
 import { useMutation } from '@tanstack/react-query';
 import dayjs from 'dayjs';
-import { saveJsonFile } from '../services/saveJsonFile';
-import { eraseUserData } from '../services/session';
+import { saveJsonFile } from '../services/device/saveJsonFile';
+import { eraseUserData } from '../services/account/session';
 import { requireUserId } from '../store/session';
 import { useServices } from './useServices';
 

@@ -1,14 +1,14 @@
 import type { BackgroundLoop } from './createBackgroundLoop';
-import { draftSyncLoop } from './draftSync';
-import { mailActionLoop } from './mailActionQueue';
-import { mailAlertLoop } from './mailAlerts';
-import { mailStatusLoop } from './mailStatus';
-import { connectionProbeLoop } from './network';
-import { outboxLoop } from './outboxLoop';
-import { sendCancellationLoop } from './scheduledSends';
-import { reminderLoop } from './todoReminders';
-import { todoSyncLoop } from './todos';
-import { userRefreshLoop } from './userRefresh';
+import { draftSyncLoop } from './compose/draftSync';
+import { mailActionLoop } from './mail/mailActionQueue';
+import { mailAlertLoop } from './mail/mailAlerts';
+import { mailStatusLoop } from './mail/mailStatus';
+import { connectionProbeLoop } from './device/network';
+import { outboxLoop } from './compose/outboxLoop';
+import { sendCancellationLoop } from './compose/scheduledSends';
+import { reminderLoop } from './todos/todoReminders';
+import { todoSyncLoop } from './todos/todos';
+import { userRefreshLoop } from './account/userRefresh';
 
 /** The loops that run while a user is signed in. */
 export const backgroundLoops: BackgroundLoop[] = [

@@ -5,15 +5,15 @@ import { retryUnsavedWrites } from '../store/deviceStorage';
 import { useMailAlertStore } from '../store/mailAlerts';
 import { useSessionStore } from '../store/session';
 import { countUnsentWork } from '../store/userStores';
-import { restoreAppLanguage } from './appLanguage';
-import type { Backend } from './backend';
-import { draftSyncLoop } from './draftSync';
-import { mailActionLoop } from './mailActionQueue';
-import { checkNewMail } from './mailAlerts';
-import { outboxLoop } from './outboxLoop';
-import { sendCancellationLoop } from './scheduledSends';
-import { restoreSession } from './session';
-import { todoSyncLoop } from './todos';
+import { restoreAppLanguage } from './account/appLanguage';
+import type { Backend } from './api/backend';
+import { draftSyncLoop } from './compose/draftSync';
+import { mailActionLoop } from './mail/mailActionQueue';
+import { checkNewMail } from './mail/mailAlerts';
+import { outboxLoop } from './compose/outboxLoop';
+import { sendCancellationLoop } from './compose/scheduledSends';
+import { restoreSession } from './account/session';
+import { todoSyncLoop } from './todos/todos';
 
 const TASK_NAME = 'sync-mail';
 /** Android's minimum. Both systems may run the task less often. */

@@ -1,6 +1,6 @@
 import { ApiError } from '@letterdone/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { UnreachableError, type Backend } from './backend';
+import { UnreachableError, type Backend } from './api/backend';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;

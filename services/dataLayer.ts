@@ -5,14 +5,14 @@ import { getSessionToken, useSessionStore } from '../store/session';
 import { SESSION_KEY } from '../store/storageKeys';
 import { registerUserStore, reloadStorageKey } from '../store/userStores';
 import { hideToast } from '../utils/toast';
-import type { Backend } from './backend';
+import type { Backend } from './api/backend';
 import { backgroundLoops } from './backgroundLoops';
-import { trimFileCache } from './fileStore';
-import { startNetworkMonitor } from './network';
-import { startQueryPersistence } from './queryPersistence';
-import { restoreClockOffset } from './serverClock';
-import { restoreSession } from './session';
-import { startStorageFailureReports } from './storageFailure';
+import { trimFileCache } from './device/fileStore';
+import { startNetworkMonitor } from './device/network';
+import { startQueryPersistence } from './api/queryPersistence';
+import { restoreClockOffset } from './api/serverClock';
+import { restoreSession } from './account/session';
+import { startStorageFailureReports } from './device/storageFailure';
 
 // A toast's Undo would otherwise write one user's data into the next user's stores.
 registerUserStore({ reset: hideToast });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAiSettings, useIsAiAvailable } from '../../hooks/useAi';
 import { useMessageAi } from '../../hooks/useMessageAi';
-import { getResultKey } from '../../services/aiResults';
+import { getResultKey } from '../../services/ai/aiResults';
 import { listLanguageOptions } from '../../utils/aiLanguages';
 import { getTimeZone } from '../../utils/dateParts';
 import { OptionSheet } from '../ui';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAiSettings } from '../../hooks/useAi';
 import { useWallet } from '../../hooks/useCredits';
 import { useFlags } from '../../hooks/useFlags';
-import { hasRunningPlan } from '../../services/credits';
+import { hasRunningPlan } from '../../services/ai/credits';
 import { getLanguageName, listLanguageOptions } from '../../utils/aiLanguages';
 import { SettingsRow } from '../settings/SettingsRow';
 import { OptionSheet, SectionHeading, SwitchRow, Tile } from '../ui';

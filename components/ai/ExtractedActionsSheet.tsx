@@ -1,7 +1,7 @@
 import { createTodoTitle, type AiResult, type MessageHeader } from '@letterdone/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addExtractedTodos, hasTodoForItem } from '../../services/extractedTodos';
+import { addExtractedTodos, hasTodoForItem } from '../../services/todos/extractedTodos';
 import { GuardedSheet } from '../todos/GuardedSheet';
 import { Banner, TextButton } from '../ui';
 import { ActionItemRow, type Proposal } from './ActionItemRow';

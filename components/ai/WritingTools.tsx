@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useCreditEstimate, useIsAiAvailable } from '../../hooks/useAi';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDraftRewrite } from '../../hooks/useDraftRewrite';
-import type { DraftEditor } from '../../services/draftEditor';
+import type { DraftEditor } from '../../services/compose/draftEditor';
 import { showToast } from '../../utils/toast';
 import { BottomSheet, OptionSheet, Panel, TextButton, TextField } from '../ui';
 import { StreamingCard } from './AiCard';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HAS_KEYBOARD_SHORTCUTS } from '../../services/keyboard';
+import { HAS_KEYBOARD_SHORTCUTS } from '../../services/device/keyboard';
 import { SettingsRow } from '../settings/SettingsRow';
 import { ShortcutSheet } from './ShortcutSheet';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { HAS_KEYBOARD_SHORTCUTS } from '../../services/keyboard';
+import { HAS_KEYBOARD_SHORTCUTS } from '../../services/device/keyboard';
 import { useMailPreferences } from '../../store/mailPreferences';
 import { Backdrop, EmptyState } from '../ui';
 

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useRowCursor } from '../../hooks/useRowCursor';
 import { useRowSelection } from '../../hooks/useRowSelection';
 import { useShortcuts } from '../../hooks/useShortcuts';
-import { runUndoableAction } from '../../services/mailActionQueue';
+import { runUndoableAction } from '../../services/mail/mailActionQueue';
 import { useOpenCompose } from '../compose/useOpenCompose';
 import { ReadingPane } from '../screens/message/ReadingPane';
 import { MakeTodoSheet } from '../todos/MakeTodoSheet';

@@ -1,7 +1,7 @@
 import type { MessageHeader } from '@letterdone/core';
 import { memo } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
-import { runUndoableAction } from '../../services/mailActionQueue';
+import { runUndoableAction } from '../../services/mail/mailActionQueue';
 import { colours } from '../ui';
 import { getArchiveToggle } from './archiveToggle';
 import { MessageCard } from './MessageCard';

@@ -1,4 +1,4 @@
-import { openExternalLink } from '../../services/externalLinks';
+import { openExternalLink } from '../../services/device/externalLinks';
 import { useOpenCompose } from '../compose/useOpenCompose';
 
 /** Returns a function that opens a link of a message in `accountId`. A mailto: link opens Compose. */

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MailboxParams } from '../../hooks/useMailboxSelection';
-import type { ConsentResponse } from '../../services/consent';
+import type { ConsentResponse } from '../../services/account/consent';
 import type { ComposeRequest } from '../../utils/composeRequest';
 import type { SearchFilters } from '../../utils/mailSearch';
 

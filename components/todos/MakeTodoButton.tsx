@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTodoNavigation } from '../../hooks/useTodoNavigation';
 import { useOpenTodo } from '../../hooks/useTodos';
-import { makeTodoFromMessage } from '../../services/todoCommands';
+import { makeTodoFromMessage } from '../../services/todos/todoCommands';
 import { TextButton } from '../ui';
 
 interface MakeTodoButtonProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EMPTY_TODO_VALUES, useTodoForm } from '../../hooks/useTodoForm';
 import { useTodoNavigation } from '../../hooks/useTodoNavigation';
 import { useOpenTodo } from '../../hooks/useTodos';
-import { getDefaultTodoTitle, makeTodoFromMessage } from '../../services/todoCommands';
+import { getDefaultTodoTitle, makeTodoFromMessage } from '../../services/todos/todoCommands';
 import { useTodoPreferenceStore } from '../../store/todos';
 import { Banner, colours, Icon, SwitchRow, TextButton } from '../ui';
 import { DueDateField } from './DueDateField';

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { requestReminderPermission } from '../../services/todoReminders';
+import { requestReminderPermission } from '../../services/todos/todoReminders';
 import { toBareDate } from '../../utils/dateParts';
 import { formatDate } from '../../utils/dates';
 import { colours, FilterChip, Icon, SwitchRow } from '../ui';

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from '../../app/createApp';
 import { getServerUrl } from '../../app/serverUrl';
-import { createHttpBackend } from '../../services/httpBackend';
+import { createHttpBackend } from '../../services/api/httpBackend';
 import { createLocalBilling } from './localBilling';
 
 // Metro serves the app on a port of its own, so the browser also needs the server's address.

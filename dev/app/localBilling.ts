@@ -1,5 +1,5 @@
 import { create as createAxios } from 'axios';
-import type { Billing, Offer } from '../../services/billing';
+import type { Billing, Offer } from '../../services/ai/billing';
 import { requireUserId } from '../../store/session';
 
 const POLL_INTERVAL_MS = 2000;

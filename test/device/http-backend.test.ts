@@ -1,12 +1,12 @@
 import { fetch } from 'expo/fetch';
 import { once } from 'node:events';
 import http from 'node:http';
-import { UnreachableError } from '../../services/backend';
+import { UnreachableError } from '../../services/api/backend';
 import { createBackgroundLoop } from '../../services/createBackgroundLoop';
-import { createHttpBackend } from '../../services/httpBackend';
-import { getServerTime } from '../../services/serverClock';
-import { expireSession, startSession } from '../../services/session';
-import { runWithStallTimeout } from '../../services/stallTimeout';
+import { createHttpBackend } from '../../services/api/httpBackend';
+import { getServerTime } from '../../services/api/serverClock';
+import { expireSession, startSession } from '../../services/account/session';
+import { runWithStallTimeout } from '../../services/api/stallTimeout';
 import { useConnectionStore } from '../../store/connection';
 import { useSessionStore } from '../../store/session';
 

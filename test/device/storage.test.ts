@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { readCachedText, writeCachedText } from '../../services/fileStore';
-import { queryClient } from '../../services/queryClient';
-import { startQueryPersistence } from '../../services/queryPersistence';
-import { restoreSession, signOut, startSession } from '../../services/session';
+import { readCachedText, writeCachedText } from '../../services/device/fileStore';
+import { queryClient } from '../../services/api/queryClient';
+import { startQueryPersistence } from '../../services/api/queryPersistence';
+import { restoreSession, signOut, startSession } from '../../services/account/session';
 import { createPreferenceStore } from '../../store/createPreferenceStore';
 import { createRecordStore } from '../../store/createRecordStore';
 import { readCaches, writeCache } from '../../store/deviceCache';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { retryOutboxItem } from '../../services/outbox';
+import { retryOutboxItem } from '../../services/compose/outbox';
 import { useMailPreferences } from '../../store/mailPreferences';
 import { outboxItems } from '../../store/outbox';
 import sample from '../fixtures/stored-formats/device-v1.json';

@@ -1,6 +1,6 @@
 import { ApiError } from '@letterdone/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { UnreachableError } from '../../services/backend';
+import { UnreachableError } from '../../services/api/backend';
 import { createMemoryServer, renderApp, restartApp, setAirplaneMode } from '../support/app';
 
 const LONG_TEXT = 'a'.repeat(1501);

@@ -7,8 +7,8 @@ import { randomUUID } from 'node:crypto';
 import { Linking, RefreshControl } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { mailActionLoop } from '../../services/mailActionQueue';
-import { mailStatusLoop } from '../../services/mailStatus';
+import { mailActionLoop } from '../../services/mail/mailActionQueue';
+import { mailStatusLoop } from '../../services/mail/mailStatus';
 import { createMemoryServer, renderApp, restartApp, setAirplaneMode } from '../support/app';
 
 jest.mock('expo-haptics');

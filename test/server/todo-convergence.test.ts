@@ -2,8 +2,8 @@ import { ApiError, getNextUpdatedAt } from '@letterdone/core';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { UnreachableError } from '../../services/backend';
-import { syncTodos } from '../../services/todoSync';
+import { UnreachableError } from '../../services/api/backend';
+import { syncTodos } from '../../services/todos/todoSync';
 import { startTestServer } from '../support/test-server';
 
 const DAY_MS = 24 * 60 * 60_000;

@@ -1,7 +1,7 @@
 import type { MessageHeader } from '@letterdone/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { runUndoableAction } from '../../../services/mailActionQueue';
+import { runUndoableAction } from '../../../services/mail/mailActionQueue';
 import type { MailOperation } from '../../../utils/mailActions';
 import { getRowUnreadIds } from '../../../utils/messageFilter';
 import { IconButton, type OptionRowProps } from '../../ui';

@@ -1,4 +1,4 @@
-import type { DraftEditor } from '../../../services/draftEditor';
+import type { DraftEditor } from '../../../services/compose/draftEditor';
 import { WritingTools } from '../../ai/WritingTools';
 import { ReplyReminder } from '../../todos/ReplyReminder';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { DraftEditor } from '../../../services/draftEditor';
+import type { DraftEditor } from '../../../services/compose/draftEditor';
 import { removeAttachment, type DraftAttachment } from '../../../utils/drafts';
 import { formatFileSize } from '../../../utils/files';
 import { UploadProgress } from '../../compose/UploadProgress';

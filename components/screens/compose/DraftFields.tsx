@@ -2,7 +2,7 @@ import type { MailAccount } from '@letterdone/core';
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type TextInput } from 'react-native';
-import type { DraftEditor } from '../../../services/draftEditor';
+import type { DraftEditor } from '../../../services/compose/draftEditor';
 import { AppText, Panel } from '../../ui';
 import { DraftAttachments } from './DraftAttachments';
 import { DraftQuote } from './DraftQuote';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useMessageBody } from '../../../hooks/useMessage';
-import type { DraftEditor } from '../../../services/draftEditor';
+import type { DraftEditor } from '../../../services/compose/draftEditor';
 import { joinBody } from '../../../utils/draftContent';
 import { AppText, Tag, TextButton } from '../../ui';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { DraftEditor } from '../../../services/draftEditor';
+import type { DraftEditor } from '../../../services/compose/draftEditor';
 import { DraftInput, type DraftInputProps } from './DraftInput';
 
 interface DraftTextFieldProps extends DraftInputProps {

@@ -2,7 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type TextInput } from 'react-native';
 import { useContactSuggestions } from '../../../hooks/useContactSuggestions';
-import type { DraftEditor } from '../../../services/draftEditor';
+import type { DraftEditor } from '../../../services/compose/draftEditor';
 import { findAddressProblem } from '../../../utils/draftProblems';
 import type { RecipientField } from '../../../utils/drafts';
 import {

@@ -1,7 +1,7 @@
 import { getRemainingAllowance, type CreditWallet } from '@letterdone/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { hasRunningPlan } from '../../../services/credits';
+import { hasRunningPlan } from '../../../services/ai/credits';
 import { formatDate } from '../../../utils/dates';
 import { AppText, colours, ListRow, Panel, ProgressBar, Tag } from '../../ui';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useBilling, useUsage, useWallet } from '../../../hooks/useCredits';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { refreshCredits } from '../../../services/credits';
+import { refreshCredits } from '../../../services/ai/credits';
 import type { StackScreenProps } from '../../navigation/routes';
 import {
   AppText,

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Billing } from '../../../services/billing';
+import type { Billing } from '../../../services/ai/billing';
 import { AppText, Banner, BottomSheet, colours, Icon, Panel, Spinner, TextButton } from '../../ui';
 
 const BENEFITS = ['allowance', 'tools', 'prepaid'] as const;

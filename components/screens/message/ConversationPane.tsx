@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useConversation } from '../../../hooks/useConversation';
 import { useMarkReadOnOpen } from '../../../hooks/useMessage';
 import { useShortcuts } from '../../../hooks/useShortcuts';
-import { runUndoableAction } from '../../../services/mailActionQueue';
+import { runUndoableAction } from '../../../services/mail/mailActionQueue';
 import type { MailOperation } from '../../../utils/mailActions';
 import { ReplyButtons } from '../../compose/ReplyButtons';
 import { useOpenCompose } from '../../compose/useOpenCompose';

@@ -7,7 +7,7 @@ import {
   resendOutboxItem,
   restoreOutboxDraft,
   retryOutboxItem,
-} from '../../../services/outbox';
+} from '../../../services/compose/outbox';
 import { formatTime } from '../../../utils/dates';
 import { listRecipients } from '../../../utils/drafts';
 import type { OutboxItem } from '../../../utils/outboxRules';

@@ -1,7 +1,7 @@
 import type { ScheduledSend } from '@letterdone/core';
 import { useTranslation } from 'react-i18next';
-import { draftSyncLoop } from '../../../services/draftSync';
-import { cancelScheduledSend } from '../../../services/scheduledSends';
+import { draftSyncLoop } from '../../../services/compose/draftSync';
+import { cancelScheduledSend } from '../../../services/compose/scheduledSends';
 import { pendingCancellations } from '../../../store/outbox';
 import { formatDateTime } from '../../../utils/dates';
 import { showToast } from '../../../utils/toast';

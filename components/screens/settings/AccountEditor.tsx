@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useUpdateAccount, type AccountChanges } from '../../../hooks/useAccounts';
-import { showErrorToast } from '../../../services/errorText';
+import { showErrorToast } from '../../../services/api/errorText';
 import { showToast } from '../../../utils/toast';
 import { DiscardGuard } from '../../navigation/DiscardGuard';
 import { ReauthBanner } from '../../settings/ReauthBanner';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { useAccounts } from '../../../hooks/useAccounts';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
-import { enableMailAlerts } from '../../../services/mailAlerts';
+import { enableMailAlerts } from '../../../services/mail/mailAlerts';
 import { removeAlertCursor, useMailAlertStore } from '../../../store/mailAlerts';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ACCOUNT_KIND_ICONS } from '../../settings/accountKindIcons';

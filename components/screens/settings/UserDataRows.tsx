@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useFlags } from '../../../hooks/useFlags';
 import { useDeleteUser, useExportUserData } from '../../../hooks/useUserData';
-import { showErrorToast } from '../../../services/errorText';
+import { showErrorToast } from '../../../services/api/errorText';
 import { SettingsRow } from '../../settings/SettingsRow';
 import { Banner, colours, ConfirmDialog } from '../../ui';
 

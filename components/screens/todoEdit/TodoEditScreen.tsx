@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useTodo, useTodoSyncStatus } from '../../../hooks/useTodos';
-import { requestTodoSync } from '../../../services/todos';
+import { requestTodoSync } from '../../../services/todos/todos';
 import type { StackScreenProps } from '../../navigation/routes';
 import { EmptyState, ErrorState, LoadingState, ScreenFrame } from '../../ui';
 import { TodoEditForm } from './TodoEditForm';

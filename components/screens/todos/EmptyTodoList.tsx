@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useErrorText } from '../../../hooks/useErrorText';
 import { useTodoSyncStatus } from '../../../hooks/useTodos';
-import { requestTodoSync } from '../../../services/todos';
+import { requestTodoSync } from '../../../services/todos/todos';
 import { EmptyState, ErrorState, SkeletonRows } from '../../ui';
 
 /** Says "No to-dos yet" only after the server has confirmed that there are none. */

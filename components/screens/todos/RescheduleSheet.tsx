@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { rescheduleTodo } from '../../../services/todoCommands';
+import { rescheduleTodo } from '../../../services/todos/todoCommands';
 import type { DeviceTodo } from '../../../store/todos';
 import { DueDateField } from '../../todos/DueDateField';
 import { BottomSheet, TextButton } from '../../ui';

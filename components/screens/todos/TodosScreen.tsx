@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTodoNavigation } from '../../../hooks/useTodoNavigation';
 import { useTodoList } from '../../../hooks/useTodos';
-import { requestTodoSync } from '../../../services/todos';
+import { requestTodoSync } from '../../../services/todos/todos';
 import { Banner, EmptyState, IconButton, ScreenFrame } from '../../ui';
 import { EmptyTodoList } from './EmptyTodoList';
 import { TodoList } from './TodoList';

@@ -1,6 +1,6 @@
 import { ApiError, endpoints } from '@letterdone/core';
-import { UnreachableError } from '../../../../services/backend';
-import { runServerCall } from '../../../../services/serverCall';
+import { UnreachableError } from '../../../../services/api/backend';
+import { runServerCall } from '../../../../services/api/serverCall';
 import { getSessionToken } from '../../../../store/session';
 import { isNetworkConnected } from '../device';
 import { createAccountsPart } from './accounts';

@@ -1,6 +1,0 @@
-import { saveBlob } from './attachments.web';
-
-export function saveJsonFile(fileName: string, json: string): Promise<void> {
-  saveBlob(new Blob([json]), fileName);
-  return Promise.resolve();
-}
