@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import type { MailCatcher } from '../../../dev/stand-ins/mail-catcher';
 
 /** Signs in from Welcome. The server allows one client 60 sign-in mails an hour. */
@@ -44,4 +45,25 @@ export function getMessageRowTexts(page: Page): Promise<string[]> {
 
 export function getTodoLink(page: Page, subject: string) {
   return page.getByRole('link', { name: 'Open email from' }).filter({ hasText: subject });
+}
+
+export async function swipeRow(page: Page, subject: string, distance: number) {
+  const { x, y, width, height } = await getMessageRow(page, subject).boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+}
+
+export function addTodo(user, fields) {
+  const createdAt = new Date().toISOString();
+  return user.put(`/todos/${randomUUID()}`, {
+    priority: 'none',
+    done: false,
+    source: 'manual',
+    createdAt,
+    updatedAt: createdAt,
+    deleted: false,
+    ...fields,
+  });
 }
