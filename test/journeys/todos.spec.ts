@@ -1,21 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
-import { getMessageRow, openTab } from './support/steps';
+import { addTodo, getMessageRow, openTab } from './support/steps';
 
 const UNDO_SEND_DURATION_MS = 5000;
-
-function addTodo(user, fields) {
-  const createdAt = new Date().toISOString();
-  return user.put(`/todos/${randomUUID()}`, {
-    priority: 'none',
-    done: false,
-    source: 'manual',
-    createdAt,
-    updatedAt: createdAt,
-    deleted: false,
-    ...fields,
-  });
-}
 
 async function saveTitle(page, buttonName: string, title: string) {
   await page.getByRole('button', { name: buttonName }).click();
