@@ -18,7 +18,7 @@ export async function seedDemoUser(
   dates: DemoDates,
   signal: AbortSignal,
 ): Promise<void> {
-  const user = await findOrCreateUser(context, DEMO_USER_EMAIL, 'GB');
+  const user = await findOrCreateUser(context, DEMO_USER_EMAIL, { region: 'GB' });
   const callApi = createApiCaller(
     context.settings.PUBLIC_URL,
     await createSession(context, user.id),

@@ -22,7 +22,7 @@ export type User = Awaited<ReturnType<typeof createUser>>;
 export async function createUser(cluster: Cluster) {
   const { db, secretKey, apiProxies } = cluster;
   const context = { db, clock: systemClock, secrets: createSecrets(secretKey) };
-  const { id } = await findOrCreateUser(context, `${randomUUID()}@example.org`, 'US');
+  const { id } = await findOrCreateUser(context, `${randomUUID()}@example.org`);
   const token = await createSession(context, id);
   await grantCredits(db, id, GRANTED_CREDITS, new Date());
   let requestCount = 0;

@@ -30,11 +30,12 @@ async function requestMail(body = {}) {
 describe('the sign-in mail', () => {
   test('has a code that gives a working token', async () => {
     const { code } = await requestMail();
-    const { body } = await verifyCode(code, { region: 'de' });
+    const { body } = await verifyCode(code, { region: 'de', language: 'de' });
     expect((await createApiClient(server.url, body.token).get('/me')).body).toMatchObject({
       id: body.user.id,
       email,
       region: 'DE',
+      aiLanguage: 'de',
     });
   });
 

@@ -79,7 +79,7 @@ export async function startTestServer({
     runJob: (name: string) => server.jobs.find((job) => job.name === name).run(),
     /** An API client for a new user. It skips the sign-in mail, whose rate is limited. */
     async signIn(email = `${randomUUID()}@example.org`, region = 'US') {
-      const user = await findOrCreateUser(server.context, email, region);
+      const user = await findOrCreateUser(server.context, email, { region });
       const token = await createSession(server.context, user.id);
       return { ...createApiClient(url, token), user, token };
     },

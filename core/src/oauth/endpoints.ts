@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, textSchema, type Endpoint } from '../api';
-import { regionSchema, sessionSchema } from '../users';
+import { deviceLocaleSchema, regionSchema, sessionSchema } from '../users';
 import {
   consentGrantSchema,
   consentRequestSchema,
@@ -30,7 +30,7 @@ export const oauthEndpoints = {
     path: '/auth/provider',
     summary: "Exchange a provider's authorization code for a session token",
     access: 'public',
-    body: consentGrantSchema.extend({ region: regionSchema.optional() }),
+    body: consentGrantSchema.extend(deviceLocaleSchema.shape),
     response: sessionSchema,
   },
   startMailboxConsent: {

@@ -3,6 +3,7 @@ import { emailAddressSchema, timestampSchema, type Endpoint } from '../api';
 import {
   aiLanguageSchema,
   appLanguageSchema,
+  deviceLocaleSchema,
   regionSchema,
   sessionSchema,
   signInCodeSchema,
@@ -23,11 +24,7 @@ export const userEndpoints = {
     path: '/auth/email-link/verify',
     summary: 'Exchange a sign-in code for a session token',
     access: 'public',
-    body: z.object({
-      email: emailAddressSchema,
-      code: signInCodeSchema,
-      region: regionSchema.optional(),
-    }),
+    body: deviceLocaleSchema.extend({ email: emailAddressSchema, code: signInCodeSchema }),
     response: sessionSchema,
   },
   signOut: {

@@ -18,6 +18,12 @@ export const aiLanguageSchema = z
   .trim()
   .regex(/^[\p{L}\p{M}\d ()-]{2,40}$/u);
 
+/** Sent with a sign-in. `language` becomes the `aiLanguage` of a new user. */
+export const deviceLocaleSchema = z
+  .object({ region: regionSchema, language: appLanguageSchema })
+  .partial();
+export type DeviceLocale = z.infer<typeof deviceLocaleSchema>;
+
 export const SIGN_IN_CODE_LENGTH = 6;
 export const signInCodeSchema = z
   .string()

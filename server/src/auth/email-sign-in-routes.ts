@@ -42,7 +42,7 @@ export function createEmailSignInRoutes(context: ServerContext): Route[] {
       if (!(await redeemSignInCode(context, body.email, body.code))) {
         throw new ApiError('invalid_code', 'The code is wrong, expired or already used');
       }
-      const user = await findOrCreateUser(context, body.email, body.region);
+      const user = await findOrCreateUser(context, body.email, body);
       return { token: await createSession(context, user.id), user };
     }),
   ];

@@ -1,4 +1,4 @@
-import type { User } from '@letterdone/core';
+import type { DeviceLocale, User } from '@letterdone/core';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { UserRow } from '../db/tables/users';
@@ -21,7 +21,7 @@ export function convertUserRow(row: UserRow): User {
 export async function findOrCreateUser(
   { db, clock }: ServerContext,
   email: string,
-  region?: string,
+  { region, language }: DeviceLocale = {},
 ): Promise<User> {
   const row = await db
     .insertInto('users')
@@ -29,6 +29,7 @@ export async function findOrCreateUser(
       email,
       email_verified: true,
       region: region ?? UNKNOWN_REGION,
+      ai_language: language,
       created_at: clock.now(),
     })
     .onConflict((conflict) =>

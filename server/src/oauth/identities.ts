@@ -1,4 +1,4 @@
-import type { User } from '@letterdone/core';
+import type { DeviceLocale, User } from '@letterdone/core';
 import { sql } from 'kysely';
 import { convertUserRow, findOrCreateUser, UNKNOWN_REGION, updateUser } from '../auth/users';
 import type { ServerContext } from '../context';
@@ -8,12 +8,18 @@ import type { ProviderIdentity } from './id-tokens';
 async function createUnverifiedUser(
   { db, clock }: ServerContext,
   email: string,
-  region = UNKNOWN_REGION,
+  { region = UNKNOWN_REGION, language }: DeviceLocale,
 ): Promise<User> {
   return convertUserRow(
     await db
       .insertInto('users')
-      .values({ email, email_verified: false, region, created_at: clock.now() })
+      .values({
+        email,
+        email_verified: false,
+        region,
+        ai_language: language,
+        created_at: clock.now(),
+      })
       .returningAll()
       .executeTakeFirstOrThrow(),
   );
@@ -22,7 +28,7 @@ async function createUnverifiedUser(
 async function resolveIdentity(
   context: ServerContext,
   identity: ProviderIdentity,
-  region?: string,
+  locale: DeviceLocale,
 ): Promise<User> {
   const { issuer, subject, email } = identity;
   const known = await context.db
@@ -31,11 +37,11 @@ async function resolveIdentity(
     .where('issuer', '=', issuer)
     .where('subject', '=', subject)
     .executeTakeFirst();
-  if (known) return updateUser(context, known.user_id, { region });
+  if (known) return updateUser(context, known.user_id, { region: locale.region });
 
   const user = identity.isEmailVerified
-    ? await findOrCreateUser(context, email, region)
-    : await createUnverifiedUser(context, email, region);
+    ? await findOrCreateUser(context, email, locale)
+    : await createUnverifiedUser(context, email, locale);
   await context.db.insertInto('identities').values({ issuer, subject, user_id: user.id }).execute();
   return user;
 }
@@ -44,13 +50,13 @@ async function resolveIdentity(
 export function findOrCreateIdentityUser(
   context: ServerContext,
   identity: ProviderIdentity,
-  region?: string,
+  locale: DeviceLocale,
 ): Promise<User> {
   return context.db.transaction().execute(async (transaction) => {
     // Parallel first sign-ins would otherwise create two users.
     await sql`select pg_advisory_xact_lock(hashtext(${identity.issuer}), hashtext(${identity.subject}))`.execute(
       transaction,
     );
-    return resolveIdentity({ ...context, db: transaction }, identity, region);
+    return resolveIdentity({ ...context, db: transaction }, identity, locale);
   });
 }

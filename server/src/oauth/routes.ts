@@ -34,7 +34,7 @@ export function createOAuthFeature(context: ServerContext): Feature {
 
       defineRoute(endpoints.signInWithProvider, async ({ body }) => {
         const { identity } = await redeemConsent(context, body, null);
-        const user = await findOrCreateIdentityUser(context, identity, body.region);
+        const user = await findOrCreateIdentityUser(context, identity, body);
         return { token: await createSession(context, user.id), user };
       }),
 
