@@ -1,14 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
-import { getMessageRow } from './support/steps';
-
-async function swipeRow(page, subject: string, distance: number) {
-  const { x, y, width, height } = await getMessageRow(page, subject).boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 8 });
-  await page.mouse.up();
-}
+import { getMessageRow, swipeRow } from './support/steps';
 
 async function openMessage(page, linkMailbox, fields) {
   await linkMailbox({ messages: [{ subject: 'Spring issue', ...fields }] });
