@@ -201,7 +201,9 @@ describe('rotate-key', () => {
 });
 
 describe('DELETE /me', () => {
-  test('every table but the two that it clears by key cascades from users', async () => {
+  test('every table cascades from users, or is cleared by key or by a delete trigger', async () => {
+    const clearedByKey = ['rate_limits', 'sign_in_codes'];
+    const clearedByTrigger = ['messages', 'folder_entries', 'search_entries', 'thread_keys'];
     const { rows } = await sql`
       with recursive cascaded (table_id) as (
         select 'users'::regclass::oid
@@ -211,10 +213,8 @@ describe('DELETE /me', () => {
       select table_id::regclass::text as name from cascaded
     `.execute(server.db);
     const tableNames = Object.keys(await dumpDatabase(server.db));
-    expect(tableNames.filter((name) => !rows.some((row) => row.name === name))).toEqual([
-      'rate_limits',
-      'sign_in_codes',
-    ]);
+    const uncascadedNames = tableNames.filter((name) => !rows.some((row) => row.name === name));
+    expect(new Set(uncascadedNames)).toEqual(new Set([...clearedByKey, ...clearedByTrigger]));
   });
 
   test('leaves only rate-limit counters that do not name the user', async () => {
