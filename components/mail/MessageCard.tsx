@@ -21,7 +21,7 @@ interface MessageCardProps extends Omit<PressableProps, 'children'> {
 /** The three lines of a list row. The user's own mail shows its recipients instead of its sender. */
 export function MessageCard({
   message,
-  context: { t, labels, snippetLength },
+  context: { t, labels, snippetLength, isNarrow },
   isSelected,
   isCurrent,
   className,
@@ -84,7 +84,7 @@ export function MessageCard({
               {messageCount}
             </AppText>
           )}
-          <TodoBadge message={message} />
+          {!isNarrow && <TodoBadge message={message} />}
           {message.hasAttachments && <Icon name="attach" size={16} label={labels.hasAttachments} />}
           <AppText className="text-xs text-muted">{formatListDate(message.receivedAt)}</AppText>
         </View>
@@ -95,6 +95,7 @@ export function MessageCard({
           <AppText numberOfLines={1} className="flex-1 text-sm text-muted">
             {truncateText(message.snippet, snippetLength)}
           </AppText>
+          {isNarrow && <TodoBadge message={message} />}
           <AccountTag accountId={message.accountId} />
         </View>
         <MessageTags message={message} />

@@ -4,6 +4,8 @@ import { useWindowDimensions } from 'react-native';
 
 /** Below the average width of a character in a snippet, in pixels. */
 const MIN_CHARACTER_WIDTH = 5;
+/** In a narrower window, the to-do badge would leave no room for the sender's name. */
+const MIN_REGULAR_WIDTH = 360;
 
 export type RowContext = ReturnType<typeof useRowContext>;
 
@@ -14,6 +16,7 @@ export function useRowContext() {
   return useMemo(
     () => ({
       t,
+      isNarrow: width < MIN_REGULAR_WIDTH,
       // Text beyond the ellipsis is still shaped, which dominates a row's layout time.
       snippetLength: Math.ceil(width / MIN_CHARACTER_WIDTH),
       labels: {

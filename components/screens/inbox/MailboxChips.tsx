@@ -43,7 +43,7 @@ function AccountChips({ selection: { accounts, filter, selectAccount } }: Mailbo
         onPress={() => selectAccount(undefined)}
       />
       {accounts.map(({ id, displayName, colour }) => {
-        const count = unreadCounts[id];
+        const count = filter.folder === 'inbox' ? unreadCounts[id] : undefined;
         return (
           <FilterChip
             key={id}
