@@ -24,12 +24,13 @@ export function FromField({ account, accounts, onChange }: FromFieldProps) {
     <FieldRow label={t('field.from')}>
       <Pressable
         role="button"
+        disabled={accounts.length === 1}
         aria-label={t('changeAccount', { address: account.address })}
         className="min-h-11 flex-1 flex-row items-center justify-between gap-2 active:opacity-60"
         onPress={() => setIsSheetOpen(true)}
       >
         <Tag label={account.address} colour={account.colour} className="shrink" />
-        <Icon name="chevron-down" size={18} />
+        {accounts.length > 1 && <Icon name="chevron-down" size={18} />}
       </Pressable>
       <OptionSheet
         visible={isSheetOpen}

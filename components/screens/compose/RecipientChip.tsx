@@ -20,7 +20,7 @@ export function RecipientChip({ recipient, onEdit, onRemove }: RecipientChipProp
     <>
       <Pressable
         role="button"
-        className="min-h-11 min-w-11 max-w-full justify-center active:opacity-60"
+        className="min-h-11 min-w-11 max-w-full shrink justify-center active:opacity-60"
         onPress={() => setIsSheetOpen(true)}
       >
         <Tag

@@ -13,7 +13,7 @@ import {
   removeDuplicateRecipients,
   type Recipient,
 } from '../../../utils/recipients';
-import { AppText } from '../../ui';
+import { AppText, mergeClasses } from '../../ui';
 import { ContactSuggestions } from './ContactSuggestions';
 import { DraftInput } from './DraftInput';
 import { FieldRow } from './FieldRow';
@@ -75,41 +75,52 @@ export function RecipientInput({
     else onDone();
   }
 
+  const chips = recipients.map((recipient) => (
+    <RecipientChip
+      key={recipient.address}
+      recipient={recipient}
+      onEdit={() => editRecipient(recipient)}
+      onRemove={() => removeRecipient(recipient)}
+    />
+  ));
+
   return (
     <>
       <FieldRow label={t(`field.${field}`)}>
         <View className="flex-1 flex-row flex-wrap gap-x-1.5">
-          {recipients.map((recipient) => (
-            <RecipientChip
-              key={recipient.address}
-              recipient={recipient}
-              onEdit={() => editRecipient(recipient)}
-              onRemove={() => removeRecipient(recipient)}
+          {chips.slice(0, -1)}
+          {/* The last chip shrinks, so that an empty input never takes a line of its own. */}
+          <View
+            className={mergeClasses(
+              'max-w-full grow flex-row gap-x-1.5',
+              text !== '' && 'flex-wrap',
+            )}
+          >
+            {chips.at(-1)}
+            <DraftInput
+              ref={inputRef}
+              aria-label={t(`field.${field}`)}
+              aria-invalid={problem !== null}
+              className={text ? 'w-40 shrink grow' : 'w-11 grow'}
+              value={text}
+              autoFocus={autoFocus}
+              // A browser's email input trims spaces and rewrites domains, which breaks a list.
+              keyboardType={Platform.OS === 'web' ? 'default' : 'email-address'}
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+              enterKeyHint="next"
+              // react-native-web does not know `submitBehavior`.
+              blurOnSubmit={false}
+              onChangeText={handleChangeText}
+              onSubmitEditing={handleSubmit}
+              onKeyPress={({ nativeEvent }) => {
+                if (nativeEvent.key === 'Backspace' && text === '')
+                  removeRecipient(recipients.at(-1));
+              }}
+              onFocus={() => editor.commitRecipientTexts(field)}
             />
-          ))}
-          <DraftInput
-            ref={inputRef}
-            aria-label={t(`field.${field}`)}
-            aria-invalid={problem !== null}
-            className={text ? 'w-40 shrink grow' : 'w-11 grow'}
-            value={text}
-            autoFocus={autoFocus}
-            // A browser's email input trims spaces and rewrites domains, which breaks a list.
-            keyboardType={Platform.OS === 'web' ? 'default' : 'email-address'}
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            enterKeyHint="next"
-            // react-native-web does not know `submitBehavior`.
-            blurOnSubmit={false}
-            onChangeText={handleChangeText}
-            onSubmitEditing={handleSubmit}
-            onKeyPress={({ nativeEvent }) => {
-              if (nativeEvent.key === 'Backspace' && text === '')
-                removeRecipient(recipients.at(-1));
-            }}
-            onFocus={() => editor.commitRecipientTexts(field)}
-          />
+          </View>
         </View>
         {trailing}
       </FieldRow>

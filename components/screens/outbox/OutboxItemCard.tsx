@@ -8,7 +8,7 @@ import {
   restoreOutboxDraft,
   retryOutboxItem,
 } from '../../../services/compose/outbox';
-import { formatTime } from '../../../utils/dates';
+import { formatDateTime, formatTime } from '../../../utils/dates';
 import { listRecipients } from '../../../utils/drafts';
 import type { OutboxItem } from '../../../utils/outboxRules';
 import { getRecipientLabel } from '../../../utils/recipients';
@@ -55,7 +55,8 @@ export function OutboxItemCard({ item }: OutboxItemCardProps) {
   function getNote(): string | undefined {
     if (isAwaitingRetry) return t('outbox.nextAttempt', { time: formatTime(item.dueAt) });
     if (state === 'failed') return item.serverText || undefined;
-    if (isOnline || state === 'sent') return undefined;
+    if (state === 'sent') return undefined;
+    if (isOnline) return item.sendAt ? formatDateTime(item.sendAt) : undefined;
     if (state === 'sending') return t('outbox.awaitingConfirmation');
     return t(item.sendAt ? 'queued.offlineScheduledMessage' : 'queued.offlineMessage');
   }
