@@ -1,9 +1,10 @@
 import { isLongText, type AiResult, type MessageHeader } from '@letterdone/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useAiSettings, useIsAiAvailable } from '../../hooks/useAi';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useMessageAi } from '../../hooks/useMessageAi';
 import { getResultKey } from '../../services/ai/aiResults';
 import { listLanguageOptions } from '../../utils/aiLanguages';
@@ -22,6 +23,23 @@ interface AiBarProps {
 export function AiBar({ message }: AiBarProps) {
   const isAvailable = useIsAiAvailable([message.accountId]);
   return isAvailable && <MessageTools key={message.id} message={message} />;
+}
+
+/** Scrolls horizontally in a narrow window, where wrapped chips would push the body off screen. */
+function ChipRow({ children }: PropsWithChildren) {
+  const isNarrowWindow = useIsNarrowWindow();
+  return isNarrowWindow ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-my-1 grow-0"
+      contentContainerClassName="gap-1.5"
+    >
+      {children}
+    </ScrollView>
+  ) : (
+    <View className="-my-1 flex-row flex-wrap gap-x-1.5">{children}</View>
+  );
 }
 
 function MessageTools({ message }: AiBarProps) {
@@ -71,7 +89,7 @@ function MessageTools({ message }: AiBarProps) {
 
   return (
     <View className="gap-2">
-      <View className="-my-1 flex-row flex-wrap gap-x-1.5">
+      <ChipRow>
         {isLong && (
           <AiToolChip
             feature="summarize"
@@ -103,7 +121,7 @@ function MessageTools({ message }: AiBarProps) {
           estimate={estimates?.chat}
           onPress={() => navigation.navigate('AiChat', { messageIds: messageId })}
         />
-      </View>
+      </ChipRow>
       {results.map((result) => {
         const key = getResultKey(result);
         return (

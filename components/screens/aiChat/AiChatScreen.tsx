@@ -1,3 +1,4 @@
+import { ApiError } from '@letterdone/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -44,10 +45,14 @@ export function AiChatScreen({ navigation, route }: StackScreenProps<'AiChat'>) 
   }
 
   if (!thread) {
+    const isDeleted = error instanceof ApiError && error.code === 'not_found';
     return (
       <ScreenFrame title={t('chat.title')} onBack={goBack}>
         {error ? (
-          <ErrorState {...getErrorText(error)} onRetry={() => void refetch()} />
+          <ErrorState
+            {...getErrorText(error)}
+            onRetry={isDeleted ? undefined : () => void refetch()}
+          />
         ) : (
           <LoadingState />
         )}
