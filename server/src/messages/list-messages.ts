@@ -1,9 +1,9 @@
-import type { endpoints, Folder, MessagePage, ParsedRequest } from '@letterdone/core';
+import type { endpoints, MessagePage, ParsedRequest } from '@letterdone/core';
 import { sql, type RawBuilder } from 'kysely';
 import { getAccountRow } from '../accounts/account-queries';
 import type { Database } from '../db/database';
 import type { ListFilter, MessageRow } from '../db/tables/mail-index';
-import { getUserFolder, isFolderRole, selectUserFolders } from './folders';
+import { getUserFolder, isFolderRole } from './folders';
 import { toMessageHeaders } from './message-headers';
 import { loadPageWithinHorizons } from './older-mail';
 import { decodePageCursor, encodePageCursor } from './page-cursor';
@@ -11,20 +11,27 @@ import { addThreadSummaries } from './threads';
 
 type ListQuery = ParsedRequest<typeof endpoints.listMessages>['query'];
 
-async function findListedFolders(
-  db: Database,
-  userId: string,
-  { folder, accountId }: ListQuery,
-): Promise<Folder[]> {
+/** With all that the rest of a list needs to know of them, which saves it two queries. */
+async function findListedFolders(db: Database, userId: string, { folder, accountId }: ListQuery) {
   if (accountId) await getAccountRow(db, userId, accountId);
+  const hasHorizon = sql<boolean>`exists (
+    select from sync_scopes where account_id = folders.account_id and horizon_at is not null
+  )`;
+  let query = db
+    .selectFrom('folders')
+    .innerJoin('mail_accounts', 'mail_accounts.id', 'folders.account_id')
+    .selectAll('folders')
+    .select(hasHorizon.as('has_horizon'))
+    .where('mail_accounts.user_id', '=', userId);
+  if (accountId) query = query.where('folders.account_id', '=', accountId);
+
   const role = folder === 'snoozed' ? 'inbox' : folder;
   if (!isFolderRole(role)) {
-    const userFolder = await getUserFolder(db, userId, folder);
-    return !accountId || userFolder.accountId === accountId ? [userFolder] : [];
+    await getUserFolder(db, userId, folder);
+    return query.where('folders.id', '=', folder).execute();
   }
-  const query = selectUserFolders(db, userId).where('folders.role', '=', role);
-  if (accountId) return query.where('folders.account_id', '=', accountId).execute();
-  return query.where('mail_accounts.status', '<>', 'needsReauth').execute();
+  if (!accountId) query = query.where('mail_accounts.status', '<>', 'needsReauth');
+  return query.where('folders.role', '=', role).execute();
 }
 
 /** SQL condition on the `folder_entries` row named `alias`. */
@@ -96,17 +103,19 @@ export async function listMessages(
   userId: string,
   query: ListQuery,
 ): Promise<MessagePage> {
-  const folderIds = (await findListedFolders(db, userId, query)).map((folder) => folder.id);
+  const folders = await findListedFolders(db, userId, query);
+  const lazyFolderIds = folders.filter((folder) => folder.has_horizon).map((folder) => folder.id);
+  const folderIds = folders.map((folder) => folder.id);
   const { rows, hasMore } = await loadPageWithinHorizons(db, {
     // Every snoozed message is indexed.
-    folderIds: query.folder === 'snoozed' ? [] : folderIds,
+    folderIds: query.folder === 'snoozed' ? [] : lazyFolderIds,
     filter: getListFilter(query),
     limit: query.limit,
     isFirstPage: !query.cursor,
     loadRows: () => loadPageRows(db, folderIds, query, query.limit + 1),
   });
   const lastRow = hasMore ? rows.at(-1) : undefined;
-  const headers = await toMessageHeaders(db, rows);
+  const headers = await toMessageHeaders(db, rows, folders);
   const view = { folderIds, snoozed: query.folder === 'snoozed' };
   return {
     messages: query.group === 'thread' ? await addThreadSummaries(db, headers, view) : headers,

@@ -46,8 +46,15 @@ async function loadFoldersOf(db: Database, rows: MessageRow[]): Promise<FolderRo
     .execute();
 }
 
-export async function toMessageHeaders(db: Database, rows: MessageRow[]): Promise<MessageHeader[]> {
-  const folders = await loadFoldersOf(db, rows);
+/** Makes no query where `loadedFolders` has every folder of `rows`. */
+export async function toMessageHeaders(
+  db: Database,
+  rows: MessageRow[],
+  loadedFolders: FolderRow[] = [],
+): Promise<MessageHeader[]> {
+  const loadedIds = new Set(loadedFolders.map((folder) => folder.id));
+  const isLoaded = rows.every((row) => row.folder_ids.every((id) => loadedIds.has(id)));
+  const folders = isLoaded ? loadedFolders : await loadFoldersOf(db, rows);
   return rows.map((row) => toMessageHeader(row, folders));
 }
 

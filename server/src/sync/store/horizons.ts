@@ -18,6 +18,7 @@ export async function findHorizons(
   folderIds: string[],
   filter: ListFilter,
 ): Promise<Horizon[]> {
+  if (folderIds.length === 0) return [];
   const { rows } = await sql<Horizon>`
     select folders.account_id as "accountId", folders.id as "folderId", least(scope.horizon_at, (
       select min(horizon_at) from list_horizons
