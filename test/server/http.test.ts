@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { getClientNetwork } from '../../server/src/http/client-network';
+import { createRateLimiter } from '../../server/src/http/rate-limiter';
 import { startTestServer } from '../support/test-server';
 
 let server;
@@ -44,6 +45,32 @@ test('a user above RATE_LIMIT_PER_MINUTE gets 429 with Retry-After', async () =>
   const response = await client.get('/me');
   expect(response.status).toBe(429);
   expect(Number(response.headers.get('Retry-After'))).toBeGreaterThan(0);
+});
+
+test.each([1, 3])(
+  '%i processes that reserve calls admit exactly the limit',
+  async (processCount) => {
+    const limit = { name: `test-${processCount}`, maxCalls: 1205, windowSeconds: 600 };
+    const limiters = Array.from({ length: processCount }, () =>
+      createRateLimiter(server.context.pool, limit),
+    );
+    const results = [];
+    for (let index = 0; index < 1300; index++) {
+      results.push(
+        ...(await Promise.allSettled([limiters[index % processCount].countCall('key')])),
+      );
+    }
+    expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(1205);
+  },
+);
+
+test('a burst in one process leaves the rest of the limit to the others', async () => {
+  const limit = { name: 'test-burst', maxCalls: 1200, windowSeconds: 600 };
+  const busyLimiter = createRateLimiter(server.context.pool, limit);
+  await Promise.all(Array.from({ length: 200 }, () => busyLimiter.countCall('key')));
+  await expect(
+    createRateLimiter(server.context.pool, limit).countCall('key'),
+  ).resolves.toBeUndefined();
 });
 
 test('only the origin of the app is allowed by CORS', async () => {

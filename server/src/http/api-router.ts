@@ -1,21 +1,14 @@
 import { ApiError, getSuccessStatus, type Endpoint, type User } from '@letterdone/core';
-import compression from 'compression';
 import express, { type Request, type RequestHandler, type Router } from 'express';
 import { promisify } from 'node:util';
 import { readBearerToken } from './bearer-token';
 import type { RateLimiter } from './rate-limiter';
 import type { Route } from './route';
+import { sendJson } from './send-json';
 
 const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
 
 const readJsonBody = promisify(express.json({ limit: MAX_JSON_BODY_BYTES }));
-
-// Event streams and files are left alone: compression would buffer the one and hide the size of the other.
-const compressJson = compression({
-  filter: (_request, response) =>
-    !response.get('Content-Disposition') &&
-    Boolean(response.get('Content-Type')?.startsWith('application/json')),
-});
 
 export interface RequestSummary {
   method: string;
@@ -60,7 +53,7 @@ function createRouteHandler(options: ApiRouterOptions, route: Route): RequestHan
     response.status(getSuccessStatus(endpoint));
     const body = await route.handle({ request, response }, user);
     if (response.headersSent) return;
-    response.json(body ?? {});
+    await sendJson(request, response, body ?? {});
   };
 }
 
@@ -71,7 +64,6 @@ export function createApiRouter(options: ApiRouterOptions): Router {
     router[method](
       route.endpoint.path,
       createRequestTimer(options, route.endpoint),
-      compressJson,
       createRouteHandler(options, route),
     );
   }
