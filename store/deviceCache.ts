@@ -1,4 +1,4 @@
-import { readValue, readValues, removeValues, writeEvictableJson } from './deviceStorage';
+import { readValues, removeValues, writeEvictableJson } from './deviceStorage';
 import { getUserCachePrefix } from './storageKeys';
 import { getLoadedUserId } from './userStores';
 
