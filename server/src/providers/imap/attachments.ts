@@ -8,6 +8,8 @@ import { INTERACTIVE, type ImapConnection } from './imap-connection';
 import { parseProviderId, type MessageLocation } from './message-ids';
 
 const CHUNK_BYTES = 1024 * 1024;
+/** The decoder makes several strings of each input, and V8 frees small ones much sooner. */
+const DECODER_INPUT_BYTES = 32 * 1024;
 
 function createTransferDecoder(encoding = '7bit'): Transform {
   const node = new MimeNode();
@@ -25,7 +27,9 @@ async function* fetchChunks(connection: ImapConnection, location: MessageLocatio
     const row = await connection.run((client) => fetchRow(client, location, query), INTERACTIVE);
     if (!row) throw new ProviderError('unavailable', 'The message was moved during the download');
     const chunk = row.bodyParts?.get(part.section) || Buffer.alloc(0);
-    yield chunk;
+    for (let offset = 0; offset < chunk.length; offset += DECODER_INPUT_BYTES) {
+      yield chunk.subarray(offset, offset + DECODER_INPUT_BYTES);
+    }
     // A longer chunk is the whole part, from a server that ignores the range.
     if (chunk.length !== CHUNK_BYTES) return;
   }
