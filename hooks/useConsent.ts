@@ -14,7 +14,7 @@ import {
 } from '../services/account/consent';
 import { showErrorToast } from '../services/api/errorText';
 import { startSession } from '../services/account/session';
-import { getDeviceRegion } from '../utils/deviceRegion';
+import { getDeviceLocale } from '../utils/deviceRegion';
 import { hideToast, showToast } from '../utils/toast';
 import { useServices } from './useServices';
 
@@ -46,7 +46,7 @@ async function redeemGrant(
 ): Promise<void> {
   if (purpose.type === 'signIn') {
     return startSession(
-      await backend.signInWithProvider({ body: { ...grant, region: getDeviceRegion() } }),
+      await backend.signInWithProvider({ body: { ...grant, ...getDeviceLocale() } }),
     );
   }
   const account =

@@ -1,7 +1,6 @@
-import { appLanguageSchema, type OAuthProvider, type Session } from '@letterdone/core';
+import { type OAuthProvider, type Session } from '@letterdone/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { i18n } from '../locales';
 import type { Backend } from '../services/api/backend';
 import { subscribeToIncomingLinks } from '../services/device/incomingLinks';
 import { queryClient } from '../services/api/queryClient';
@@ -9,12 +8,12 @@ import { signOut, startSession } from '../services/account/session';
 import { removeRequestedAddress, saveRequestedAddress } from '../store/requestedSignIn';
 import { useSessionStore } from '../store/session';
 import { useSignInLinkStore } from '../store/signInLink';
-import { getDeviceRegion } from '../utils/deviceRegion';
+import { getDeviceLocale, getDeviceRegion } from '../utils/deviceRegion';
 import { parseSignInLink, type SignInLink } from '../utils/signInLink';
 import { useServices } from './useServices';
 
 function redeemSignInCode(backend: Backend, { email, code }: SignInLink): Promise<Session> {
-  return backend.verifyEmailLink({ body: { email, code, region: getDeviceRegion() } });
+  return backend.verifyEmailLink({ body: { email, code, ...getDeviceLocale() } });
 }
 
 export function useSignInProviders(): OAuthProvider[] {
@@ -33,7 +32,7 @@ export function useRequestSignInMail() {
     mutationFn: async (email: string) => {
       await saveRequestedAddress(email);
       await backend.requestEmailLink({
-        body: { email, language: appLanguageSchema.parse(i18n.language) },
+        body: { email, language: getDeviceLocale().language },
       });
     },
   });

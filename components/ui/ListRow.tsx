@@ -9,6 +9,8 @@ type PressHandlers = Pick<PressableProps, 'onPress' | 'onPressIn' | 'onLongPress
 export interface ListRowProps extends PressHandlers, Omit<ViewProps, 'style'> {
   title?: string;
   subtitle?: string;
+  /** Use 1 for an address, which would otherwise break in the middle of a word. */
+  subtitleLineCount?: number;
   /** Decoration inside the pressable area, such as a Tile. */
   leading?: ReactNode;
   /** Decoration inside the pressable area, such as a chevron. */
@@ -24,6 +26,7 @@ export interface ListRowProps extends PressHandlers, Omit<ViewProps, 'style'> {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount = 4,
   leading,
   trailing,
   leadingControl,
@@ -57,7 +60,7 @@ export function ListRow({
             </AppText>
           ) : null}
           {subtitle ? (
-            <AppText numberOfLines={4} className="text-sm text-muted">
+            <AppText numberOfLines={subtitleLineCount} className="text-sm text-muted">
               {subtitle}
             </AppText>
           ) : null}

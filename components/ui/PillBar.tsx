@@ -11,7 +11,7 @@ export function Pill({ className, ...viewProps }: ViewProps) {
   return (
     <View
       className={mergeClasses(
-        'min-h-pill flex-row items-center rounded-pill border border-border bg-surface p-1',
+        'min-h-pill flex-row items-center rounded-pill border border-outline/50 bg-surface p-1',
         className,
       )}
       style={floatingStyles.shadow}

@@ -57,6 +57,8 @@ export interface ErrorStateProps {
   title: string;
   message?: string;
   icon?: IconName;
+  /** Hides the retry button. */
+  isPermanent?: boolean;
   onRetry?: () => void;
 }
 
@@ -64,6 +66,7 @@ export function ErrorState({
   title,
   message,
   icon = 'alert-circle-outline',
+  isPermanent = false,
   onRetry,
 }: ErrorStateProps) {
   const { t } = useTranslation();
@@ -73,7 +76,11 @@ export function ErrorState({
       iconColour={colours.warning}
       title={title}
       message={message}
-      action={onRetry && { label: t('tryAgain'), icon: 'refresh', onPress: onRetry }}
+      action={
+        onRetry && !isPermanent
+          ? { label: t('tryAgain'), icon: 'refresh', onPress: onRetry }
+          : undefined
+      }
     />
   );
 }

@@ -6,7 +6,10 @@ import { ANIMATION_DURATION_MS } from './theme';
 
 const THUMB_TRAVEL = 18;
 
-export interface SwitchRowProps extends Pick<ListRowProps, 'subtitle' | 'leading' | 'className'> {
+export interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'subtitle' | 'subtitleLineCount' | 'leading' | 'className'
+> {
   title: string;
   value: boolean;
   onChange: (value: boolean) => void;

@@ -3,6 +3,6 @@ import { applyOpacity, colours } from './theme';
 
 /** Styles of floating parts that Tailwind classes do not express on every platform. */
 export const floatingStyles = StyleSheet.create({
-  shadow: { boxShadow: `0 4px 12px ${applyOpacity(colours.scrim, 0.45)}` },
+  shadow: { boxShadow: `0 4px 18px ${applyOpacity(colours.scrim, 0.65)}` },
   touchTransparent: { pointerEvents: 'box-none' },
 });

@@ -8,6 +8,8 @@ export interface ErrorText {
   title: string;
   /** What to do next. */
   message: string;
+  /** Repeating the call cannot succeed. */
+  isPermanent: boolean;
 }
 
 function getErrorKey(error: unknown) {
@@ -21,6 +23,7 @@ export function getErrorText(error: unknown, t = i18n.getFixedT(null, 'errors'))
   const retryAfterSeconds =
     error instanceof ApiError ? error.details?.retryAfterSeconds : undefined;
   return {
+    isPermanent: key === 'not_found',
     title: t(`${key}.title`),
     message:
       typeof retryAfterSeconds === 'number'

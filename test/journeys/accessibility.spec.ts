@@ -1,7 +1,7 @@
 import { expect, test } from './support/ai-fixtures';
 import { listAxeViolations } from './support/axe';
 import { writeMessage } from './support/compose-steps';
-import { getMessageRow, openTab } from './support/steps';
+import { addTodo, getMessageRow, openTab, swipeRow } from './support/steps';
 
 /** Waits for `readyText`, then checks the whole page. */
 async function auditScreen(page, readyText: string) {
@@ -13,9 +13,13 @@ function pressControl(page, name: string | RegExp, role = 'button') {
   return page.getByRole(role, { name }).last().click();
 }
 
-/** Opens the sheet or dialog of a control, checks it, and closes it with Escape. */
 async function auditDialog(page, name: string | RegExp, role = 'button') {
   await pressControl(page, name, role);
+  await auditOpenDialog(page, name);
+}
+
+/** Checks the sheet or dialog that `name` has opened, and closes it with Escape. */
+async function auditOpenDialog(page, name: string | RegExp) {
   await expect(page.getByRole('dialog')).toBeVisible();
   expect.soft(await listAxeViolations(page), `the dialog of ${name}`).toEqual([]);
   await page.keyboard.press('Escape');
@@ -23,7 +27,7 @@ async function auditDialog(page, name: string | RegExp, role = 'button') {
 }
 
 test.describe('axe finds no serious violation', () => {
-  test('in Add Account and Welcome', async ({ page }) => {
+  test('in Add Account, Welcome and a failed consent', async ({ page }) => {
     await page.goto('');
     await pressControl(page, 'Connect');
     await auditScreen(page, 'Enter a full address');
@@ -34,6 +38,8 @@ test.describe('axe finds no serious violation', () => {
     await page.getByLabel('Email address').fill('axe@mail.example');
     await pressControl(page, 'Email me a sign-in link');
     await auditScreen(page, 'Check your email');
+    await page.goto('consent?state=unknown');
+    await auditScreen(page, 'Start again');
   });
 
   test('in Settings and Credits & Plan', async ({ page, linkMailbox }) => {
@@ -46,7 +52,7 @@ test.describe('axe finds no serious violation', () => {
     }
     await pressControl(page, /^Work/);
     await auditScreen(page, 'Last checked');
-    await auditDialog(page, 'Remove account');
+    for (const name of ['Sign in again', 'Remove account']) await auditDialog(page, name);
     await pressControl(page, 'Back');
     await pressControl(page, 'Notifications');
     await auditScreen(page, 'Reminders');
@@ -115,6 +121,41 @@ test.describe('axe finds no serious violation', () => {
     await auditScreen(page, 'Inbox zero');
     await page.goto('outbox');
     await auditScreen(page, 'Signed form');
+  });
+
+  test('on a wide screen, with its keys and a selection', async ({ page, linkMailbox }) => {
+    await linkMailbox({ messages: [{ subject: 'Lease renewal' }] });
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await page.goto('inbox');
+    await getMessageRow(page, 'Lease renewal').click();
+    await auditScreen(page, 'Ask AI');
+    await page.keyboard.press('?');
+    await auditOpenDialog(page, '?');
+    await page.keyboard.press('x');
+    await auditScreen(page, 'selected');
+  });
+
+  test('offline, with the to-do sheets', async ({
+    page,
+    context,
+    user,
+    linkMailbox,
+    browserErrors,
+  }) => {
+    browserErrors.allow(/ERR_INTERNET_DISCONNECTED/);
+    await linkMailbox({ messages: [{ subject: 'Lease renewal' }] });
+    await addTodo(user, { title: 'Pay rent', dueAt: '2026-01-01' });
+    await page.goto('todos');
+    await expect(page.getByText('Pay rent')).toBeVisible();
+    await openTab(page, 'Inbox');
+    await swipeRow(page, 'Lease renewal', -150);
+    await auditOpenDialog(page, 'a left swipe');
+
+    await context.setOffline(true);
+    await auditScreen(page, 'Offline');
+    await openTab(page, 'To-Dos');
+    await auditScreen(page, 'Pay rent');
+    await auditDialog(page, 'Reschedule');
   });
 });
 

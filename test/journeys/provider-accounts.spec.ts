@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { startGoogleServer } from '../../dev/stand-ins/google/google-server';
 import { startMicrosoftServer } from '../../dev/stand-ins/microsoft/microsoft-server';
 import { buildMessage } from '../support/mail-servers';
+import { listAxeViolations } from './support/axe';
 import { test as base, expect } from './support/fixtures';
 import { getMessageRowTexts, openTab, submitImapForm } from './support/steps';
 
@@ -117,4 +118,10 @@ test('a denied consent returns to Add Account', async ({ page }) => {
   await page.getByRole('button', { name: 'Deny' }).click();
   await expect(page.getByText('Sign-in cancelled')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Microsoft mail' })).toBeVisible();
+});
+
+test('axe finds no serious violation in the choice of providers', async ({ page }) => {
+  await page.goto('');
+  await expect(page.getByRole('button', { name: 'Google mail' })).toBeVisible();
+  expect(await listAxeViolations(page)).toEqual([]);
 });

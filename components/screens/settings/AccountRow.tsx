@@ -17,6 +17,7 @@ export function AccountRow({ account, onPress }: AccountRowProps) {
       iconColour={account.colour}
       title={account.displayName}
       subtitle={account.address}
+      subtitleLineCount={1}
       onPress={onPress}
     >
       {account.status !== 'active' && (

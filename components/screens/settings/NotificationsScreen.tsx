@@ -65,6 +65,7 @@ function NotificationOptions() {
           leading={<Tile round icon={ACCOUNT_KIND_ICONS[kind]} iconColour={colour} />}
           title={displayName}
           subtitle={address}
+          subtitleLineCount={1}
           value={isGranted && id in cursors}
           onChange={(isEnabled) => void setAlertsEnabled(id, isEnabled)}
         />
