@@ -52,7 +52,7 @@ test.describe('axe finds no serious violation', () => {
     }
     await pressControl(page, /^Work/);
     await auditScreen(page, 'Last checked');
-    for (const name of ['Sign in again', 'Remove account']) await auditDialog(page, name);
+    for (const name of ['Update sign-in', 'Remove account']) await auditDialog(page, name);
     await pressControl(page, 'Back');
     await pressControl(page, 'Notifications');
     await auditScreen(page, 'Reminders');

@@ -44,7 +44,7 @@ export function AccountConnection({ account }: AccountConnectionProps) {
       <TextButton
         variant="secondary"
         icon="key-outline"
-        label={t('reauth.sheetTitle')}
+        label={t('reauth.update')}
         busy={isPending}
         onPress={() => startSignIn(account)}
       />

@@ -25,11 +25,11 @@ export function ColourPicker({ value, usedColours, onChange }: ColourPickerProps
             role="radio"
             aria-checked={colour === value}
             aria-label={t(`colourNames.${colour}`)}
-            className="h-11 w-1/5 p-1 active:opacity-70"
+            className="h-11 w-1/5 max-w-[72px] items-center p-0.5 active:opacity-70"
             onPress={() => onChange(colour)}
           >
             <View
-              className="flex-1 items-center justify-center rounded-full"
+              className="h-10 w-10 items-center justify-center rounded-full"
               style={{ backgroundColor: colour }}
             >
               {colour === value && <Icon name="checkmark" size={20} colour={colours.background} />}
