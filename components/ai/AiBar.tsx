@@ -89,39 +89,42 @@ function MessageTools({ message }: AiBarProps) {
 
   return (
     <View className="gap-2">
-      <ChipRow>
-        {isLong && (
+      {/* The body decides which chips exist, and a paid chip must not move under a tap. */}
+      {bodyText !== undefined && (
+        <ChipRow>
+          {isLong && (
+            <AiToolChip
+              feature="summarize"
+              estimate={estimates?.summarize}
+              hasResult={Boolean(findResult('summarize'))}
+              busy={summary.isRunning}
+              onPress={showSummary}
+            />
+          )}
+          {hasText && (
+            <>
+              <AiToolChip
+                feature="extract"
+                estimate={estimates?.extract}
+                hasResult={Boolean(extractionResult)}
+                busy={extraction.isRunning}
+                onPress={showActions}
+              />
+              <AiToolChip
+                feature="translate"
+                estimate={estimates?.translate}
+                busy={translation.isRunning}
+                onPress={() => setOpenSheet('languages')}
+              />
+            </>
+          )}
           <AiToolChip
-            feature="summarize"
-            estimate={estimates?.summarize}
-            hasResult={Boolean(findResult('summarize'))}
-            busy={summary.isRunning}
-            onPress={showSummary}
+            feature="chat"
+            estimate={estimates?.chat}
+            onPress={() => navigation.navigate('AiChat', { messageIds: messageId })}
           />
-        )}
-        {hasText && (
-          <>
-            <AiToolChip
-              feature="extract"
-              estimate={estimates?.extract}
-              hasResult={Boolean(extractionResult)}
-              busy={extraction.isRunning}
-              onPress={showActions}
-            />
-            <AiToolChip
-              feature="translate"
-              estimate={estimates?.translate}
-              busy={translation.isRunning}
-              onPress={() => setOpenSheet('languages')}
-            />
-          </>
-        )}
-        <AiToolChip
-          feature="chat"
-          estimate={estimates?.chat}
-          onPress={() => navigation.navigate('AiChat', { messageIds: messageId })}
-        />
-      </ChipRow>
+        </ChipRow>
+      )}
       {results.map((result) => {
         const key = getResultKey(result);
         return (

@@ -35,14 +35,16 @@ export function BalanceCards({ wallet }: BalanceCardsProps) {
           <AppText className="shrink font-semibold text-md">{t('allowance.title')}</AppText>
           <Tag label={t(`planStatus.${planStatus}`)} colour={STATUS_COLOURS[planStatus]} />
         </View>
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <AppText className="font-bold text-3xl">{remainingAllowance}</AppText>
-          {hasRunningPlan(wallet) && (
-            <AppText className="text-muted">
-              {t('allowance.ofTotal', { total: allowanceTotal })}
-            </AppText>
-          )}
-        </View>
+        {planStatus !== 'none' && (
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <AppText className="font-bold text-3xl">{remainingAllowance}</AppText>
+            {hasRunningPlan(wallet) && (
+              <AppText className="text-muted">
+                {t('allowance.ofTotal', { total: allowanceTotal })}
+              </AppText>
+            )}
+          </View>
+        )}
         {allowanceTotal > 0 && (
           <ProgressBar
             fraction={remainingAllowance / allowanceTotal}
