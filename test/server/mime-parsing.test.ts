@@ -124,6 +124,8 @@ describe('createSnippet', () => {
       'Yes.\n\nOn 3 March, Jo <jo@mail.example>\nwrote:\n\n> Lunch?',
       'Yes.',
     ],
+    ['a flattened quotation', 'Yes. On 3 March 2027, Jo wrote: Lunch?', 'Yes.'],
+    ['a truncated attribution', 'Yes. On Wed, 3 Mar 2027 at 09:05, Jo <jo@ma', 'Yes.'],
     ['a quotation above the reply', 'Am 3. März schrieb Jo:\n> Essen?\n\nJa.', 'Ja.'],
     ['an Outlook quotation', 'Yes.\n\n-----Original Message-----\nFrom: Jo', 'Yes.'],
     [
@@ -148,6 +150,11 @@ describe('createSnippet', () => {
     ['a truncated entity', 'Hello&zwn', 'Hello'],
   ])('drops %s from HTML', (_name, html, expected) => {
     expect(createSnippet({ content: Buffer.from(html), contentType: 'text/html' })).toBe(expected);
+  });
+
+  test('keeps a sentence that starts with a date', () => {
+    const text = 'Booked. On Wed, 3 Mar 2027 at 09:05, Dr Lee will see you.';
+    expect(createSnippet({ content: Buffer.from(text), contentType: 'text/plain' })).toBe(text);
   });
 
   test('keeps the joiners inside words and emoji', () => {

@@ -100,8 +100,20 @@ function rewriteText({ instructions, text, sentences }: Task): string {
   return sentences.slice(0, Math.ceil(sentences.length / 2)).join(' ');
 }
 
+/** For the questions that the app suggests, which share no words with their answers. */
+function findSuggestedAnswer({ question, sentences, mailDate }: Task): string | undefined {
+  const requests = sentences.filter((sentence) => REQUEST_OPENING.test(sentence));
+  if (/asked of me/i.test(question)) return requests[0];
+  if (!/deadline/i.test(question)) return undefined;
+  return [...requests, ...sentences].find((sentence) => findDueTime(sentence, mailDate));
+}
+
 /** Quotes the sentence that shares the most words with the question. */
-function answerQuestion({ question, sentences }: Task): string {
+function answerQuestion(task: Task): string {
+  const suggestedAnswer = findSuggestedAnswer(task);
+  if (suggestedAnswer) return `The email says: “${suggestedAnswer.replace(LIST_MARKER, '')}”`;
+
+  const { question, sentences } = task;
   const words = question.toLowerCase().match(/[\p{L}\d]{4,}/gu) ?? [];
   const countMatches = (sentence: string) =>
     words.filter((word) => sentence.toLowerCase().includes(word)).length;

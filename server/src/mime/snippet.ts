@@ -14,6 +14,8 @@ const MAX_SCANNED_TEXT_LENGTH = 4000;
 /** With the attribution line above it, which ends in a colon and which Gmail can wrap. */
 const QUOTATION = /^(?:(?:On .*\n)?.*[\d@].*:\n+|On .*\n?.{0,80}wrote:\n+)?>.*$/gm;
 const OUTLOOK_QUOTATION = /^(?:-{2,8} ?Original Message ?-{2,8}$|_{20,80}\n\S+ ?: )[^]*/im;
+/** Gmail's and Graph's previews have no line breaks, and can end inside the attribution. */
+const FLATTENED_QUOTATION = / On .{4,25}\d{4}.{1,80}?(?: <\S| wrote:).*/;
 const URL_REFERENCE = /[<([] ?(?:https?:\/\/|cid:|mailto:)[^\s>)\]]* ?[>)\]]?|https?:\/\/\S*/gi;
 const IMAGE_PLACEHOLDER = /\[image:[^\]\n]{0,200}\]/g;
 const HORIZONTAL_RULE = /[-=_*~#]{4,}/g;
@@ -62,6 +64,8 @@ function condenseText(text: string): string {
 export function createSnippet(part: SnippetPart): string {
   const text = truncateText(removeInvisibleCharacters(decodePart(part)), MAX_SCANNED_TEXT_LENGTH);
   const unquotedText = text.replace(OUTLOOK_QUOTATION, '').replace(QUOTATION, '');
-  const snippet = condenseText(unquotedText) || condenseText(text.replace(/^[> ]+/gm, ''));
+  const snippet =
+    condenseText(unquotedText).replace(FLATTENED_QUOTATION, '') ||
+    condenseText(text.replace(/^[> ]+/gm, ''));
   return truncateText(snippet, MAX_SNIPPET_LENGTH).trimEnd();
 }
