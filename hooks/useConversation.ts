@@ -8,6 +8,7 @@ import { createConversationRow, isOutgoing } from '../utils/conversations';
 import { applyActionToHeaders } from '../utils/mailActions';
 import { compareNewestFirst, isDiscarded, removeDuplicateHeaders } from '../utils/messageFilter';
 import { useHiddenDraftIds } from './useDrafts';
+import { useHasPainted } from './useHasPainted';
 import { usePendingMailActions } from './usePendingMailActions';
 import { useServices } from './useServices';
 
@@ -19,7 +20,11 @@ export function useConversation(opened: MessageHeader) {
   const isGrouped = useMailPreferences((state) => state.groupsConversations);
   const pendingActions = usePendingMailActions();
   const hiddenDraftIds = useHiddenDraftIds();
-  const query = useQuery({ ...createThreadQuery(backend, opened.threadId), enabled: isGrouped });
+  const hasPainted = useHasPainted();
+  const query = useQuery({
+    ...createThreadQuery(backend, opened.threadId),
+    enabled: isGrouped && hasPainted,
+  });
   const threadHeaders = isGrouped ? query.data : undefined;
   // The list's summary describes the conversation until its headers have loaded.
   const [listSummary] = useState(

@@ -7,6 +7,7 @@ import { createBodyQuery, fetchBodyWithRemoteContent } from '../services/mail/me
 import { createHeaderQuery } from '../services/mail/messageHeaders';
 import { applyActionToHeader } from '../utils/mailActions';
 import { omitThread } from '../utils/messageFilter';
+import { useHasPainted } from './useHasPainted';
 import { usePendingMailActions } from './usePendingMailActions';
 import { useServices } from './useServices';
 
@@ -14,7 +15,11 @@ import { useServices } from './useServices';
 export function useMessageHeader(messageId: string) {
   const { backend } = useServices();
   const pendingActions = usePendingMailActions();
-  const { data, error, refetch } = useQuery(createHeaderQuery(backend, messageId));
+  const hasPainted = useHasPainted();
+  const { data, error, refetch } = useQuery({
+    ...createHeaderQuery(backend, messageId),
+    enabled: hasPainted,
+  });
   const header = useMemo(
     () => data && pendingActions.reduce(applyActionToHeader, omitThread(data)),
     [data, pendingActions],
@@ -38,9 +43,11 @@ export function useRemoteContent(messageId: string) {
 /** Marks each of `headers` read once for each opening, so that "Mark unread" is not reverted. */
 export function useMarkReadOnOpen(headers: MessageHeader[]): void {
   const seenIds = useRef(new Set<string>());
+  const hasPainted = useHasPainted();
   useEffect(() => {
+    if (!hasPainted) return;
     const unreadHeaders = headers.filter(({ id, unread }) => unread && !seenIds.current.has(id));
     for (const { id } of headers) seenIds.current.add(id);
     if (unreadHeaders.length > 0) runMailAction({ action: 'read' }, unreadHeaders);
-  }, [headers]);
+  }, [headers, hasPainted]);
 }

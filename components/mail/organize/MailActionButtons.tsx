@@ -12,15 +12,22 @@ interface MailActionButtonsProps {
   rows: MessageHeader[];
   /** The screen's own entries of the "More actions" sheet. */
   extraOptions?: OptionRowProps[];
+  /** An open conversation counts as read, even before it has been marked. */
+  isOpen?: boolean;
   onAction: (operation: MailOperation) => void;
 }
 
 /** The header buttons for an open conversation or a selection. */
-export function MailActionButtons({ rows, extraOptions = [], onAction }: MailActionButtonsProps) {
+export function MailActionButtons({
+  rows,
+  extraOptions = [],
+  isOpen = false,
+  onAction,
+}: MailActionButtonsProps) {
   const { t } = useTranslation('mail');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const archiveToggle = getArchiveToggle(rows);
-  const hasUnread = rows.some((row) => getRowUnreadIds(row).length > 0);
+  const hasUnread = !isOpen && rows.some((row) => getRowUnreadIds(row).length > 0);
 
   function runOperation(operation: MailOperation) {
     setIsSheetOpen(false);

@@ -87,7 +87,7 @@ export function InboxScreen() {
         belowHeader={
           <>
             <MailboxChips selection={selection} />
-            <OfflineBanner />
+            {(list.isLoaded || !list.error) && <OfflineBanner />}
             <ReauthBanner className="mx-4 mb-2" accountId={filter.accountId} />
             <OutboxBanner />
           </>

@@ -48,7 +48,7 @@ export function ConversationPane({ header, onClose, onMoved }: ConversationPaneP
   return (
     <ScreenFrame
       onBack={onClose}
-      actions={<MailActionButtons rows={[conversation.row]} onAction={handleAction} />}
+      actions={<MailActionButtons isOpen rows={[conversation.row]} onAction={handleAction} />}
       footerActions={<ReplyButtons message={conversation.replyTarget} />}
       mainAction={<MakeTodoButton message={header} />}
     >
