@@ -4,10 +4,9 @@ import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../db/database';
 import type { ActionOperation, MessageActionRow } from '../db/tables/mail-index';
 import { requireAccountFeature } from '../flags/flags';
-import { lockAccounts } from '../sync/account-state';
 import { findMessageStates, saveMessageStates } from '../sync/store/message-states';
 import { toAnyOf } from '../sync/store/sql-values';
-import { notifyQueuedWork } from '../sync/sync-requests';
+import { createWorkNotification } from '../sync/sync-requests';
 import { getUserFolder, isFolderRole } from './folders';
 import { planOperation } from './plan-operation';
 
@@ -28,10 +27,13 @@ export async function queueAction(
   action: NewAction,
 ): Promise<void> {
   const accountId = action.account_id;
-  await transaction.insertInto('message_actions').values(action).execute();
+  await transaction
+    .insertInto('message_actions')
+    .values(action)
+    .returning(createWorkNotification(accountId).as('notification'))
+    .execute();
   const states = await findMessageStates(transaction, accountId, 'id', action.message_ids);
   await saveMessageStates(transaction, accountId, states);
-  await notifyQueuedWork(transaction, accountId);
 }
 
 async function isActionStored(db: Database, userId: string, actionId: string): Promise<boolean> {
@@ -94,17 +96,18 @@ export function applyMessageAction(
   const userId = user.id;
   const messageIds = [...new Set(request.messageIds)];
   return context.db.transaction().execute(async (transaction) => {
+    // Takes the same locks as lockAccounts, in the same order.
     const rows = await transaction
       .selectFrom('messages')
-      .select(['id', 'account_id', 'presence'])
-      .where('id', '=', toAnyOf(messageIds))
-      .where('user_id', '=', userId)
+      .innerJoin('mail_accounts', 'mail_accounts.id', 'messages.account_id')
+      .select(['messages.id', 'account_id', 'presence'])
+      .where('messages.id', '=', toAnyOf(messageIds))
+      .where('messages.user_id', '=', userId)
+      .orderBy('account_id')
+      .forNoKeyUpdate('mail_accounts')
       .execute();
     const availableRows = rows.filter((row) => row.presence !== 'gone');
-    const accountIds = await lockAccounts(
-      transaction,
-      availableRows.map((row) => row.account_id),
-    );
+    const accountIds = [...new Set(availableRows.map((row) => row.account_id))];
     if (await isActionStored(transaction, userId, request.id)) return;
 
     if (rows.length < messageIds.length || accountIds.length === 0) {

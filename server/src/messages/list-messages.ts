@@ -2,12 +2,14 @@ import type { endpoints, MessagePage, ParsedRequest } from '@letterdone/core';
 import { sql, type RawBuilder } from 'kysely';
 import { getAccountRow } from '../accounts/account-queries';
 import type { Database } from '../db/database';
-import type { ListFilter, MessageRow } from '../db/tables/mail-index';
+import type { ListFilter } from '../db/tables/mail-index';
 import { getUserFolder, isFolderRole } from './folders';
-import { toMessageHeaders } from './message-headers';
+import { HEADER_COLUMNS, toMessageHeaders, type HeaderRow } from './message-headers';
 import { loadPageWithinHorizons } from './older-mail';
 import { decodePageCursor, encodePageCursor } from './page-cursor';
 import { addThreadSummaries } from './threads';
+
+const PAGE_COLUMNS = sql.join(HEADER_COLUMNS.map((name) => sql.ref(`messages.${name}`)));
 
 type ListQuery = ParsedRequest<typeof endpoints.listMessages>['query'];
 
@@ -76,9 +78,9 @@ async function loadPageRows(
   folderIds: string[],
   query: ListQuery,
   rowCount: number,
-): Promise<MessageRow[]> {
-  const { rows } = await sql<MessageRow>`
-    select messages.* from (
+): Promise<HeaderRow[]> {
+  const { rows } = await sql<HeaderRow>`
+    select ${PAGE_COLUMNS} from (
       select folder_page.* from unnest(${folderIds}::uuid[]) as listed (id)
       cross join lateral (
         select sorted_at, message_id from (${selectOrderedEntries(query)}) as entry

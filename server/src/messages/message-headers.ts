@@ -6,12 +6,31 @@ import type { FolderRow, MessageRow } from '../db/tables/mail-index';
 /** Decides the `folder` of a message that is in several. */
 const ROLE_PRECEDENCE: FolderRole[] = ['trash', 'spam', 'drafts', 'inbox', 'sent', 'archive'];
 
+export const HEADER_COLUMNS = [
+  'id',
+  'account_id',
+  'thread_id',
+  'folder_ids',
+  'from_address',
+  'from_name',
+  'to_addresses',
+  'subject',
+  'snippet',
+  'sent_at',
+  'received_at',
+  'sorted_at',
+  'snoozed_until',
+  'unread',
+  'has_attachments',
+] as const;
+export type HeaderRow = Pick<MessageRow, (typeof HEADER_COLUMNS)[number]>;
+
 export interface IndexedMessage {
   row: MessageRow;
   header: MessageHeader;
 }
 
-function toMessageHeader(row: MessageRow, knownFolders: FolderRow[]): MessageHeader {
+function toMessageHeader(row: HeaderRow, knownFolders: FolderRow[]): MessageHeader {
   const folders = knownFolders.filter((folder) => row.folder_ids.includes(folder.id));
   const role = ROLE_PRECEDENCE.find((role) => folders.some((folder) => folder.role === role));
   const date = row.sent_at && row.sent_at < row.received_at ? row.sent_at : row.received_at;
@@ -35,7 +54,7 @@ function toMessageHeader(row: MessageRow, knownFolders: FolderRow[]): MessageHea
   };
 }
 
-async function loadFoldersOf(db: Database, rows: MessageRow[]): Promise<FolderRow[]> {
+async function loadFoldersOf(db: Database, rows: HeaderRow[]): Promise<FolderRow[]> {
   const folderIds = [...new Set(rows.flatMap((row) => row.folder_ids))];
   if (folderIds.length === 0) return [];
   return db
@@ -49,7 +68,7 @@ async function loadFoldersOf(db: Database, rows: MessageRow[]): Promise<FolderRo
 /** Makes no query where `loadedFolders` has every folder of `rows`. */
 export async function toMessageHeaders(
   db: Database,
-  rows: MessageRow[],
+  rows: HeaderRow[],
   loadedFolders: FolderRow[] = [],
 ): Promise<MessageHeader[]> {
   const loadedIds = new Set(loadedFolders.map((folder) => folder.id));

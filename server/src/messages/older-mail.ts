@@ -1,9 +1,10 @@
 import { ApiError } from '@letterdone/core';
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../db/database';
-import type { IndexRequest, ListFilter, MessageRow } from '../db/tables/mail-index';
+import type { IndexRequest, ListFilter } from '../db/tables/mail-index';
 import { queueIndexRequest, runIndexRequest } from '../sync/index-requests';
 import { findHorizons, type Horizon } from '../sync/store/horizons';
+import type { HeaderRow } from './message-headers';
 
 interface PageSource {
   /** The folders whose horizons apply. */
@@ -12,11 +13,11 @@ interface PageSource {
   limit: number;
   isFirstPage: boolean;
   /** Up to `limit` + 1 rows of the index. */
-  loadRows: () => Promise<MessageRow[]>;
+  loadRows: () => Promise<HeaderRow[]>;
 }
 
 /** Whether a page that goes down to `row`, or ends before having one, crosses `horizon`. */
-function isPassed(horizon: Horizon, row: MessageRow | undefined): boolean {
+function isPassed(horizon: Horizon, row: HeaderRow | undefined): boolean {
   return !row || row.sorted_at < horizon.horizonAt;
 }
 
@@ -27,7 +28,7 @@ function isPassed(horizon: Horizon, row: MessageRow | undefined): boolean {
 export async function loadPageWithinHorizons(
   db: Database,
   source: PageSource,
-): Promise<{ rows: MessageRow[]; hasMore: boolean }> {
+): Promise<{ rows: HeaderRow[]; hasMore: boolean }> {
   const { folderIds, filter, limit, isFirstPage, loadRows } = source;
   const createRequest = ({ folderId, horizonAt }: Horizon): IndexRequest => ({
     type: 'olderMail',

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../db/database';
 import { toAnyOf } from './store/sql-values';
 import type { AccountSync } from './sync-context';
@@ -39,23 +40,12 @@ export async function lockOwnedAccount(
   accountId: string,
   ownerToken: string,
 ): Promise<void> {
-  await lockAccounts(transaction, [accountId]);
-  await transaction
-    .selectFrom('sync_states')
-    .select('account_id')
-    .where('account_id', '=', accountId)
-    .where('owner_token', '=', ownerToken)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new OwnershipLostError(`Account ${accountId} is not ours`));
-}
-
-export async function getLastRequestNumber({ db, account }: AccountSync): Promise<number> {
-  const state = await db
-    .selectFrom('sync_states')
-    .select('last_request_number')
-    .where('account_id', '=', account.id)
-    .executeTakeFirstOrThrow(() => new OwnershipLostError(`Account ${account.id} was removed`));
-  return state.last_request_number;
+  const { rows } = await sql`
+    select account_id from mail_accounts join sync_states on account_id = id
+    where id = ${accountId} and owner_token = ${ownerToken}
+    for no key update
+  `.execute(transaction);
+  if (rows.length === 0) throw new OwnershipLostError(`Account ${accountId} is not ours`);
 }
 
 /** Leaves alone an account that was re-authenticated, or that now needs it. */

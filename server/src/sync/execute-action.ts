@@ -7,7 +7,7 @@ import {
   findMessageStates,
   getProviderState,
   releaseProviderIds,
-  saveMessageStates,
+  saveProviderStates,
   type MessageState,
 } from './store/message-states';
 import type { AccountSync } from './sync-context';
@@ -106,7 +106,7 @@ function saveResultingStates(sync: AccountSync, states: MessageState[]): Promise
     const holders = await findMessageStates(transaction, accountId, 'provider_id', providerIds);
     const staleHolders = holders.filter((holder) => !messageIds.has(holder.id));
     await releaseProviderIds(transaction, accountId, staleHolders);
-    await saveMessageStates(transaction, accountId, states);
+    await saveProviderStates(transaction, states);
   });
 }
 

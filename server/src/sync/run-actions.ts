@@ -1,4 +1,4 @@
-import type { DatabaseTransaction } from '../db/database';
+import type { Database } from '../db/database';
 import type { MessageActionRow } from '../db/tables/mail-index';
 import { executeAction } from './execute-action';
 import { listPendingActions } from './store/action-queue';
@@ -10,12 +10,12 @@ import type { AccountSync } from './sync-context';
 const TIME_SLICE_MS = 500;
 
 async function finishAction(
-  transaction: DatabaseTransaction,
+  db: Database,
   action: MessageActionRow,
   state: 'done' | 'failed',
   finishedAt: Date,
 ): Promise<void> {
-  await transaction
+  await db
     .updateTable('message_actions')
     .set({ state, finished_at: finishedAt })
     .where('id', '=', action.id)
@@ -58,9 +58,8 @@ export async function runPendingActions(
       await rollBackAction(sync, action);
       return true;
     }
-    await sync.runTransaction((transaction) =>
-      finishAction(transaction, action, 'done', sync.clock.now()),
-    );
+    // Needs no lock: the stored provider state already includes the action.
+    await finishAction(sync.db, action, 'done', sync.clock.now());
     return true;
   }
 

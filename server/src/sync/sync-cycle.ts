@@ -1,7 +1,8 @@
 import { ProviderError } from '../providers/provider-error';
-import { getLastRequestNumber, recordSyncSuccess } from './account-state';
+import { recordSyncSuccess } from './account-state';
 import { findScopeToList, listScopePages } from './backfill';
 import { checkAllFolders, checkInbox, hasRefusedIndexedFolder } from './check-account';
+import { getQueuedWork, hasBackgroundWork } from './pending-work';
 import { addJitter, getErrorKind } from './retry-policy';
 import { runPendingActions } from './run-actions';
 import { fillPreviews } from './previews';
@@ -67,12 +68,13 @@ export class SyncCycle {
 
   private async runActionsAndChecks(): Promise<void> {
     this.isWorkQueued = false;
-    const requestNumber = await getLastRequestNumber(this.sync);
+    const { requestNumber, hasActions, hasIndexRequests } = await getQueuedWork(this.sync);
     if (requestNumber !== this.requestNumber) this.fullCheckTime = 0;
     this.requestNumber = requestNumber;
 
-    await this.runActions();
-    if (await serveNextIndexRequest(this.sync)) this.markWorkQueued();
+    this.isQueueEmpty = !hasActions;
+    if (hasActions) await this.runActions();
+    if (hasIndexRequests && (await serveNextIndexRequest(this.sync))) this.markWorkQueued();
     if (performance.now() >= this.fullCheckTime) await this.checkAllFolders();
     await this.checkInboxIfDue();
   }
@@ -152,11 +154,13 @@ export class SyncCycle {
     const { sync } = this;
     const shouldPause = () => this.getIdleTimeMs() <= 0;
 
-    const scope = await findScopeToList(sync);
+    const hasWork = await hasBackgroundWork(sync);
+    const scope = hasWork ? await findScopeToList(sync) : undefined;
     if (scope) await listScopePages(sync, scope, shouldPause);
     // After the first page, so that a second login does not delay a new account's first rows.
     await this.watchInbox();
     if (scope) return true;
+    if (!hasWork && this.isSuccessRecorded) return !this.isQueueEmpty;
 
     if (await hasUnlocatedMessages(sync.db, sync.account.id)) {
       await this.resolveUnlocatedMessages();

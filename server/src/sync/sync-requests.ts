@@ -21,9 +21,14 @@ export async function notifySyncWorkers(db: Database, accountId: string): Promis
   await sql`select pg_notify(${ACCOUNT_CHANNEL}, ${accountId})`.execute(db);
 }
 
+/** The SQL expression of `notifyQueuedWork`, for adding it to another statement. */
+export function createWorkNotification(accountId: string) {
+  return sql`pg_notify(${WORK_CHANNEL}, ${accountId})`;
+}
+
 /** Tells the account's worker of a queued action or sync request. In a transaction, on commit. */
 export async function notifyQueuedWork(db: Database, accountId: string): Promise<void> {
-  await sql`select pg_notify(${WORK_CHANNEL}, ${accountId})`.execute(db);
+  await sql`select ${createWorkNotification(accountId)}`.execute(db);
 }
 
 /** Asks the account's worker, in whichever process, to run its actions and check every folder. */

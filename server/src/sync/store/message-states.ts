@@ -15,6 +15,18 @@ const STATE_COLUMNS = [
   'received_at',
 ] as const;
 
+const PROVIDER_ASSIGNMENTS = sql`
+  provider_id = saved.provider_id,
+  provider_folder_ids = saved.provider_folder_ids,
+  provider_unread = saved.provider_unread,
+  presence = saved.presence,
+  presence_changed_at = case saved.presence
+    when 'present' then null
+    when messages.presence then messages.presence_changed_at
+    else now()
+  end
+`;
+
 /** Which message a row is, and where the provider has it. */
 export type MessageState = Pick<MessageRow, (typeof STATE_COLUMNS)[number]>;
 
@@ -95,22 +107,23 @@ export async function saveMessageStates(
     return { ...state, folder_ids: visibleState?.folderIds, unread: visibleState?.unread };
   });
   await sql`
-    update messages set
-      provider_id = saved.provider_id,
-      provider_folder_ids = saved.provider_folder_ids,
-      provider_unread = saved.provider_unread,
-      folder_ids = saved.folder_ids,
-      unread = saved.unread,
-      presence = saved.presence,
-      presence_changed_at = case saved.presence
-        when 'present' then null
-        when messages.presence then messages.presence_changed_at
-        else now()
-      end
+    update messages set ${PROVIDER_ASSIGNMENTS}, folder_ids = saved.folder_ids, unread = saved.unread
     from ${toRecordset('messages', rows)} as saved
     where messages.id = saved.id
   `.execute(transaction);
   await rebuildFolderEntries(transaction, accountId, [...visibleStates.keys()]);
+}
+
+/** For the result of an action, whose effect the lists already show. */
+export async function saveProviderStates(
+  transaction: DatabaseTransaction,
+  states: MessageState[],
+): Promise<void> {
+  await sql`
+    update messages set ${PROVIDER_ASSIGNMENTS}
+    from ${toRecordset('messages', states)} as saved
+    where messages.id = saved.id
+  `.execute(transaction);
 }
 
 /** For rows whose provider id now belongs to another message, as in a recreated folder. */
