@@ -5,6 +5,7 @@ import { migrateDatabase } from '../../server/src/db/migrate';
 import { parseSettings } from '../../server/src/runtime/settings';
 import type { DevDatabase } from './database';
 import type { DevOptions } from './options';
+import { startConsentProxy } from '../stand-ins/consent-proxy';
 import type { ServiceGroup } from '../support/service-group';
 import type { StandIns } from './stand-ins';
 
@@ -26,10 +27,15 @@ export async function startApiServer(
     PORT: String(ports.api),
     ROLE: 'all',
   });
-  const { google, microsoft } = standIns.providers;
   // Expo prints this origin, while `urls.app` has an IP address.
   const expoOrigin = `http://localhost:${ports.app}`;
   const expoGoUrl = `exp://${new URL(urls.app).host}/--/`;
+  const appSources = [new URL(urls.app).origin, expoOrigin];
+  const { providers } = standIns;
+  const google = services.add(await startConsentProxy(providers.google.endpoints, appSources));
+  const microsoft = services.add(
+    await startConsentProxy(providers.microsoft.endpoints, appSources),
+  );
   const parts = createServerParts(settings, {
     mimeWorkerUrl: new URL('../support/mime-worker.mjs', import.meta.url),
     webApp: { url: urls.app, directory: null, otherOrigins: [expoOrigin] },
