@@ -15,7 +15,7 @@ export function TodoBadge({ message }: TodoBadgeProps) {
   const isNarrowWindow = useIsNarrowWindow();
 
   if (!hasOpenTodo) return null;
-  // The label would truncate the sender's name, which shares the line.
+  // The label would truncate the text that shares its line.
   if (isNarrowWindow) {
     return <Icon name="checkbox-outline" size={16} label={t('badge')} colour={colours.accent} />;
   }

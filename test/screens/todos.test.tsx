@@ -47,6 +47,14 @@ describe('the To-Dos tab', () => {
     expect(await screen.findByText('No to-dos yet')).toBeOnTheScreen();
   });
 
+  test('says "All done" once the last to-do is completed', async () => {
+    server.addTodo({ title: 'Buy stamps' });
+    await renderApp(server);
+    await openTodosTab();
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Buy stamps' }));
+    expect(await screen.findByText('All done')).toBeOnTheScreen();
+  });
+
   test('does not claim to be empty before its first sync', async () => {
     server.isReachable = false;
     await renderApp(server);

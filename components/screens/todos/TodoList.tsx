@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TodoListItem } from '../../../hooks/useTodos';
 import type { DeviceTodo } from '../../../store/todos';
 import { SectionHeading, useContentInsets } from '../../ui';
+import { AllDoneCard } from './AllDoneCard';
 import { CompletedToggle } from './CompletedToggle';
 import { RescheduleSheet } from './RescheduleSheet';
 import { TodoRow } from './TodoRow';
@@ -18,10 +19,11 @@ interface TodoListProps {
   items: TodoListItem[];
   /** The minute for which `items` were grouped. */
   now: number;
+  isAllDone: boolean;
   onToggleCompleted: (isExpanded: boolean) => void;
 }
 
-export function TodoList({ items, now, onToggleCompleted }: TodoListProps) {
+export function TodoList({ items, now, isAllDone, onToggleCompleted }: TodoListProps) {
   const { t } = useTranslation('todos');
   const contentInsets = useContentInsets();
   const [reschedulingTodo, setReschedulingTodo] = useState<DeviceTodo | null>(null);
@@ -53,6 +55,7 @@ export function TodoList({ items, now, onToggleCompleted }: TodoListProps) {
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        ListHeaderComponent={isAllDone ? AllDoneCard : null}
         maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
         contentContainerStyle={contentInsets}
         keyboardShouldPersistTaps="handled"

@@ -39,6 +39,7 @@ export function TodosScreen() {
           key={query ? 'matches' : 'all'}
           items={items}
           now={now}
+          isAllDone={!query && openCount === 0}
           onToggleCompleted={setIsCompletedExpanded}
         />
       );
