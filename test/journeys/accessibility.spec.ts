@@ -1,12 +1,12 @@
 import { expect, test } from './support/ai-fixtures';
-import { listAxeViolations } from './support/axe';
+import { expectNoAxeViolations } from './support/axe';
 import { writeMessage } from './support/compose-steps';
 import { addTodo, getMessageRow, openTab, swipeRow } from './support/steps';
 
 /** Waits for `readyText`, then checks the whole page. */
 async function auditScreen(page, readyText: string) {
   await expect(page.getByText(readyText).filter({ visible: true }).first()).toBeVisible();
-  expect.soft(await listAxeViolations(page), `the screen with "${readyText}"`).toEqual([]);
+  await expectNoAxeViolations(page, `the screen with "${readyText}"`);
 }
 
 function pressControl(page, name: string | RegExp, role = 'button') {
@@ -21,7 +21,7 @@ async function auditDialog(page, name: string | RegExp, role = 'button') {
 /** Checks the sheet or dialog that `name` has opened, and closes it with Escape. */
 async function auditOpenDialog(page, name: string | RegExp) {
   await expect(page.getByRole('dialog')).toBeVisible();
-  expect.soft(await listAxeViolations(page), `the dialog of ${name}`).toEqual([]);
+  await expectNoAxeViolations(page, `the dialog of ${name}`);
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { startGoogleServer } from '../../dev/stand-ins/google/google-server';
 import { startMicrosoftServer } from '../../dev/stand-ins/microsoft/microsoft-server';
 import { buildMessage } from '../support/mail-servers';
-import { listAxeViolations } from './support/axe';
+import { expectNoAxeViolations } from './support/axe';
 import { test as base, expect } from './support/fixtures';
 import { getMessageRowTexts, openTab, submitImapForm } from './support/steps';
 
@@ -123,5 +123,5 @@ test('a denied consent returns to Add Account', async ({ page }) => {
 test('axe finds no serious violation in the choice of providers', async ({ page }) => {
   await page.goto('');
   await expect(page.getByRole('button', { name: 'Google mail' })).toBeVisible();
-  expect(await listAxeViolations(page)).toEqual([]);
+  await expectNoAxeViolations(page);
 });
