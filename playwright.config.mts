@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/support/chromium';
+import { findHeadlessChromium } from './dev/support/chromium';
 
 export default defineConfig({
   testDir: 'test/journeys',
@@ -17,14 +17,20 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: findChromium(),
+      executablePath: findHeadlessChromium(),
       // Without a GPU, Chromium would emulate one, which takes more CPU time than all the rest.
       args: ['--disable-gpu', '--disable-software-rasterizer'],
     },
   },
   projects: [
     { name: 'web-export', testMatch: 'web-export.setup.ts', timeout: 600_000 },
-    { name: 'journeys', testIgnore: 'production.spec.ts', dependencies: ['web-export'] },
+    {
+      name: 'journeys',
+      testIgnore: 'production.spec.ts',
+      dependencies: ['web-export'],
+      // The server would otherwise compress the bundle and the fonts again for every test.
+      use: { extraHTTPHeaders: { 'Accept-Encoding': 'identity' } },
+    },
     { name: 'production', testMatch: 'production.spec.ts' },
   ],
 });

@@ -1,7 +1,13 @@
 import { expect, test } from './support/ai-fixtures';
 import { expectNoAxeViolations } from './support/axe';
 import { writeMessage } from './support/compose-steps';
-import { addTodo, getMessageRow, openTab, swipeRow } from './support/steps';
+import {
+  addTodo,
+  getMessageRow,
+  grantNotificationPermission,
+  openTab,
+  swipeRow,
+} from './support/steps';
 
 /** Waits for `readyText`, then checks the whole page. */
 async function auditScreen(page, readyText: string) {
@@ -44,7 +50,7 @@ test.describe('axe finds no serious violation', () => {
 
   test('in Settings and Credits & Plan', async ({ page, linkMailbox }) => {
     await linkMailbox();
-    await page.context().grantPermissions(['notifications']);
+    await grantNotificationPermission(page.context());
     await page.goto('settings');
     await auditScreen(page, 'Credits & Plan');
     for (const name of ['Translate into', 'App language', 'Sign out', 'Delete my account']) {

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
+import { grantNotificationPermission } from './support/steps';
 
 test('an open tab announces new mail, and a click opens it', async ({
   page,
@@ -7,7 +8,7 @@ test('an open tab announces new mail, and a click opens it', async ({
   linkMailbox,
 }) => {
   const mailbox = await linkMailbox({ messages: [{ subject: 'Already here' }] });
-  await context.grantPermissions(['notifications']);
+  await grantNotificationPermission(context);
   await page.addInitScript(() => {
     window.shownNotifications = [];
     window.Notification = class extends Notification {

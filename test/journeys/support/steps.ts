@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { MailCatcher } from '../../../dev/stand-ins/mail-catcher';
 
@@ -65,5 +65,13 @@ export function addTodo(user, fields) {
     updatedAt: createdAt,
     deleted: false,
     ...fields,
+  });
+}
+
+/** The headless shell reports `Notification.permission` as 'denied' even after a grant. */
+export async function grantNotificationPermission(context: BrowserContext) {
+  await context.grantPermissions(['notifications']);
+  await context.addInitScript(() => {
+    Object.defineProperty(Notification, 'permission', { value: 'granted' });
   });
 }
