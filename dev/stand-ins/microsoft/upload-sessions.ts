@@ -13,8 +13,6 @@ interface UploadSession {
   complete(content: Buffer): Promise<void>;
 }
 
-export type UploadSessions = ReturnType<typeof createUploadSessions>;
-
 export function createUploadSessions(apiOrigin: string) {
   const sessions = new Map<string, UploadSession>();
 
