@@ -26,7 +26,7 @@ export function AiBar({ message }: AiBarProps) {
 }
 
 /** Scrolls horizontally in a narrow window, where wrapped chips would push the body off screen. */
-function ChipRow({ children }: PropsWithChildren) {
+function AiToolRow({ children }: PropsWithChildren) {
   const isNarrowWindow = useIsNarrowWindow();
   return isNarrowWindow ? (
     <ScrollView
@@ -91,7 +91,7 @@ function MessageTools({ message }: AiBarProps) {
     <View className="gap-2">
       {/* The body decides which chips exist, and a paid chip must not move under a tap. */}
       {bodyText !== undefined && (
-        <ChipRow>
+        <AiToolRow>
           {isLong && (
             <AiToolChip
               feature="summarize"
@@ -123,7 +123,7 @@ function MessageTools({ message }: AiBarProps) {
             estimate={estimates?.chat}
             onPress={() => navigation.navigate('AiChat', { messageIds: messageId })}
           />
-        </ChipRow>
+        </AiToolRow>
       )}
       {results.map((result) => {
         const key = getResultKey(result);

@@ -5,9 +5,10 @@ import { Banner } from '../ui';
 interface OfflineBannerProps {
   /** What the screen can still do. */
   message?: string;
+  className?: string;
 }
 
-export function OfflineBanner({ message }: OfflineBannerProps) {
+export function OfflineBanner({ message, className = 'mx-4 mb-2' }: OfflineBannerProps) {
   const { t } = useTranslation(['mail', 'common']);
   if (useIsOnline()) return null;
   return (
@@ -16,7 +17,7 @@ export function OfflineBanner({ message }: OfflineBannerProps) {
       icon="cloud-offline-outline"
       title={t('common:offline')}
       message={message ?? t('offlineMessage')}
-      className="mx-4 mb-2"
+      className={className}
     />
   );
 }

@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 
 /** Below the average width of a character in a snippet, in pixels. */
 const MIN_CHARACTER_WIDTH = 5;
-/** In a narrower window, the to-do badge would leave no room for the sender's name. */
-const MIN_REGULAR_WIDTH = 360;
 
 export type RowContext = ReturnType<typeof useRowContext>;
 
@@ -13,10 +12,11 @@ export type RowContext = ReturnType<typeof useRowContext>;
 export function useRowContext() {
   const { t } = useTranslation('mail');
   const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   return useMemo(
     () => ({
       t,
-      isNarrow: width < MIN_REGULAR_WIDTH,
+      isNarrow,
       // Text beyond the ellipsis is still shaped, which dominates a row's layout time.
       snippetLength: Math.ceil(width / MIN_CHARACTER_WIDTH),
       labels: {
@@ -28,6 +28,6 @@ export function useRowContext() {
         hasAttachments: t('row.hasAttachments'),
       },
     }),
-    [t, width],
+    [t, width, isNarrow],
   );
 }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { BottomSheet, ConfirmDialog, type BottomSheetProps } from '../ui';
+import { BottomSheet, DiscardChangesDialog, type BottomSheetProps } from '../ui';
 
 interface GuardedSheetProps extends Omit<BottomSheetProps, 'visible'> {
   hasTypedText: boolean;
@@ -13,7 +12,6 @@ export function GuardedSheet({
   children,
   ...sheetProps
 }: GuardedSheetProps) {
-  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <BottomSheet
@@ -22,13 +20,8 @@ export function GuardedSheet({
       {...sheetProps}
     >
       {children}
-      <ConfirmDialog
+      <DiscardChangesDialog
         visible={isConfirming}
-        title={t('discardChanges.title')}
-        message={t('discardChanges.message')}
-        confirmLabel={t('discard')}
-        cancelLabel={t('keepEditing')}
-        destructive
         onConfirm={onClose}
         onCancel={() => setIsConfirming(false)}
       />

@@ -5,6 +5,7 @@ import { useTodoNavigation } from '../../hooks/useTodoNavigation';
 import { useOpenTodo } from '../../hooks/useTodos';
 import { getDefaultTodoTitle, makeTodoFromMessage } from '../../services/todos/todoCommands';
 import { useTodoPreferenceStore } from '../../store/todos';
+import { getSenderName } from '../../utils/people';
 import { Banner, colours, Icon, SwitchRow, TextButton } from '../ui';
 import { DueDateField } from './DueDateField';
 import { GuardedSheet } from './GuardedSheet';
@@ -49,7 +50,7 @@ function MakeTodoForm({ message, onClose }: MakeTodoFormProps) {
   return (
     <GuardedSheet
       title={t('make')}
-      subtitle={message.fromName || message.from}
+      subtitle={getSenderName(message)}
       footer={<TextButton label={existingTodo ? t('addAnother') : t('add')} onPress={submitForm} />}
       hasTypedText={form.values.title.trim() !== '' && form.values.title !== defaultTitle}
       onClose={onClose}

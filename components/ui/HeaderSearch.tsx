@@ -56,7 +56,7 @@ export function HeaderSearch({
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        autoFocus
+        autoFocus={value === ''}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
       />

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { mergeClasses } from './mergeClasses';
 import { PANEL_CLASSES } from './Panel';
 
-type PressHandlers = Pick<PressableProps, 'onPress' | 'onPressIn' | 'onLongPress'>;
+type PressHandlers = Pick<PressableProps, 'onPress' | 'onLongPress'>;
 
 export interface ListRowProps extends PressHandlers, Omit<ViewProps, 'style'> {
   title?: string;
@@ -15,8 +15,7 @@ export interface ListRowProps extends PressHandlers, Omit<ViewProps, 'style'> {
   leading?: ReactNode;
   /** Decoration inside the pressable area, such as a chevron. */
   trailing?: ReactNode;
-  /** A control of its own, such as a Checkbox. Screen readers cannot reach nested controls. */
-  leadingControl?: ReactNode;
+  /** A control of its own, such as an IconButton. Screen readers cannot reach nested controls. */
   trailingControl?: ReactNode;
   /** Classes for the pressable area, such as `items-start`. `className` styles the card. */
   contentClassName?: string;
@@ -29,7 +28,6 @@ export function ListRow({
   subtitleLineCount = 4,
   leading,
   trailing,
-  leadingControl,
   trailingControl,
   children,
   className,
@@ -40,13 +38,11 @@ export function ListRow({
   const Content = isPressable ? Pressable : View;
   return (
     <View className={mergeClasses(PANEL_CLASSES, 'flex-row items-center p-0', className)}>
-      {leadingControl ? <View className="pl-1">{leadingControl}</View> : null}
       <Content
         role={isPressable ? 'button' : undefined}
         className={mergeClasses(
           'min-h-11 flex-1 flex-row items-center gap-3 rounded-xl p-3',
           isPressable && 'active:opacity-60',
-          Boolean(leadingControl) && 'pl-1',
           Boolean(trailingControl) && 'pr-1',
           contentClassName,
         )}

@@ -5,6 +5,7 @@ export * from './BottomBar';
 export * from './BottomSheet';
 export * from './Checkbox';
 export * from './ConfirmDialog';
+export * from './DiscardChangesDialog';
 export * from './FilterChip';
 export * from './Icon';
 export * from './IconButton';

@@ -19,7 +19,6 @@ export const colours = {
   success: '#34d399',
   successStrong: '#15803d',
   warning: '#fdba74',
-  warningStrong: '#b45309',
   danger: '#fca5a5',
   dangerStrong: '#b91c1c',
   info: '#7dd3fc',

@@ -145,6 +145,14 @@ describe('AI Chat', () => {
     expect(await screen.findByDisplayValue('When is it due?')).toBeOnTheScreen();
   });
 
+  test('asks before Back discards a question', async () => {
+    server.failNextCall('askQuestion', new ApiError('model_failed', 'The model timed out'));
+    await askQuestion('When is it due?');
+    await screen.findByDisplayValue('When is it due?');
+    await pressLabel('Back');
+    expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
+  });
+
   test('resumes a stored thread', async () => {
     await askQuestion('When is it due?');
     await screen.findByText('used 2 credits');

@@ -91,6 +91,15 @@ test('swaps the signature when From changes', async () => {
   ]);
 });
 
+test('keeps the signature field when its text is deleted', async () => {
+  server.addAccount({ displayName: 'Home', address: 'me@home.example', signature: 'Robin' });
+  await writeMessage();
+  await pressButton(/change account/);
+  fireEvent.press(screen.getByText('me@home.example'));
+  fireEvent.changeText(await screen.findByDisplayValue('Robin'), '');
+  expect(screen.getByLabelText('Signature')).toBeOnTheScreen();
+});
+
 test('completes a recipient from the contacts, ignoring accents', async () => {
   server.contacts.push({ address: 'em@a.example', name: 'Élodie Marchand' });
   await writeMessage('elo');

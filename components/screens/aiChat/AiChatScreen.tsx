@@ -1,13 +1,13 @@
-import { ApiError } from '@letterdone/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useCreditEstimate } from '../../../hooks/useAi';
 import { useChat } from '../../../hooks/useChat';
 import { useErrorText } from '../../../hooks/useErrorText';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { DiscardGuard } from '../../navigation/DiscardGuard';
 import type { StackScreenProps } from '../../navigation/routes';
-import { Banner, ErrorState, LoadingState, ScreenFrame } from '../../ui';
+import { OfflineBanner } from '../../mail/OfflineBanner';
+import { ErrorState, LoadingState, ScreenFrame } from '../../ui';
 import { QuestionBubble, StreamingBubble, TurnBubble } from './ChatBubbles';
 import { ChatIntro } from './ChatIntro';
 import { ChatScope } from './ChatScope';
@@ -17,7 +17,6 @@ import { QuestionInput } from './QuestionInput';
 export function AiChatScreen({ navigation, route }: StackScreenProps<'AiChat'>) {
   const { t } = useTranslation(['ai', 'common']);
   const getErrorText = useErrorText();
-  const isOnline = useIsOnline();
   const scrollView = useRef<ScrollView>(null);
   const threadId = route.params?.threadId;
   const messageIds = route.params?.messageIds?.split(',') ?? [];
@@ -45,14 +44,10 @@ export function AiChatScreen({ navigation, route }: StackScreenProps<'AiChat'>) 
   }
 
   if (!thread) {
-    const isDeleted = error instanceof ApiError && error.code === 'not_found';
     return (
       <ScreenFrame title={t('chat.title')} onBack={goBack}>
         {error ? (
-          <ErrorState
-            {...getErrorText(error)}
-            onRetry={isDeleted ? undefined : () => void refetch()}
-          />
+          <ErrorState {...getErrorText(error)} onRetry={() => void refetch()} />
         ) : (
           <LoadingState />
         )}
@@ -68,15 +63,8 @@ export function AiChatScreen({ navigation, route }: StackScreenProps<'AiChat'>) 
       actions={threadId ? <DeleteChatButton threadId={threadId} onDeleted={goBack} /> : null}
       belowHeader={<ChatScope messageIds={thread.messageRefs} />}
     >
-      {!isOnline && (
-        <Banner
-          tone="neutral"
-          icon="cloud-offline-outline"
-          title={t('common:offline')}
-          message={t('chat.offlineMessage')}
-          className="mx-4 mb-2"
-        />
-      )}
+      <DiscardGuard hasUnsavedChanges={question.trim() !== ''} />
+      <OfflineBanner message={t('chat.offlineMessage')} />
       <ScrollView
         ref={scrollView}
         role="log"

@@ -13,13 +13,16 @@ export function DeleteChatButton({ threadId, onDeleted }: DeleteChatButtonProps)
   const { t } = useTranslation(['ai', 'common']);
   const getErrorText = useErrorText();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate, isPending, error } = useDeleteChatThread();
+  const { mutate, isPending, error, reset } = useDeleteChatThread();
   return (
     <>
       <IconButton
         icon="trash-outline"
         label={t('chat.delete')}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => {
+          reset();
+          setIsConfirming(true);
+        }}
       />
       <ConfirmDialog
         visible={isConfirming}

@@ -78,7 +78,7 @@ export const DraftFields = memo(function DraftFields({
           placeholder={t('textPlaceholder')}
           className="min-h-24 pb-4 pt-2.5"
         />
-        {hasSignature && (
+        {(hasSignature || account.signature !== '') && (
           <>
             <AppText aria-hidden className="text-muted">
               --

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBilling, useUsage, useWallet } from '../../../hooks/useCredits';
 import { useErrorText } from '../../../hooks/useErrorText';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { refreshCredits } from '../../../services/ai/credits';
 import type { StackScreenProps } from '../../navigation/routes';
+import { OfflineBanner } from '../../mail/OfflineBanner';
 import {
   AppText,
   Banner,
@@ -24,7 +24,6 @@ import { UsageRow } from './UsageRow';
 export function CreditsScreen({ navigation }: StackScreenProps<'Credits'>) {
   const { t } = useTranslation(['credits', 'common']);
   const getErrorText = useErrorText();
-  const isOnline = useIsOnline();
   const billing = useBilling();
   const { data: wallet, error: walletError } = useWallet();
   const { entries, chartedEntries, error: usageError } = useUsage();
@@ -53,14 +52,7 @@ export function CreditsScreen({ navigation }: StackScreenProps<'Credits'>) {
       );
     return (
       <ScreenScroll>
-        {!isOnline && (
-          <Banner
-            tone="neutral"
-            icon="cloud-offline-outline"
-            title={t('common:offline')}
-            message={t('offlineMessage')}
-          />
-        )}
+        <OfflineBanner message={t('offlineMessage')} className="m-0" />
         <BalanceCards wallet={wallet} />
         <UsageChart entries={chartedEntries} />
         {billing && <PlanActions billing={billing} wallet={wallet} />}

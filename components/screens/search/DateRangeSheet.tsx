@@ -2,13 +2,13 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { toBareDate } from '../../../utils/dateParts';
 import type { SearchFilters } from '../../../utils/mailSearch';
 import { DateTimeField } from '../../pickers/DateTimeField';
 import { Banner, BottomSheet, FilterChip, TextButton } from '../../ui';
 
 const PRESET_DAY_COUNTS = [7, 30];
 const BOUNDS = ['startDate', 'endDate'] as const;
-const DATE_FORMAT = 'YYYY-MM-DD';
 
 interface DateRangeSheetProps {
   filters: SearchFilters;
@@ -45,7 +45,15 @@ export function DateRangeSheet({ filters, onChange, onClose }: DateRangeSheetPro
           <FilterChip
             key={count}
             label={t('pastDays', { count })}
-            onPress={() => applyRange(dayjs().subtract(count, 'day').format(DATE_FORMAT))}
+            onPress={() =>
+              applyRange(
+                toBareDate(
+                  dayjs()
+                    .subtract(count - 1, 'day')
+                    .toDate(),
+                ),
+              )
+            }
           />
         ))}
       </View>
@@ -55,7 +63,7 @@ export function DateRangeSheet({ filters, onChange, onClose }: DateRangeSheetPro
           mode="date"
           label={t(bound)}
           value={range[bound] ? dayjs(range[bound]).toDate() : null}
-          onChange={(date) => setRange({ ...range, [bound]: dayjs(date).format(DATE_FORMAT) })}
+          onChange={(date) => setRange({ ...range, [bound]: toBareDate(date) })}
           onClear={() => setRange({ ...range, [bound]: undefined })}
         />
       ))}

@@ -10,7 +10,7 @@ import { SearchNotices } from './SearchNotices';
 import { SearchResults } from './SearchResults';
 
 /** Browsers limit how often a page may replace its address. */
-const ADDRESS_DEBOUNCE_MS = 500;
+const URL_DEBOUNCE_MS = 500;
 
 export function SearchScreen({ navigation, route }: StackScreenProps<'Search'>) {
   const { t } = useTranslation('mail');
@@ -22,10 +22,10 @@ export function SearchScreen({ navigation, route }: StackScreenProps<'Search'>) 
     useMemo(() => createSearchQuery(deferredText, filters), [deferredText, filters]),
   );
 
-  const [settledText] = useDebouncedValue(text, ADDRESS_DEBOUNCE_MS);
+  const [debouncedText] = useDebouncedValue(text, URL_DEBOUNCE_MS);
   useEffect(() => {
-    navigation.setParams({ q: settledText || undefined, ...filters });
-  }, [navigation, settledText, filters]);
+    navigation.setParams({ q: debouncedText || undefined, ...filters });
+  }, [navigation, debouncedText, filters]);
 
   return (
     <MailListFrame

@@ -1,18 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTodoNavigation } from '../../../hooks/useTodoNavigation';
 import { useTodoList } from '../../../hooks/useTodos';
 import { requestTodoSync } from '../../../services/todos/todos';
-import { Banner, EmptyState, IconButton, ScreenFrame } from '../../ui';
+import { OfflineBanner } from '../../mail/OfflineBanner';
+import { EmptyState, IconButton, ScreenFrame } from '../../ui';
 import { EmptyTodoList } from './EmptyTodoList';
 import { TodoList } from './TodoList';
 
 export function TodosScreen() {
   const { t } = useTranslation(['todos', 'common']);
   const { openNewTodo } = useTodoNavigation();
-  const isOnline = useIsOnline();
   /** Null while the search field is closed. */
   const [searchText, setSearchText] = useState<string | null>(null);
   const [isCompletedExpanded, setIsCompletedExpanded] = useState(false);
@@ -70,17 +69,7 @@ export function TodosScreen() {
           />
         )
       }
-      belowHeader={
-        !isOnline && (
-          <Banner
-            tone="neutral"
-            icon="cloud-offline-outline"
-            title={t('common:offline')}
-            message={t('offlineMessage')}
-            className="mx-4 mb-2"
-          />
-        )
-      }
+      belowHeader={<OfflineBanner message={t('offlineMessage')} />}
       mainAction={
         <IconButton variant="primary" icon="add" label={t('new')} onPress={openNewTodo} />
       }
