@@ -6,7 +6,7 @@ import {
   dropDatabase,
   getDatabaseUrl,
   listDatabaseNames,
-  serverUrl,
+  postgresUrl,
 } from '../support/databases';
 import { hashFiles, listFiles, resolveProjectPath } from '../support/project-files';
 import { StartupError } from './startup-error';
@@ -34,7 +34,7 @@ export interface DevDatabase {
 
 function getStatePath(apiPort: number): string {
   const serverHash = createHash('sha256')
-    .update(`${serverUrl} ${process.env.PGPORT}`)
+    .update(`${postgresUrl} ${process.env.PGPORT}`)
     .digest('hex');
   return resolveProjectPath('.cache/dev', `${apiPort}-${serverHash.slice(0, 8)}.json`);
 }

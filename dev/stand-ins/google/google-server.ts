@@ -1,9 +1,8 @@
 import imapkit, { type IMAPServer } from 'imapkit';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import type { VendorEndpoints } from '../../../server/src/providers/vendor-endpoints';
 import { DEFAULT_FOLDERS, type ImapServer } from '../imap-server';
 import { encodeMailboxName } from '../mailbox-names';
+import { startHttpListener } from '../listen';
 import { createGmailApp, type GmailAppOptions } from './gmail-app';
 
 const HOST = '127.0.0.1';
@@ -14,8 +13,6 @@ const CLIENT_SECRET = 'stand-in-secret';
 const FOLDERS = { ...DEFAULT_FOLDERS, Archive: { 'special-use': '\\All' } };
 
 export interface GoogleServerOptions extends GmailAppOptions {
-  /** The port of the consent page and the token endpoint. */
-  oauthPort?: number;
   /** The server's PUBLIC_URL. Loopback addresses are accepted without it, on any port. */
   publicUrl?: string;
 }
@@ -40,7 +37,7 @@ export async function startGoogleServer(options: GoogleServerOptions = {}): Prom
     plugins: ['SPECIAL-USE', 'OBJECTID', 'MOVE'],
     storage: { INBOX: {}, '': { separator: '/', folders: FOLDERS } },
     oauth: {
-      port: options.oauthPort ?? 0,
+      port: 0,
       google: true,
       refreshTokens: 'always',
       clients: { [CLIENT_ID]: { name: 'Letterdone', secret: CLIENT_SECRET, redirectUris } },
@@ -49,8 +46,7 @@ export async function startGoogleServer(options: GoogleServerOptions = {}): Prom
   await server.start(0, HOST);
   const { control } = server;
   const { issuer } = control.getOAuthInfo();
-  const listener = createGmailApp(issuer, options).listen(0, HOST);
-  await once(listener, 'listening');
+  const listener = await startHttpListener(createGmailApp(issuer, options));
 
   return {
     endpoints: {
@@ -58,7 +54,7 @@ export async function startGoogleServer(options: GoogleServerOptions = {}): Prom
       tokenUrl: `${issuer}/token`,
       keysUrl: `${issuer}/jwks`,
       issuers: [issuer],
-      apiOrigin: `http://${HOST}:${(listener.address() as AddressInfo).port}`,
+      apiOrigin: listener.url,
     },
     settings: { GOOGLE_CLIENT_ID: CLIENT_ID, GOOGLE_CLIENT_SECRET: CLIENT_SECRET },
     imapkit: server,
@@ -78,8 +74,7 @@ export async function startGoogleServer(options: GoogleServerOptions = {}): Prom
       control.revokeOAuthTokens({ user: address });
     },
     async stop() {
-      listener.close().closeAllConnections();
-      await Promise.all([once(listener, 'close'), server.stop()]);
+      await Promise.all([listener.stop(), server.stop()]);
     },
   };
 }

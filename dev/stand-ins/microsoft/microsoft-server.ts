@@ -14,8 +14,6 @@ const CLIENT_ID = 'letterdone-microsoft';
 const CLIENT_SECRET = 'stand-in-secret';
 
 export interface MicrosoftServerOptions {
-  /** The port of the consent page and the token endpoint. */
-  oauthPort?: number;
   /** The server's PUBLIC_URL. Loopback addresses are accepted without it, on any port. */
   publicUrl?: string;
   /** Called for each sent message. Mail to this server's own mailboxes is already delivered. */
@@ -45,7 +43,7 @@ export async function startMicrosoftServer(
     plugins: ['SPECIAL-USE', 'OBJECTID', 'MOVE'],
     storage: { INBOX: {}, '': { separator: '/', folders: DEFAULT_FOLDERS } },
     oauth: {
-      port: options.oauthPort ?? 0,
+      port: 0,
       microsoft: true,
       rotateRefreshTokens: true,
       clients: { [CLIENT_ID]: { name: 'Letterdone', secret: CLIENT_SECRET, redirectUris } },
