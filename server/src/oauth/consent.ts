@@ -70,9 +70,7 @@ export async function startConsent(
 
 /** While an account is being connected, a ProviderError gets the codes of a failed test-connect. */
 export function throwConnectionError(error: unknown): never {
-  if (!(error instanceof ProviderError)) throw error;
-  const isTemporary = error.kind === 'unavailable' || error.kind === 'throttled';
-  throw new ApiError(isTemporary ? 'server_unreachable' : 'sign_in_failed', error.message);
+  throw error instanceof ProviderError ? error.toConnectionError() : error;
 }
 
 export async function redeemConsent(

@@ -1,4 +1,4 @@
-import { ApiError } from '@letterdone/core';
+import { ApiError, type ErrorDetails } from '@letterdone/core';
 
 /**
  * - `needsSignIn`: the credentials are no longer accepted.
@@ -29,5 +29,11 @@ export class ProviderError extends Error {
     if (this.kind === 'needsSignIn') return new ApiError('needs_reauth', this.message);
     if (this.kind === 'refused') return new ApiError('provider_refused', this.message);
     return new ApiError('provider_unavailable', this.message);
+  }
+
+  /** The error of a failed test-connect or consent. */
+  toConnectionError(details?: ErrorDetails): ApiError {
+    const isRefused = this.kind === 'needsSignIn' || this.kind === 'refused';
+    return new ApiError(isRefused ? 'sign_in_failed' : 'server_unreachable', this.message, details);
   }
 }

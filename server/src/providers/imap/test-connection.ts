@@ -125,15 +125,14 @@ function testSmtp(
 }
 
 function toApiError(error: ProviderError, protocol: Protocol): ApiError {
-  const { kind, message } = error;
+  const { message } = error;
   if (error instanceof HostNotAllowedError) {
     return new ApiError('host_not_allowed', message, { protocol });
   }
   if (error instanceof CertificateError) {
     return new ApiError('server_unreachable', message, { protocol, reason: 'certificate' });
   }
-  const isRefused = kind === 'needsSignIn' || kind === 'refused';
-  return new ApiError(isRefused ? 'sign_in_failed' : 'server_unreachable', message, { protocol });
+  return error.toConnectionError({ protocol });
 }
 
 async function reportFailure<Result>(protocol: Protocol, step: Promise<Result>): Promise<Result> {
