@@ -1,44 +1,24 @@
 import { messagePageSchema } from '@letterdone/core';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import {
-  linkMailbox,
-  listAllPages,
-  listMessages,
-  postAction,
-  syncMail,
-} from '../support/mail-account';
-import { startImapkit } from '../support/mail-servers';
-import { startTestServer } from '../support/test-server';
+  getDate,
+  listAllSubjects,
+  listSubjects,
+  startIndexEnvironment,
+} from '../support/index-environment';
+import { listMessages, postAction, syncMail } from '../support/mail-account';
 
-let server;
-let mailServer;
+let server, createAccount;
 
 beforeAll(async () => {
-  [server, mailServer] = await Promise.all([startTestServer(), startImapkit()]);
-});
-afterAll(async () => {
-  await server.stop();
-  await mailServer.stop();
+  const environment = await startIndexEnvironment();
+  ({ server, createAccount } = environment);
+  return environment.stop;
 });
 
-const getDate = (day: number) => new Date(Date.UTC(2026, 0, day));
-const listSubjects = async (client, query = {}) =>
-  (await listMessages(client, query)).map((message) => message.subject);
 const getStatus = async (client) => (await client.get('/status')).body;
-
-async function createAccount(messages, existingClient?) {
-  const client = existingClient ?? (await server.signIn());
-  const mailbox = await mailServer.createMailbox();
-  await mailbox.appendMany('INBOX', messages);
-  const account = await linkMailbox(client, mailbox);
-  const headers = await listMessages(client, { accountId: account.id });
-  return { client, mailbox, account, ids: headers.map((header) => header.id) };
-}
-
-const listAllSubjects = async (client, query: string, path = '/messages') =>
-  (await listAllPages(client, `${path}?${query}`)).map((message) => message.subject);
 
 describe('GET /messages', () => {
   test('returns the header fields', async () => {
@@ -69,6 +49,25 @@ describe('GET /messages', () => {
     const { client } = await createAccount(createMessages([1, 4, 5]));
     await createAccount(createMessages([2, 3, 6]), client);
     expect(await listAllSubjects(client, 'limit=2')).toEqual(['6', '5', '4', '3', '2', '1']);
+  });
+
+  test('pages through the threads of two accounts by their newest messages', async () => {
+    const createThread = (root, days) =>
+      days.map((day) => ({
+        subject: `${day}`,
+        references: `<${root}@sender.example>`,
+        date: getDate(day),
+      }));
+    const { client } = await createAccount([
+      ...createThread('a', [1, 6]),
+      ...createThread('b', [2, 4]),
+    ]);
+    await createAccount(createThread('c', [3, 5]), client);
+    expect(await listAllSubjects(client, 'group=thread&limit=2')).toEqual(['6', '5', '4']);
+  });
+
+  test('is empty for a user without accounts', async () => {
+    expect(await listMessages(await server.signIn())).toEqual([]);
   });
 
   test('keeps the order of messages that arrived in the same second', async () => {
@@ -217,173 +216,6 @@ describe('POST /folders', () => {
       name: 'archive',
     });
     expect(response.body).toMatchObject({ name: 'Archive', role: 'archive' });
-  });
-});
-
-describe('snooze', () => {
-  const HOUR_MS = 3_600_000;
-
-  /** Snoozes the older of two messages, after marking it read. */
-  async function createSnoozedMessage() {
-    const fixture = await createAccount([
-      { subject: 'snoozed', date: getDate(1) },
-      { subject: 'newer', date: getDate(2) },
-    ]);
-    const until = new Date(server.clock.now().getTime() + HOUR_MS).toISOString();
-    await postAction(fixture.client, 'read', [fixture.ids[1]]);
-    await postAction(fixture.client, 'snooze', [fixture.ids[1]], { until });
-    return { ...fixture, until };
-  }
-
-  function runJobAfter(durationMs: number) {
-    server.clock.advance(durationMs);
-    return server.runJob('return-snoozed-messages');
-  }
-
-  test('lists the message under Snoozed until its time', async () => {
-    const { client, until } = await createSnoozedMessage();
-    await runJobAfter(HOUR_MS / 2);
-    expect(await listSubjects(client)).toEqual(['newer']);
-    expect(await listMessages(client, { folder: 'snoozed' })).toMatchObject([
-      { snoozedUntil: until },
-    ]);
-  });
-
-  test('returns the message to the top, unread', async () => {
-    const { client, mailbox } = await createSnoozedMessage();
-    await runJobAfter(HOUR_MS);
-    await syncMail(client);
-    expect(await listMessages(client)).toMatchObject([
-      { subject: 'snoozed', unread: true, snoozedUntil: null },
-      {},
-    ]);
-    expect((await mailbox.list('INBOX'))[0].flags).toEqual([]);
-  });
-
-  test('unsnooze restores the earlier position and flag', async () => {
-    const { client, ids } = await createSnoozedMessage();
-    await postAction(client, 'unsnooze', [ids[1]]);
-    expect(await listMessages(client)).toMatchObject([{}, { subject: 'snoozed', unread: false }]);
-  });
-
-  test('ends with a move to the inbox', async () => {
-    const { client, ids } = await createSnoozedMessage();
-    await postAction(client, 'move', [ids[1]], { folder: 'inbox' });
-    expect(await listSubjects(client)).toEqual(['newer', 'snoozed']);
-  });
-
-  test('ends when another client archives the message', async () => {
-    const { client, mailbox } = await createSnoozedMessage();
-    await syncMail(client);
-    await mailbox.move('INBOX', 1, 'Archive');
-    await syncMail(client);
-    await runJobAfter(HOUR_MS);
-    expect(await listMessages(client, { folder: 'archive' })).toMatchObject([
-      { unread: false, sortedAt: getDate(1).toISOString() },
-    ]);
-  });
-});
-
-describe('GET /search', () => {
-  let client;
-  let secondAccount;
-
-  const search = (query) => listAllSubjects(client, `${new URLSearchParams(query)}`, '/search');
-
-  beforeAll(async () => {
-    const attachments = [{ filename: 'notes.txt', content: 'notes' }];
-    const first = await createAccount([
-      { subject: 'Café menu', from: 'Zoë Müller <zoe@sender.example>', date: getDate(1) },
-      { subject: '100% "done"', attachments, date: getDate(2) },
-      { subject: '来週の会議について', date: getDate(3) },
-      ...['a', 'b', 'c'].map((subject) => ({ subject, text: 'The budget', date: getDate(5) })),
-    ]);
-    client = first.client;
-    await first.mailbox.append('Trash', { subject: 'Deleted budget' });
-    await first.mailbox.createFolder('Trash/Old');
-    await first.mailbox.append('Trash/Old', { subject: 'Budget in a deleted folder' });
-    await first.mailbox.append('Junk', { subject: 'Spam budget' });
-    const messages = [
-      { subject: 'Budget', date: getDate(4) },
-      { subject: 'd', text: 'budget', date: getDate(6) },
-    ];
-    secondAccount = (await createAccount(messages, client)).account;
-    await syncMail(client);
-  });
-
-  test.each([
-    [{ q: 'CAFE' }, ['Café menu']],
-    [{ q: 'menu mull' }, ['Café menu']],
-    [{ q: '%' }, ['100% "done"']],
-    [{ q: '“done”' }, ['100% "done"']],
-    [{ q: '会議' }, ['来週の会議について']],
-    [{ q: 'budget' }, ['Budget']],
-    [{ from: 'zoe muller' }, ['Café menu']],
-    [{ from: 'menu' }, []],
-    [{ hasAttachment: true }, ['100% "done"']],
-    [{ after: '2026-01-02', before: '2026-01-03' }, ['100% "done"']],
-  ])('the index answers %j', async (query, expectedSubjects) => {
-    expect(await search({ ...query, scope: 'index' })).toEqual(expectedSubjects);
-  });
-
-  test.each([1, 2, 50])('merges body matches by date in pages of %i', async (limit) => {
-    expect(await search({ q: 'budget', limit })).toEqual(['d', 'c', 'b', 'a', 'Budget']);
-  });
-
-  test('hasAttachment=false leaves out mail with an attachment', async () => {
-    expect(await search({ hasAttachment: false, before: '2026-01-03' })).toEqual(['Café menu']);
-  });
-
-  test('filters by account', async () => {
-    expect(await search({ q: 'budget', accountId: secondAccount.id })).toEqual(['d', 'Budget']);
-  });
-
-  test('names a failed account, and still shows its index matches', async () => {
-    vi.spyOn(server.context.accountProviders, 'withProvider').mockRejectedValueOnce(
-      new Error('Injected'),
-    );
-    const { body } = await client.get(`/search?q=budget&accountId=${secondAccount.id}`);
-    expect(body).toMatchObject({
-      messages: [{ subject: 'Budget' }],
-      failedAccounts: [secondAccount.id],
-    });
-  });
-
-  test('names an account that cut its results short', async () => {
-    const page = { providerIds: [], hasMore: false, truncated: true };
-    vi.spyOn(server.context.accountProviders, 'withProvider').mockResolvedValueOnce(page);
-    const { body } = await client.get(`/search?q=budget&accountId=${secondAccount.id}`);
-    expect(body.truncatedAccounts).toEqual([secondAccount.id]);
-  });
-});
-
-describe('GET /contacts', () => {
-  let client;
-
-  beforeAll(async () => {
-    const senders = [
-      'Zoë Müller <Zoe@sender.example>',
-      'zoe@sender.example',
-      'no-reply@shop.example',
-    ];
-    const fixture = await createAccount(senders.map((from) => ({ from })));
-    client = fixture.client;
-    await fixture.mailbox.append('Sent', { to: 'Ben <ben@sender.example>' });
-    await fixture.mailbox.append('Junk', { from: 'spammer@sender.example' });
-    await syncMail(client);
-  });
-
-  test('lists recipients before senders, without spam and no-reply addresses', async () => {
-    expect((await client.get('/contacts')).body.contacts).toEqual([
-      { address: 'ben@sender.example', name: 'Ben' },
-      { address: 'zoe@sender.example', name: 'Zoë Müller' },
-    ]);
-  });
-
-  test('matches a name without its accents', async () => {
-    expect((await client.get('/contacts?q=mull')).body.contacts).toMatchObject([
-      { name: 'Zoë Müller' },
-    ]);
   });
 });
 

@@ -99,6 +99,7 @@ describe('the database', () => {
   test('holds a subject only in the index and in a linked to-do', async () => {
     expect(await listTablesContaining(server.db, markers.subject)).toEqual([
       'messages',
+      'search_days',
       'search_entries',
       'todos',
     ]);

@@ -7,7 +7,13 @@ import { linkMailbox, listMessages, postAction, syncMail } from '../support/mail
 import { startImapkit } from '../support/mail-servers';
 import { startTestServer } from '../support/test-server';
 
-const MESSAGE_TABLES = ['messages', 'thread_keys', 'search_entries', 'folder_entries'];
+const MESSAGE_TABLES = [
+  'messages',
+  'thread_keys',
+  'search_entries',
+  'search_days',
+  'folder_entries',
+];
 
 let server;
 let mailServer;

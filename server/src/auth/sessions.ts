@@ -1,7 +1,8 @@
 import type { User } from '@letterdone/core';
 import { createHash, randomBytes } from 'node:crypto';
 import type { ServerContext } from '../context';
-import { convertUserRow } from './users';
+import { AS_PREPARED } from '../db/prepared-statements';
+import { convertUserRow, USER_COLUMNS } from './users';
 
 const DAY_MS = 24 * 60 * 60_000;
 const SESSION_IDLE_LIFETIME_MS = 90 * DAY_MS;
@@ -38,10 +39,11 @@ export async function findSessionUser(
   const row = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
-    .selectAll('users')
+    .select(USER_COLUMNS.map((name) => `users.${name}` as const))
     .select('expires_at')
     .where('token_hash', '=', tokenHash)
     .where('expires_at', '>', now)
+    .modifyEnd(AS_PREPARED)
     .executeTakeFirst();
   if (!row) return null;
 

@@ -6,7 +6,16 @@ import type { UserRow } from '../db/tables/users';
 /** ISO 3166 leaves this code unassigned, and CLDR uses it for an unknown region. */
 export const UNKNOWN_REGION = 'ZZ';
 
-export function convertUserRow(row: UserRow): User {
+export const USER_COLUMNS = [
+  'id',
+  'email',
+  'created_at',
+  'region',
+  'ai_language',
+  'ai_enabled',
+] as const;
+
+export function convertUserRow(row: Pick<UserRow, (typeof USER_COLUMNS)[number]>): User {
   return {
     id: row.id,
     email: row.email,

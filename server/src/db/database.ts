@@ -2,6 +2,7 @@ import { userInfo } from 'node:os';
 import { Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from '../runtime/logger';
+import { addStatementNames } from './prepared-statements';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -18,6 +19,9 @@ export function createPool(
   const pool = new pg.Pool({
     connectionString,
     max: maxConnections,
+    // A new connection has cold caches and no prepared statements. The lifetime bounds their number.
+    idleTimeoutMillis: 5 * 60_000,
+    maxLifetimeSeconds: 15 * 60,
     connectionTimeoutMillis: 10_000,
     // Our queries are short, and compiling one costs more than running it.
     options: '-c jit=off',
@@ -31,5 +35,5 @@ export function createPool(
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: addStatementNames(pool) }) });
 }

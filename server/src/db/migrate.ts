@@ -7,6 +7,7 @@ import * as todos from './migrations/004-todos';
 import * as sending from './migrations/005-sending';
 import * as credits from './migrations/006-credits';
 import * as ai from './migrations/007-ai';
+import * as searchDays from './migrations/008-search-days';
 
 const migrations: Record<string, Migration> = {
   '001-users': users,
@@ -16,6 +17,7 @@ const migrations: Record<string, Migration> = {
   '005-sending': sending,
   '006-credits': credits,
   '007-ai': ai,
+  '008-search-days': searchDays,
 };
 
 /** Safe in several processes at once: Kysely's migrator holds an advisory lock. */

@@ -2,14 +2,16 @@ import type { endpoints, MessagePage, ParsedRequest } from '@letterdone/core';
 import { sql, type RawBuilder } from 'kysely';
 import { getAccountRow } from '../accounts/account-queries';
 import type { Database } from '../db/database';
+import { mergeLazily } from '../db/ordered-rows';
+import { AS_PREPARED } from '../db/prepared-statements';
 import type { ListFilter } from '../db/tables/mail-index';
 import { getUserFolder, isFolderRole } from './folders';
-import { HEADER_COLUMNS, toMessageHeaders, type HeaderRow } from './message-headers';
+import { HEADER_COLUMN_LIST, toMessageHeaders, type HeaderRow } from './message-headers';
 import { loadPageWithinHorizons } from './older-mail';
 import { decodePageCursor, encodePageCursor } from './page-cursor';
-import { addThreadSummaries } from './threads';
+import { selectThreadSummary } from './threads';
 
-const PAGE_COLUMNS = sql.join(HEADER_COLUMNS.map((name) => sql.ref(`messages.${name}`)));
+const NEWEST_FIRST = sql`sorted_at desc, message_id desc`;
 
 type ListQuery = ParsedRequest<typeof endpoints.listMessages>['query'];
 
@@ -22,9 +24,10 @@ async function findListedFolders(db: Database, userId: string, { folder, account
   let query = db
     .selectFrom('folders')
     .innerJoin('mail_accounts', 'mail_accounts.id', 'folders.account_id')
-    .selectAll('folders')
+    .select(['folders.id', 'folders.name', 'folders.role', 'folders.is_label'])
     .select(hasHorizon.as('has_horizon'))
-    .where('mail_accounts.user_id', '=', userId);
+    .where('mail_accounts.user_id', '=', userId)
+    .modifyEnd(AS_PREPARED);
   if (accountId) query = query.where('folders.account_id', '=', accountId);
 
   const role = folder === 'snoozed' ? 'inbox' : folder;
@@ -36,31 +39,34 @@ async function findListedFolders(db: Database, userId: string, { folder, account
   return query.where('folders.role', '=', role).execute();
 }
 
-/** SQL condition on the `folder_entries` row named `alias`. */
+/** SQL condition on the `folder_entries` row named `alias`. Only literals match a partial index. */
 function matchesFilters(alias: string, query: ListQuery): RawBuilder<unknown> {
-  const entry = sql.table(alias);
-  const conditions = [sql`${entry}.snoozed = ${query.folder === 'snoozed'}`];
-  if (query.unread !== undefined) conditions.push(sql`${entry}.unread = ${query.unread}`);
-  if (query.hasAttachment !== undefined) {
-    conditions.push(sql`${entry}.has_attachments = ${query.hasAttachment}`);
-  }
+  const filters = {
+    snoozed: query.folder === 'snoozed',
+    unread: query.unread,
+    has_attachments: query.hasAttachment,
+  };
+  const conditions = Object.entries(filters).flatMap(([column, value]) =>
+    value === undefined ? [] : sql`${sql.id(alias, column)} = ${sql.lit(value)}`,
+  );
   return sql.join(conditions, sql` and `);
 }
 
-/**
- * The entries of the folder `listed.id` from the cursor on. The null limit cuts nothing, but makes
- * the planner read in index order even where stale statistics show the folder as small.
- */
-function selectOrderedEntries(query: ListQuery): RawBuilder<unknown> {
-  const conditions = [sql`entry.folder_id = listed.id`, matchesFilters('entry', query)];
+/** The entries of `folderIds` from the cursor on, so a page costs the same at any depth. */
+function selectOrderedEntries(folderIds: string[], query: ListQuery): RawBuilder<unknown> {
+  const conditions = [matchesFilters('entry', query)];
   if (query.cursor) {
     const { sortedAt, messageId } = decodePageCursor(query.cursor);
     conditions.push(sql`(sorted_at, message_id) < (${sortedAt}, ${messageId})`);
   }
-  return sql`
-    select * from folder_entries as entry where ${sql.join(conditions, sql` and `)}
-    order by sorted_at desc, message_id desc limit (select null::integer)
-  `;
+  const isListed = sql.join(conditions, sql` and `);
+  const folderQueries = folderIds.map(
+    (folderId) => sql`
+      select sorted_at, message_id, thread_id, folder_id from folder_entries as entry
+      where folder_id = ${folderId} and ${isListed}
+    `,
+  );
+  return mergeLazily(folderQueries, NEWEST_FIRST);
 }
 
 function isNewestOfThread(query: ListQuery): RawBuilder<unknown> {
@@ -72,25 +78,29 @@ function isNewestOfThread(query: ListQuery): RawBuilder<unknown> {
   )`;
 }
 
-/** Reads `rowCount` rows of each folder and merges them, so a page costs the same at any depth. */
 async function loadPageRows(
   db: Database,
   folderIds: string[],
   query: ListQuery,
   rowCount: number,
 ): Promise<HeaderRow[]> {
+  const entries = selectOrderedEntries(folderIds, query);
+  if (folderIds.length === 0) return [];
+  const isGrouped = query.group === 'thread';
+  const threadSummary = selectThreadSummary(folderIds, query.folder === 'snoozed');
+  // With a limit that it can read, the planner would plan each call again.
   const { rows } = await sql<HeaderRow>`
-    select ${PAGE_COLUMNS} from (
-      select folder_page.* from unnest(${folderIds}::uuid[]) as listed (id)
-      cross join lateral (
-        select sorted_at, message_id from (${selectOrderedEntries(query)}) as entry
-        where ${query.group === 'thread' ? isNewestOfThread(query) : sql`true`}
-        order by sorted_at desc, message_id desc limit ${rowCount}
-      ) as folder_page
-      order by sorted_at desc, message_id desc limit ${rowCount}
+    select message.* from (
+      select sorted_at, message_id from ${entries} as entry
+      where ${isGrouped ? isNewestOfThread(query) : sql`true`}
+      order by ${NEWEST_FIRST} limit (select ${rowCount}::integer)
     ) as page
-    join messages on messages.id = page.message_id
+    cross join lateral (
+      select ${HEADER_COLUMN_LIST} ${isGrouped ? sql`, ${threadSummary} as thread` : sql``}
+      from messages where id = page.message_id offset 0
+    ) as message
     order by page.sorted_at desc, page.message_id desc
+    ${AS_PREPARED}
   `.execute(db);
   return rows;
 }
@@ -117,10 +127,8 @@ export async function listMessages(
     loadRows: () => loadPageRows(db, folderIds, query, query.limit + 1),
   });
   const lastRow = hasMore ? rows.at(-1) : undefined;
-  const headers = await toMessageHeaders(db, rows, folders);
-  const view = { folderIds, snoozed: query.folder === 'snoozed' };
   return {
-    messages: query.group === 'thread' ? await addThreadSummaries(db, headers, view) : headers,
+    messages: await toMessageHeaders(db, rows, folders),
     nextCursor: lastRow
       ? encodePageCursor({ sortedAt: lastRow.sorted_at, messageId: lastRow.id })
       : null,

@@ -1,6 +1,7 @@
 import type { MailStatus } from '@letterdone/core';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { AS_PREPARED } from '../db/prepared-statements';
 
 const FAILED_ACTION_MAX_AGE_MS = 7 * 24 * 60 * 60_000;
 const MAX_FAILED_ACTION_COUNT = 20;
@@ -48,6 +49,7 @@ export async function getMailStatus(db: Database, userId: string, now: Date): Pr
       unreadCounts.as('unreadCounts'),
       failedActions.as('failedActions'),
     ])
+    .modifyEnd(AS_PREPARED)
     .executeTakeFirstOrThrow();
   return {
     ...status,

@@ -1,12 +1,14 @@
 import { ApiError, type FolderRole, type MessageHeader } from '@letterdone/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db/database';
+import { AS_PREPARED } from '../db/prepared-statements';
 import type { FolderRow, MessageRow } from '../db/tables/mail-index';
+import { toAnyOf } from '../sync/store/sql-values';
 
 /** Decides the `folder` of a message that is in several. */
 const ROLE_PRECEDENCE: FolderRole[] = ['trash', 'spam', 'drafts', 'inbox', 'sent', 'archive'];
 
-export const HEADER_COLUMNS = [
+const HEADER_COLUMNS = [
   'id',
   'account_id',
   'thread_id',
@@ -23,14 +25,18 @@ export const HEADER_COLUMNS = [
   'unread',
   'has_attachments',
 ] as const;
-export type HeaderRow = Pick<MessageRow, (typeof HEADER_COLUMNS)[number]>;
+export type HeaderRow = Pick<MessageRow, (typeof HEADER_COLUMNS)[number]> &
+  Pick<MessageHeader, 'thread'>;
+export const HEADER_COLUMN_LIST = sql.raw(HEADER_COLUMNS.join(', '));
+
+type HeaderFolder = Pick<FolderRow, 'id' | 'name' | 'role' | 'is_label'>;
 
 export interface IndexedMessage {
   row: MessageRow;
   header: MessageHeader;
 }
 
-function toMessageHeader(row: HeaderRow, knownFolders: FolderRow[]): MessageHeader {
+function toMessageHeader(row: HeaderRow, knownFolders: HeaderFolder[]): MessageHeader {
   const folders = knownFolders.filter((folder) => row.folder_ids.includes(folder.id));
   const role = ROLE_PRECEDENCE.find((role) => folders.some((folder) => folder.role === role));
   const date = row.sent_at && row.sent_at < row.received_at ? row.sent_at : row.received_at;
@@ -51,17 +57,19 @@ function toMessageHeader(row: HeaderRow, knownFolders: FolderRow[]): MessageHead
     unread: row.unread,
     hasAttachments: row.has_attachments,
     labels: folders.filter((folder) => folder.is_label).map((folder) => folder.name),
+    thread: row.thread,
   };
 }
 
-async function loadFoldersOf(db: Database, rows: HeaderRow[]): Promise<FolderRow[]> {
+async function loadFoldersOf(db: Database, rows: HeaderRow[]): Promise<HeaderFolder[]> {
   const folderIds = [...new Set(rows.flatMap((row) => row.folder_ids))];
   if (folderIds.length === 0) return [];
   return db
     .selectFrom('folders')
-    .selectAll()
-    .where('id', 'in', folderIds)
+    .select(['id', 'name', 'role', 'is_label'])
+    .where('id', '=', toAnyOf(folderIds))
     .orderBy('name')
+    .modifyEnd(AS_PREPARED)
     .execute();
 }
 
@@ -69,7 +77,7 @@ async function loadFoldersOf(db: Database, rows: HeaderRow[]): Promise<FolderRow
 export async function toMessageHeaders(
   db: Database,
   rows: HeaderRow[],
-  loadedFolders: FolderRow[] = [],
+  loadedFolders: HeaderFolder[] = [],
 ): Promise<MessageHeader[]> {
   const loadedIds = new Set(loadedFolders.map((folder) => folder.id));
   const isLoaded = rows.every((row) => row.folder_ids.every((id) => loadedIds.has(id)));

@@ -1,25 +1,46 @@
-import { sql } from 'kysely';
-import type { Database } from '../db/database';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database, DatabaseTransaction } from '../db/database';
+import { lockAccounts } from '../sync/account-state';
+import { deleteSearchEntries, type SearchEntryKey } from '../sync/store/search-entries';
 
 /** For this long, a repeated action is recognised and a restored message gets its id back. */
 const RETENTION_MS = 30 * 24 * 60 * 60_000;
 
-export async function purgeMailIndex(db: Database, now: Date): Promise<void> {
-  const cutoff = new Date(now.getTime() - RETENTION_MS);
-  await db.deleteFrom('message_actions').where('finished_at', '<', cutoff).execute();
-  await sql`
+async function purgeMessages(
+  transaction: DatabaseTransaction,
+  accountId: string,
+  isExpired: RawBuilder<boolean>,
+): Promise<void> {
+  await lockAccounts(transaction, [accountId]);
+  const { rows } = await sql<SearchEntryKey>`
     with purged as (
-      delete from messages where presence = 'gone' and presence_changed_at < ${cutoff}
+      delete from messages where account_id = ${accountId} and ${isExpired}
       returning account_id, received_at, id, thread_id
     ), purged_keys as (
       delete from thread_keys
-      where (account_id, thread_id) in (select account_id, thread_id from purged)
+      where account_id = ${accountId} and thread_id in (select thread_id from purged)
         and not exists (
-          select id from messages where thread_id = thread_keys.thread_id
-            and not (presence = 'gone' and presence_changed_at < ${cutoff})
+          select id from messages where thread_id = thread_keys.thread_id and not ${isExpired}
         )
     )
-    delete from search_entries
-    where (account_id, received_at, message_id) in (select account_id, received_at, id from purged)
-  `.execute(db);
+    select account_id, received_at, id as message_id from purged
+  `.execute(transaction);
+  await deleteSearchEntries(transaction, rows);
+}
+
+export async function purgeMailIndex(db: Database, now: Date): Promise<void> {
+  const cutoff = new Date(now.getTime() - RETENTION_MS);
+  await db.deleteFrom('message_actions').where('finished_at', '<', cutoff).execute();
+  const isExpired = sql<boolean>`(presence = 'gone' and presence_changed_at < ${cutoff})`;
+  const accounts = await db
+    .selectFrom('messages')
+    .select('account_id')
+    .distinct()
+    .where(isExpired)
+    .execute();
+  for (const { account_id: accountId } of accounts) {
+    await db
+      .transaction()
+      .execute((transaction) => purgeMessages(transaction, accountId, isExpired));
+  }
 }

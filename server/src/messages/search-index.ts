@@ -1,8 +1,9 @@
 import { foldSearchText, getSearchWords } from '@letterdone/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db/database';
-import type { MessageRow } from '../db/tables/mail-index';
+import { mergeLazily, orderLazily } from '../db/ordered-rows';
 import type { ProviderSearchQuery } from '../providers/search-query';
+import { HEADER_COLUMN_LIST, type HeaderRow } from './message-headers';
 import type { PagePosition } from './page-cursor';
 
 export interface SearchRequest {
@@ -21,10 +22,38 @@ export const IS_SEARCHABLE = sql<boolean>`(
   )
 )`;
 
-function getEntryConditions({ query, position }: SearchRequest): RawBuilder<unknown>[] {
-  const conditions = getSearchWords(query.text).map(
-    (word) => sql`strpos(search_text, ${word}) > 0`,
+const ONE_DAY = sql`interval '24 hours'`;
+
+function joinConditions(conditions: RawBuilder<unknown>[]): RawBuilder<unknown> {
+  return sql.join([sql`true`, ...conditions], sql` and `);
+}
+
+function containsWords(text: string): RawBuilder<unknown> {
+  return joinConditions(getSearchWords(text).map((word) => sql`strpos(search_text, ${word}) > 0`));
+}
+
+/** The days that may have a match, newest first. */
+function selectCandidateDays(
+  accountIds: string[],
+  { query, position }: SearchRequest,
+): RawBuilder<unknown> {
+  const hasWords = containsWords(`${query.text} ${query.from ?? ''}`);
+  const conditions = [sql`(search_text is null or ${hasWords})`];
+  if (query.after) conditions.push(sql`starts_at > ${query.after}::timestamptz - ${ONE_DAY}`);
+  if (query.before) conditions.push(sql`starts_at < ${query.before}`);
+  if (position) conditions.push(sql`starts_at <= ${position.sortedAt}`);
+  const accountQueries = accountIds.map(
+    (accountId) => sql`
+      select account_id, starts_at from search_days
+      where account_id = ${accountId} and ${joinConditions(conditions)}
+    `,
   );
+  return mergeLazily(accountQueries, sql`starts_at desc`);
+}
+
+function selectMatchingEntries(accountIds: string[], request: SearchRequest): RawBuilder<unknown> {
+  const { query, position } = request;
+  const conditions = [containsWords(query.text)];
   if (query.from) {
     conditions.push(
       sql`strpos(split_part(search_text, ${'\n'}, 1), ${foldSearchText(query.from)}) > 0`,
@@ -35,36 +64,39 @@ function getEntryConditions({ query, position }: SearchRequest): RawBuilder<unkn
   if (position) {
     conditions.push(sql`(received_at, message_id) < (${position.sortedAt}, ${position.messageId})`);
   }
-  return [sql`account_id = account.id`, ...conditions];
+  const entries = sql`
+    select starts_at, entry.* from ${selectCandidateDays(accountIds, request)} as day
+    cross join lateral (
+      select received_at, message_id from search_entries
+      where account_id = day.account_id and ${joinConditions(conditions)}
+        and received_at >= starts_at and received_at < starts_at + ${ONE_DAY}
+      offset 0
+    ) as entry
+  `;
+  return orderLazily(entries, sql`starts_at desc, received_at desc, message_id desc`);
 }
 
 /**
- * Scans each account's search entries, newest first, until it has `rowCount` matches. The null
- * limit and `offset 0` hold the planner to that order, whatever it estimates for the words.
+ * Scans the accounts' search entries, newest first, until it has `rowCount` matches. `offset 0`
+ * holds the planner to that order, whatever it estimates for the words.
  */
 export async function searchIndex(
   db: Database,
   accountIds: string[],
   request: SearchRequest,
-): Promise<MessageRow[]> {
+): Promise<HeaderRow[]> {
+  if (accountIds.length === 0) return [];
   const { hasAttachment } = request.query;
-  const { rows } = await sql<MessageRow>`
-    select account_page.* from unnest(${accountIds}::uuid[]) as account (id)
+  const { rows } = await sql<HeaderRow>`
+    select message.* from ${selectMatchingEntries(accountIds, request)} as entry
     cross join lateral (
-      select message.* from (
-        select received_at, message_id from search_entries
-        where ${sql.join(getEntryConditions(request), sql` and `)}
-        order by received_at desc, message_id desc limit (select null::integer)
-      ) as entry
-      cross join lateral (
-        select * from messages
-        where id = entry.message_id and ${IS_SEARCHABLE}
-          and ${hasAttachment === undefined ? sql`true` : sql`has_attachments = ${hasAttachment}`}
-        offset 0
-      ) as message
-      order by entry.received_at desc, entry.message_id desc limit ${request.rowCount}
-    ) as account_page
-    order by account_page.received_at desc, account_page.id desc limit ${request.rowCount}
+      select ${HEADER_COLUMN_LIST} from messages
+      where id = entry.message_id and ${IS_SEARCHABLE}
+        and ${hasAttachment === undefined ? sql`true` : sql`has_attachments = ${hasAttachment}`}
+      offset 0
+    ) as message
+    order by entry.starts_at desc, entry.received_at desc, entry.message_id desc
+    limit ${request.rowCount}
   `.execute(db);
   return rows;
 }

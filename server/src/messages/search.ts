@@ -1,8 +1,7 @@
 import type { endpoints, ParsedRequest, SearchPage } from '@letterdone/core';
 import { getAccountRow, listAccountRows } from '../accounts/account-queries';
 import type { ServerContext } from '../context';
-import type { MessageRow } from '../db/tables/mail-index';
-import { toMessageHeaders } from './message-headers';
+import { toMessageHeaders, type HeaderRow } from './message-headers';
 import { decodePageCursor, encodePageCursor } from './page-cursor';
 import { searchIndex, type SearchRequest } from './search-index';
 import { searchProvider, type ProviderHits } from './search-provider';
@@ -32,7 +31,7 @@ function createSearchRequest({
   };
 }
 
-function mergeNewestFirst(rows: MessageRow[]): MessageRow[] {
+function mergeNewestFirst(rows: HeaderRow[]): HeaderRow[] {
   const uniqueRows = [...new Map(rows.map((row) => [row.id, row])).values()];
   return uniqueRows.sort(
     (first, second) =>

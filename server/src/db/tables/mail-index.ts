@@ -119,6 +119,15 @@ interface SearchEntryTable {
   search_text: string;
 }
 
+/** One row holds the text of many entries, so a search passes a day without matches quickly. */
+interface SearchDayTable {
+  account_id: string;
+  /** Midnight in UTC. */
+  starts_at: Date;
+  /** The day's search entries, joined. Null where they are too long: the day is always scanned. */
+  search_text: string | null;
+}
+
 interface ContactTable {
   account_id: string;
   /** Lower case. */
@@ -185,6 +194,7 @@ export interface MailIndexTables {
   folder_entries: FolderEntryTable;
   thread_keys: ThreadKeyTable;
   search_entries: SearchEntryTable;
+  search_days: SearchDayTable;
   contacts: ContactTable;
   list_horizons: ListHorizonTable;
   index_requests: IndexRequestTable;
