@@ -244,7 +244,9 @@ describe('provider failures', () => {
         ? rejectWith('unavailable')()
         : provider.fetchPreviews(providerIds);
     await createAccount([{}, {}]);
-    expect(await listMessages(client)).toMatchObject([{ snippet: '' }, { snippet: 'Test body' }]);
+    await expect
+      .poll(() => listMessages(client))
+      .toMatchObject([{ snippet: '' }, { snippet: 'Test body' }]);
   });
 
   test('an action waits for a folder that is refused once', async () => {
@@ -364,7 +366,9 @@ test('a sign-in mail that only its preview identifies gets no snippet', async ()
     return { ...page, messages: page.messages.map(toSummary) };
   };
   await createAccount([{}, { text: '123456', headers: { 'X-Letterdone-Kind': 'sign-in' } }]);
-  expect(await listMessages(client)).toMatchObject([{ snippet: '' }, { snippet: 'Test body' }]);
+  await expect
+    .poll(() => listMessages(client))
+    .toMatchObject([{ snippet: '' }, { snippet: 'Test body' }]);
 });
 
 describe('account ownership', () => {

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 const LONE_SURROGATE = /\p{Surrogate}/gu;
+const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/gu;
 
 /** Drops NUL and lone surrogates, which PostgreSQL rejects in text and JSON values. */
 export function removeUnstorableCharacters(text: string): string {
-  return text.replaceAll('\0', '').replace(LONE_SURROGATE, '');
+  return text.replace(UNSTORABLE_CHARACTER, '');
 }
 
 /** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */

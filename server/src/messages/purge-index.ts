@@ -15,7 +15,7 @@ async function purgeMessages(
   const { rows } = await sql<SearchEntryKey>`
     with purged as (
       delete from messages where account_id = ${accountId} and ${isExpired}
-      returning account_id, received_at, id, thread_id
+      returning received_at, id, thread_id
     ), purged_keys as (
       delete from thread_keys
       where account_id = ${accountId} and thread_id in (select thread_id from purged)
@@ -23,9 +23,9 @@ async function purgeMessages(
           select id from messages where thread_id = thread_keys.thread_id and not ${isExpired}
         )
     )
-    select account_id, received_at, id as message_id from purged
+    select received_at, id as message_id from purged
   `.execute(transaction);
-  await deleteSearchEntries(transaction, rows);
+  await deleteSearchEntries(transaction, accountId, rows);
 }
 
 export async function purgeMailIndex(db: Database, now: Date): Promise<void> {

@@ -121,3 +121,21 @@ export interface MailProvider {
   /** Calls in flight reject at once. */
   close(): Promise<void>;
 }
+
+/** What sync uses of a provider: everything but reading, searching and sending. */
+export type SyncProvider = Pick<
+  MailProvider,
+  | 'capabilities'
+  | 'listFolders'
+  | 'createFolder'
+  | 'listMessages'
+  | 'listMessageIds'
+  | 'listChanges'
+  | 'fetchHeaders'
+  | 'fetchPreviews'
+  | 'setUnread'
+  | 'setLabel'
+  | 'moveMessages'
+  | 'watchInbox'
+  | 'close'
+>;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { LimitFunction } from 'p-limit';
-import type { MailProvider } from '../providers/mail-provider';
+import type { SyncProvider } from '../providers/mail-provider';
 import {
   claimAccount,
   lockOwnedAccount,
@@ -30,7 +30,7 @@ export class AccountRunner {
   private readonly limitTransactions: LimitFunction;
   private readonly stopController = new AbortController();
   private wakeController = new AbortController();
-  private provider: MailProvider | undefined;
+  private provider: SyncProvider | undefined;
   private cycle: SyncCycle | undefined;
 
   constructor(context: SyncContext, account: SyncedAccount, limitTransactions: LimitFunction) {
@@ -63,7 +63,7 @@ export class AccountRunner {
     });
   }
 
-  private async createProvider(): Promise<MailProvider> {
+  private async createProvider(): Promise<SyncProvider> {
     try {
       return await this.context.accountProviders.createProvider(this.account.id);
     } catch (error) {

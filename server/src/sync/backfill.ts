@@ -1,5 +1,6 @@
 import type { MessageListPage } from '../providers/mail-provider';
 import { prepareMessages, skipIfRefused } from './check-scope';
+import type { FoundMessage } from './store/message-rows';
 import { listScopes, saveScopeProgress, type ScopeProgress, type SyncScope } from './store/scopes';
 import { storeMessages } from './store/store-messages';
 import { isIndexedLazily, type AccountSync } from './sync-context';
@@ -41,22 +42,21 @@ function advanceProgress(
   return { ...next, horizon_at: horizonAt, listing_done: isDone };
 }
 
-async function storePage(
-  sync: AccountSync,
-  scopeId: string,
-  page: MessageListPage,
-  progress: ScopeProgress,
-): Promise<void> {
-  const messages = await prepareMessages(sync, page.messages, 'newestFirst', [scopeId]);
-  await sync.runTransaction(async (transaction) => {
-    await storeMessages(transaction, sync.account.id, messages);
-    await saveScopeProgress(transaction, scopeId, progress);
-  });
+/** Like `Promise.all`, but no step is still running when another's error is thrown. */
+async function settleAll<Steps extends unknown[] | []>(steps: Steps) {
+  await Promise.allSettled(steps);
+  return Promise.all(steps);
+}
+
+interface PreparedPage {
+  messages: FoundMessage[];
+  /** Includes this page. */
+  progress: ScopeProgress;
 }
 
 /**
- * Indexes pages of `scope` until `shouldPause`, fetching each while the previous one is stored.
- * No fetched page is kept across a pause, since the work in between could make it stale.
+ * Indexes pages of `scope` until `shouldPause`: one is fetched while the one before it is prepared,
+ * and the one before that is stored. No page is kept across a pause, which could make it stale.
  */
 export function listScopePages(
   sync: AccountSync,
@@ -71,17 +71,32 @@ export function listScopePages(
     return fetchPage(progress.page_token);
   }
 
+  async function preparePage(
+    page: MessageListPage,
+    progress: ScopeProgress,
+  ): Promise<PreparedPage> {
+    const messages = await prepareMessages(sync, page.messages, 'newestFirst', [scope.id]);
+    return { messages, progress };
+  }
+
+  function storePage({ messages, progress }: PreparedPage): Promise<void> {
+    return sync.runTransaction(async (transaction) => {
+      await storeMessages(transaction, sync.account.id, messages);
+      await saveScopeProgress(transaction, scope.id, progress);
+    });
+  }
+
   return skipIfRefused(sync, scope, async () => {
     let progress: ScopeProgress = scope;
-    let page: MessageListPage | null = await fetchPage(scope.page_token);
-    while (page) {
-      progress = advanceProgress(progress, page, isIndexedLazily(sync));
-      const fetching = fetchNextPage(progress);
-      const storing = storePage(sync, scope.id, page, progress);
-      // Neither may still be running when the other's error is thrown.
-      await Promise.allSettled([fetching, storing]);
-      await storing;
-      page = await fetching;
+    let fetchedPage: MessageListPage | null = await fetchPage(scope.page_token);
+    let preparedPage: PreparedPage | null = null;
+    while (fetchedPage ?? preparedPage) {
+      if (fetchedPage) progress = advanceProgress(progress, fetchedPage, isIndexedLazily(sync));
+      [fetchedPage, preparedPage] = await settleAll([
+        fetchedPage && fetchNextPage(progress),
+        fetchedPage && preparePage(fetchedPage, progress),
+        preparedPage && storePage(preparedPage),
+      ]);
     }
   });
 }

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { ProviderChange, ProviderMessage } from '../providers/mail-provider';
 import { createChangeSet } from './change-set';
 import { getErrorKind } from './retry-policy';
@@ -23,6 +24,8 @@ import { isIndexedLazily, type AccountSync } from './sync-context';
 import { loadFoldersFor } from './sync-folders';
 
 export const HEADER_BATCH_SIZE = 50;
+/** Between two batches, the transaction of the previous page can send its next statement. */
+const CONVERSION_BATCH_SIZE = 50;
 
 /** Runs `operation`. A folder that the provider refuses to open is skipped, unless it is the inbox. */
 export async function skipIfRefused(
@@ -71,9 +74,11 @@ export async function prepareMessages(
   const folders = await loadFoldersFor(sync, sources);
   const uniqueSources = new Map(sources.map((source) => [source.providerId, source]));
   const now = sync.clock.now();
-  const messages = [...uniqueSources.values()].map((source) =>
-    createFoundMessage(source, folders, order, now),
-  );
+  const messages: FoundMessage[] = [];
+  for (const source of uniqueSources.values()) {
+    messages.push(createFoundMessage(source, folders, order, now));
+    if (messages.length % CONVERSION_BATCH_SIZE === 0) await yieldToEventLoop();
+  }
 
   const fingerprints = messages.map(({ row }) => row.fingerprint);
   const states = await findMessageStates(db, account.id, 'fingerprint', fingerprints);

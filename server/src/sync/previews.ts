@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import type { MailProvider, MessagePreview } from '../providers/mail-provider';
+import type { SyncProvider, MessagePreview } from '../providers/mail-provider';
 import { getErrorKind } from './retry-policy';
 import { incrementRevision } from './store/folder-entries';
-import { toStoredSnippet } from './store/message-rows';
-import { toRecordset } from './store/sql-values';
+import { PREVIEW_COLUMN_TYPES, toStoredSnippet } from './store/message-rows';
+import { toRelation } from './store/sql-values';
 import type { AccountSync } from './sync-context';
 
 const BATCH_SIZE = 200;
@@ -11,7 +11,7 @@ const MAX_BATCH_COUNT = 5;
 
 /** Bisects a failing batch, so that a message that the provider cannot read blocks no other. */
 async function fetchReadablePreviews(
-  provider: MailProvider,
+  provider: SyncProvider,
   providerIds: string[],
 ): Promise<Map<string, MessagePreview>> {
   try {
@@ -64,7 +64,7 @@ async function fillPreviewBatch(sync: AccountSync): Promise<number> {
       with updated as (
         update messages
         set kind = fetched.kind, snippet = fetched.snippet, has_attachments = fetched.has_attachments
-        from ${toRecordset('messages', fetchedRows)} as fetched
+        from ${toRelation(fetchedRows, PREVIEW_COLUMN_TYPES)} as fetched
         where messages.id = fetched.id
         returning messages.id, messages.has_attachments
       )

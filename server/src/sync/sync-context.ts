@@ -1,6 +1,6 @@
 import type { Database, DatabaseTransaction } from '../db/database';
 import type { AccountProviders } from '../providers/account-providers';
-import type { MailProvider } from '../providers/mail-provider';
+import type { SyncProvider } from '../providers/mail-provider';
 import type { Clock } from '../runtime/clock';
 import type { Logger } from '../runtime/logger';
 import type { Settings } from '../runtime/settings';
@@ -22,7 +22,7 @@ export interface SyncedAccount {
 /** What every sync step of one account works with. */
 export interface AccountSync extends Pick<SyncContext, 'db' | 'clock' | 'logger'> {
   account: SyncedAccount;
-  provider: MailProvider;
+  provider: SyncProvider;
   /** Scopes that the provider refused to open since the last check of all folders. */
   refusedScopeIds: Set<string>;
   /** Holds the account's row lock, so `operation` never calls the provider. */

@@ -168,9 +168,9 @@ export class SyncCycle {
     }
     if (!this.isQueueEmpty) return true;
 
-    const hasMorePreviews = await fillPreviews(sync, shouldPause);
     if (!this.isSuccessRecorded) await recordSyncSuccess(sync, this.requestNumber);
     this.isSuccessRecorded = true;
+    const hasMorePreviews = await fillPreviews(sync, shouldPause);
     return hasMorePreviews || shouldPause() || refreshStaleMessages(sync);
   }
 }

@@ -13,8 +13,8 @@ export interface ChangeCursor {
 export interface PageToken {
   uidValidity: string;
   pageIndex: number;
-  /** Highest UID first. */
-  remainingUids: number[];
+  /** The UIDs that are left, highest first, in packed batches so that a page unpacks only one. */
+  uidBatches: string[];
 }
 
 /** The differences between neighbouring UIDs are small and repetitive, so they compress well. */
@@ -63,12 +63,11 @@ export function unpackState({ packedState }: ChangeCursor): FolderState {
   };
 }
 
-export function formatPageToken({ uidValidity, pageIndex, remainingUids }: PageToken): string {
-  return `${uidValidity}:${pageIndex}:${packUids(remainingUids)}`;
+export function formatPageToken({ uidValidity, pageIndex, uidBatches }: PageToken): string {
+  return [uidValidity, pageIndex, ...uidBatches].join(':');
 }
 
 export function parsePageToken(pageToken: string): PageToken {
-  const [uidValidity = '', pageIndex, packedUids = ''] = pageToken.split(':');
-  const remainingUids = unpackUids(packedUids).reverse();
-  return { uidValidity, pageIndex: Number(pageIndex), remainingUids };
+  const [uidValidity = '', pageIndex, ...uidBatches] = pageToken.split(':');
+  return { uidValidity, pageIndex: Number(pageIndex), uidBatches };
 }

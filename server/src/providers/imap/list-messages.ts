@@ -1,6 +1,13 @@
 import type { ImapFlow } from 'imapflow';
 import type { MessageListPage } from '../mail-provider';
-import { formatChangeCursor, formatPageToken, parsePageToken, type PageToken } from './cursors';
+import {
+  formatChangeCursor,
+  formatPageToken,
+  packUids,
+  parsePageToken,
+  unpackUids,
+  type PageToken,
+} from './cursors';
 import { createEmptyState, getListedUids, searchFolderState } from './folder-state';
 import { isFolderSelected, selectFolder } from './folders';
 import { fetchSummaries } from './message-summaries';
@@ -10,17 +17,27 @@ const LEADING_PAGES = [
   { size: 50, withSnippets: true },
   { size: 250, withSnippets: true },
 ];
-const BACKFILL_PAGE = { size: 1000, withSnippets: false };
+const BACKFILL_PAGE = { size: 2000, withSnippets: false };
+
+function packUidBatches(uids: number[]): string[] {
+  const batches: string[] = [];
+  for (let index = 0; index < uids.length; index += BACKFILL_PAGE.size) {
+    batches.push(packUids(uids.slice(index, index + BACKFILL_PAGE.size)));
+  }
+  return batches;
+}
 
 async function fetchPage(client: ImapFlow, path: string, token: PageToken) {
   const { uidValidity, pageIndex } = token;
   const { size, withSnippets } = LEADING_PAGES[pageIndex] ?? BACKFILL_PAGE;
-  const uids = token.remainingUids.slice(0, size);
-  const remainingUids = token.remainingUids.slice(size);
-  const nextToken = { uidValidity, pageIndex: pageIndex + 1, remainingUids };
+  const [batch, ...laterBatches] = token.uidBatches;
+  const batchUids = batch ? unpackUids(batch).reverse() : [];
+  const uids = batchUids.slice(0, size);
+  const uidBatches = [...packUidBatches(batchUids.slice(size)), ...laterBatches];
+  const nextToken = { uidValidity, pageIndex: pageIndex + 1, uidBatches };
   return {
     messages: await fetchSummaries(client, { path, uidValidity, uids }, { withSnippets }),
-    nextPageToken: remainingUids.length > 0 ? formatPageToken(nextToken) : null,
+    nextPageToken: uidBatches.length > 0 ? formatPageToken(nextToken) : null,
   };
 }
 
@@ -30,7 +47,7 @@ async function listFirstPage(client: ImapFlow, path: string): Promise<MessageLis
   const page = await fetchPage(client, path, {
     uidValidity: folder.uidValidity,
     pageIndex: 0,
-    remainingUids: getListedUids(state),
+    uidBatches: packUidBatches(getListedUids(state)),
   });
   return { ...page, changeCursor: formatChangeCursor(folder, state) };
 }

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { ThreadKeyRow } from '../../db/tables/mail-index';
 import type { ProviderMessage } from '../../providers/mail-provider';
-import { hashValues } from './message-identity';
+import { createOrderedId, hashValues } from './message-identity';
 
 export type ThreadKey = Omit<ThreadKeyRow, 'account_id'>;
 
@@ -50,7 +49,10 @@ export function assignThreads(
   function assignThread(messageKeys: MessageKey[]): string {
     const keys = messageKeys.filter((key) => !isReusedMessageId(key, knownKeys.get(key.key_hash)));
     const linkedIds = keys.flatMap((key) => knownKeys.get(key.key_hash)?.thread_id ?? []);
-    const [threadId = randomUUID(), ...otherIds] = new Set(linkedIds.map(resolveThreadId));
+    // Ascending ids are appended to their indexes, where random ones would touch every page.
+    const [threadId = createOrderedId('oldestFirst'), ...otherIds] = new Set(
+      linkedIds.map(resolveThreadId),
+    );
     for (const otherId of otherIds) successorIds.set(otherId, threadId);
 
     for (const key of keys) {

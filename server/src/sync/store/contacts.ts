@@ -4,12 +4,21 @@ import type { DatabaseTransaction } from '../../db/database';
 import type { ContactRow } from '../../db/tables/mail-index';
 import type { Mailbox } from '../../mime/headers';
 import { toStorableText, type FoundMessage } from './message-rows';
-import { toRecordset } from './sql-values';
+import { toRelation } from './sql-values';
 
 const NO_REPLY_ADDRESS = /^[^@]*(?:no|not)[-_.]?reply/i;
 const HAS_NEWER_NAME = sql`
   excluded.name <> '' and (contacts.name = '' or excluded.last_message_at >= contacts.last_message_at)
 `;
+
+const COLUMN_TYPES = {
+  address: 'text',
+  name: 'text',
+  search_text: 'text',
+  sent_count: 'integer',
+  received_count: 'integer',
+  last_message_at: 'timestamptz',
+} as const;
 
 type ContactCounts = Omit<ContactRow, 'account_id' | 'search_text'>;
 
@@ -54,13 +63,14 @@ export async function storeContacts(
 ): Promise<void> {
   const rows = countContacts(messages)
     .filter(({ address }) => emailAddressSchema.safeParse(address).success)
-    .map((contact): ContactRow => {
+    .map((contact) => {
       const name = toStorableText(contact.name);
       const searchText = foldSearchText(`${name} ${contact.address}`);
-      return { ...contact, account_id: accountId, name, search_text: searchText };
+      return { ...contact, name, search_text: searchText };
     });
   await sql`
-    insert into contacts select * from ${toRecordset('contacts', rows)}
+    insert into contacts (account_id, ${sql.raw(Object.keys(COLUMN_TYPES).join())})
+    select ${accountId}, * from ${toRelation(rows, COLUMN_TYPES)} as contact
     on conflict (account_id, address) do update set
       sent_count = contacts.sent_count + excluded.sent_count,
       received_count = contacts.received_count + excluded.received_count,

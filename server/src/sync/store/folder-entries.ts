@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseTransaction } from '../../db/database';
 
 export async function incrementRevision(
@@ -12,22 +12,22 @@ export async function incrementRevision(
     .execute();
 }
 
-/** Derives the list rows and unread counts of messages that have no entries yet. */
+/** Derives the list rows and unread counts of the `messages` rows that `source` returns. */
 export async function insertFolderEntries(
   transaction: DatabaseTransaction,
   accountId: string,
-  messageIds: string[],
+  source: RawBuilder<unknown>,
 ): Promise<void> {
   await sql`
-    with inserted as (
+    with message as (${source}), inserted as (
       insert into folder_entries
         (message_id, folder_id, thread_id, sorted_at, unread, has_attachments, snoozed)
-      select messages.id, folders.id, thread_id, sorted_at, unread, has_attachments,
+      select message.id, folders.id, thread_id, sorted_at, unread, has_attachments,
         snoozed_until is not null and role is not distinct from 'inbox'
-      from messages
-      cross join unnest(messages.folder_ids) as membership (folder_id)
+      from message
+      cross join unnest(message.folder_ids) as membership (folder_id)
       join folders on folders.id = membership.folder_id
-      where messages.id = any(${messageIds}) and presence in ('present', 'unconfirmed')
+      where presence in ('present', 'unconfirmed')
       returning folder_id, unread and not snoozed as is_counted
     ), incremented_revision as (
       update sync_states set revision = revision + 1 where account_id = ${accountId}
@@ -54,5 +54,6 @@ export async function rebuildFolderEntries(
     from (select folder_id, count(*) from deleted where is_counted group by folder_id) as counts
     where folders.id = counts.folder_id
   `.execute(transaction);
-  await insertFolderEntries(transaction, accountId, messageIds);
+  const changedRows = sql`select * from messages where id = any(${messageIds})`;
+  await insertFolderEntries(transaction, accountId, changedRows);
 }

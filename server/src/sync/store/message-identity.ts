@@ -19,7 +19,7 @@ export function hashValues(...values: unknown[]): string {
  * A version 8 UUID that sorts in the provider's order. Lists break ties by id, and IMAP gives
  * arrival times in whole seconds, so random ids would shuffle mail that arrived together.
  */
-export function createMessageId(order: DiscoveryOrder): string {
+export function createOrderedId(order: DiscoveryOrder): string {
   lastIdTick = Math.max(lastIdTick + 1, Date.now() * 1000);
   const offset = BigInt(order === 'oldestFirst' ? lastIdTick : -lastIdTick);
   const prefix = (ID_PREFIX_MIDPOINT + offset).toString(16);

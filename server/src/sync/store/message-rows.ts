@@ -1,7 +1,8 @@
-import { removeUnstorableCharacters, truncateText } from '@letterdone/core';
+import { foldSearchText, removeUnstorableCharacters, truncateText } from '@letterdone/core';
 import type { FolderRow, MessageRow } from '../../db/tables/mail-index';
 import type { ProviderMessage } from '../../providers/mail-provider';
-import { createFingerprint, createMessageId, type DiscoveryOrder } from './message-identity';
+import { getMessageKeys, type MessageKey } from './assign-threads';
+import { createFingerprint, createOrderedId, type DiscoveryOrder } from './message-identity';
 
 const MAX_TEXT_LENGTH = 1000;
 /** At three UTF-8 bytes a code unit, this stays within PostgreSQL's limit on an index row. */
@@ -9,7 +10,14 @@ const MAX_INDEXED_TEXT_LENGTH = 800;
 const MAX_CLOCK_SKEW_MS = 24 * 60 * 60_000;
 export const MAX_STORED_TIME_MS = Date.UTC(9999, 0);
 
-/** The insert fills these in, which keeps them out of the JSON of every page. */
+export const PREVIEW_COLUMN_TYPES = {
+  id: 'uuid',
+  kind: 'text',
+  snippet: 'text',
+  has_attachments: 'boolean',
+} as const;
+
+/** The insert fills these in. */
 type DerivedColumn =
   | 'user_id'
   | 'account_id'
@@ -27,6 +35,8 @@ export interface FoundMessage {
   source: ProviderMessage;
   folderRoles: FolderRow['role'][];
   row: Omit<MessageRow, DerivedColumn>;
+  threadKeys: MessageKey[];
+  searchText: string;
 }
 
 export function toStorableText(text: string, maxLength = MAX_TEXT_LENGTH): string {
@@ -48,6 +58,13 @@ function getArrivalTime(reportedTime: Date | null, now: Date): Date {
   return isPlausible ? reportedTime : now;
 }
 
+function createSearchText(row: FoundMessage['row'], { headers }: ProviderMessage): string {
+  const recipients = [...headers.to, ...headers.cc];
+  const recipientText = recipients.map(({ name, address }) => `${name} ${address}`).join(' ');
+  const senderText = `${row.from_name} ${row.from_address}`.replaceAll('\n', ' ');
+  return foldSearchText(`${senderText}\n${row.subject} ${toStorableText(recipientText)}`);
+}
+
 /** Accepts any header values: a row that PostgreSQL rejects would fail its whole page. */
 export function createFoundMessage(
   source: ProviderMessage,
@@ -63,7 +80,7 @@ export function createFoundMessage(
   const sentAt = toStorableDate(headers.sentAt);
   const receivedAt = getArrivalTime(toStorableDate(source.receivedAt) ?? sentAt, now);
   const row: FoundMessage['row'] = {
-    id: createMessageId(order),
+    id: createOrderedId(order),
     provider_id: source.providerId,
     provider_folder_ids: folderIds,
     provider_unread: source.unread,
@@ -82,5 +99,11 @@ export function createFoundMessage(
     received_at: receivedAt,
     has_attachments: source.hasAttachments,
   };
-  return { source, row, folderRoles: folders.map((folder) => folder.role) };
+  return {
+    source,
+    row,
+    folderRoles: folders.map((folder) => folder.role),
+    threadKeys: getMessageKeys(source),
+    searchText: createSearchText(row, source),
+  };
 }

@@ -3,7 +3,7 @@ import type { Database, DatabaseTransaction } from '../../db/database';
 import type { MessageActionRow, MessageRow } from '../../db/tables/mail-index';
 import { applyOperation, listPendingActions, type MailboxState } from './action-queue';
 import { rebuildFolderEntries } from './folder-entries';
-import { toRecordset } from './sql-values';
+import { toRelation } from './sql-values';
 
 const STATE_COLUMNS = [
   'id',
@@ -14,6 +14,14 @@ const STATE_COLUMNS = [
   'fingerprint',
   'received_at',
 ] as const;
+
+export const PROVIDER_COLUMN_TYPES = {
+  id: 'uuid',
+  provider_id: 'text',
+  provider_folder_ids: 'uuid[]',
+  provider_unread: 'boolean',
+  presence: 'text',
+} as const;
 
 const PROVIDER_ASSIGNMENTS = sql`
   provider_id = saved.provider_id,
@@ -108,7 +116,7 @@ export async function saveMessageStates(
   });
   await sql`
     update messages set ${PROVIDER_ASSIGNMENTS}, folder_ids = saved.folder_ids, unread = saved.unread
-    from ${toRecordset('messages', rows)} as saved
+    from ${toRelation(rows, { ...PROVIDER_COLUMN_TYPES, folder_ids: 'uuid[]', unread: 'boolean' })} as saved
     where messages.id = saved.id
   `.execute(transaction);
   await rebuildFolderEntries(transaction, accountId, [...visibleStates.keys()]);
@@ -121,7 +129,7 @@ export async function saveProviderStates(
 ): Promise<void> {
   await sql`
     update messages set ${PROVIDER_ASSIGNMENTS}
-    from ${toRecordset('messages', states)} as saved
+    from ${toRelation(states, PROVIDER_COLUMN_TYPES)} as saved
     where messages.id = saved.id
   `.execute(transaction);
 }

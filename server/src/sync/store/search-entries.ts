@@ -1,26 +1,17 @@
-import { foldSearchText } from '@letterdone/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseTransaction } from '../../db/database';
-import type { Tables } from '../../db/tables';
-import { toStorableText, type FoundMessage } from './message-rows';
-import { toRecordset } from './sql-values';
+import type { FoundMessage } from './message-rows';
+import { toRelation } from './sql-values';
 
 /** Bounds the text that a new message makes PostgreSQL rewrite. */
 const MAX_DAY_TEXT_BYTES = 65_536;
 
 const START_OF_ARRIVAL_DAY = sql`date_trunc('day', received_at, 'UTC')`;
+const KEY_COLUMN_TYPES = { received_at: 'timestamptz', message_id: 'uuid' } as const;
 
-export type SearchEntryKey = Omit<Tables['search_entries'], 'search_text'>;
-
-function createSearchEntry({ row, source }: FoundMessage) {
-  const recipients = [...source.headers.to, ...source.headers.cc];
-  const recipientText = recipients.map(({ name, address }) => `${name} ${address}`).join(' ');
-  const senderText = `${row.from_name} ${row.from_address}`.replaceAll('\n', ' ');
-  return {
-    message_id: row.id,
-    received_at: row.received_at,
-    search_text: foldSearchText(`${senderText}\n${row.subject} ${toStorableText(recipientText)}`),
-  };
+export interface SearchEntryKey {
+  received_at: Date;
+  message_id: string;
 }
 
 /** `entries` names a relation with the columns of `search_entries`. Null text stays null. */
@@ -41,11 +32,16 @@ export async function insertSearchEntries(
   accountId: string,
   messages: FoundMessage[],
 ): Promise<void> {
+  const entries = messages.map(({ row, searchText }) => ({
+    received_at: row.received_at,
+    message_id: row.id,
+    search_text: searchText,
+  }));
   await sql`
     with inserted as (
       insert into search_entries (account_id, received_at, message_id, search_text)
-      select ${accountId}, received_at, message_id, search_text
-      from ${toRecordset('search_entries', messages.map(createSearchEntry))}
+      select ${accountId}, *
+      from ${toRelation(entries, { ...KEY_COLUMN_TYPES, search_text: 'text' })} as entry
       returning *
     )
     ${appendToSearchDays(sql`inserted`)}
@@ -55,23 +51,22 @@ export async function insertSearchEntries(
 /** Also rebuilds the days of `keys`, so that no text of a deleted message remains. */
 export async function deleteSearchEntries(
   transaction: DatabaseTransaction,
+  accountId: string,
   keys: SearchEntryKey[],
 ): Promise<void> {
-  const deletedKeys = toRecordset('search_entries', keys);
-  const affectedDays = sql`select account_id, ${START_OF_ARRIVAL_DAY} from ${deletedKeys}`;
+  const deletedKeys = toRelation(keys, KEY_COLUMN_TYPES);
+  const days = sql`(select distinct ${START_OF_ARRIVAL_DAY} as starts_at from ${deletedKeys} as entry)`;
   await sql`
     with deleted_days as (
-      delete from search_days where (account_id, starts_at) in (${affectedDays})
+      delete from search_days where account_id = ${accountId} and starts_at in ${days}
     )
     delete from search_entries
-    where (account_id, received_at, message_id) in (
-      select account_id, received_at, message_id from ${deletedKeys}
-    )
+    where account_id = ${accountId} and (received_at, message_id) in ${deletedKeys}
   `.execute(transaction);
   await sql`
     with remaining as (
-      select entry.* from (${affectedDays} group by 1, 2) as day (account_id, starts_at)
-      join search_entries as entry on entry.account_id = day.account_id
+      select entry.* from ${days} as day
+      join search_entries as entry on account_id = ${accountId}
         and received_at >= starts_at and received_at < starts_at + interval '24 hours'
     )
     ${appendToSearchDays(sql`remaining`)}

@@ -3,21 +3,32 @@ import type { DatabaseTransaction } from '../../db/database';
 import { storeContacts } from './contacts';
 import { insertFolderEntries } from './folder-entries';
 import { findMovedMessage } from './message-identity';
-import type { FoundMessage } from './message-rows';
+import { PREVIEW_COLUMN_TYPES, type FoundMessage } from './message-rows';
 import {
   findMessageStates,
+  PROVIDER_COLUMN_TYPES,
   releaseProviderIds,
   saveMessageStates,
   type MessageState,
 } from './message-states';
 import { insertSearchEntries } from './search-entries';
-import { toRecordset } from './sql-values';
+import { toRelation } from './sql-values';
 import { storeThreads } from './threads';
 
-const FOUND_COLUMNS = sql`
-  id, provider_id, provider_folder_ids, provider_unread, presence, fingerprint, internet_message_id,
-  kind, from_address, from_name, to_addresses, subject, snippet, sent_at, received_at, has_attachments
-`;
+const INSERTED_COLUMN_TYPES = {
+  ...PROVIDER_COLUMN_TYPES,
+  ...PREVIEW_COLUMN_TYPES,
+  fingerprint: 'text',
+  thread_id: 'uuid',
+  internet_message_id: 'text',
+  from_address: 'text',
+  from_name: 'text',
+  to_addresses: 'text[]',
+  subject: 'text',
+  sent_at: 'timestamptz',
+  received_at: 'timestamptz',
+} as const;
+const INSERTED_COLUMNS = sql.raw(Object.keys(INSERTED_COLUMN_TYPES).join());
 
 interface Matches {
   /** What was found, under the ids of the rows that it matches. */
@@ -84,7 +95,7 @@ async function refreshMatchedRows(
       end,
       kind = case when found.snippet is null then messages.kind else found.kind end,
       is_stale = false
-    from ${toRecordset('messages', rows)} as found
+    from ${toRelation(rows, PREVIEW_COLUMN_TYPES)} as found
     where messages.id = found.id
       and (found.snippet is not null or messages.snippet = '' or messages.is_stale)
   `.execute(transaction);
@@ -96,18 +107,16 @@ async function insertMessages(
   messages: FoundMessage[],
 ): Promise<void> {
   if (messages.length === 0) return;
-  const sources = messages.map(({ source }) => source);
-  const threadIds = await storeThreads(transaction, accountId, sources);
-  const rows = messages.map(({ row }) => row);
-  await sql`
-    insert into messages (${FOUND_COLUMNS}, folder_ids, unread, sorted_at, thread_id, account_id, user_id)
-    select ${FOUND_COLUMNS}, provider_folder_ids, provider_unread, received_at,
-      (${threadIds}::uuid[])[ordinality], ${accountId},
+  const threadIds = await storeThreads(transaction, accountId, messages);
+  const rows = messages.map(({ row }, index) => ({ ...row, thread_id: threadIds[index] }));
+  const insertedRows = sql`
+    insert into messages (${INSERTED_COLUMNS}, folder_ids, unread, sorted_at, account_id, user_id)
+    select ${INSERTED_COLUMNS}, provider_folder_ids, provider_unread, received_at, ${accountId},
       (select user_id from mail_accounts where id = ${accountId})
-    from ${toRecordset('messages', rows)} with ordinality
-  `.execute(transaction);
-  const messageIds = rows.map((row) => row.id);
-  await insertFolderEntries(transaction, accountId, messageIds);
+    from ${toRelation(rows, INSERTED_COLUMN_TYPES)} as found
+    returning *
+  `;
+  await insertFolderEntries(transaction, accountId, insertedRows);
   await insertSearchEntries(transaction, accountId, messages);
   await storeContacts(transaction, accountId, messages);
 }

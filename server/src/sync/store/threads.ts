@@ -1,8 +1,10 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseTransaction } from '../../db/database';
-import type { ProviderMessage } from '../../providers/mail-provider';
-import { assignThreads, getMessageKeys, type ThreadKey } from './assign-threads';
-import { toRecordset } from './sql-values';
+import { assignThreads, type ThreadKey } from './assign-threads';
+import type { FoundMessage } from './message-rows';
+import { toRelation } from './sql-values';
+
+const KEY_COLUMN_TYPES = { key_hash: 'text', thread_id: 'uuid', subject_hash: 'text' } as const;
 
 async function mergeThreads(
   transaction: DatabaseTransaction,
@@ -23,13 +25,20 @@ async function mergeThreads(
   `.execute(transaction);
 }
 
+function insertThreadKeys(accountId: string, keys: ThreadKey[]): RawBuilder<unknown> {
+  return sql`
+    insert into thread_keys (account_id, key_hash, thread_id, subject_hash)
+    select ${accountId}, * from ${toRelation(keys, KEY_COLUMN_TYPES)} as thread_key
+  `;
+}
+
 /** Returns the thread id of each of the new `messages`, and merges the threads that they join. */
 export async function storeThreads(
   transaction: DatabaseTransaction,
   accountId: string,
-  messages: ProviderMessage[],
+  messages: FoundMessage[],
 ): Promise<string[]> {
-  const keysByMessage = messages.map(getMessageKeys);
+  const keysByMessage = messages.map((message) => message.threadKeys);
   const keyHashes = keysByMessage.flat().map((key) => key.key_hash);
   // One index probe for each key, as in findMessageStates.
   const { rows: storedKeys } = await sql<ThreadKey>`
@@ -42,10 +51,16 @@ export async function storeThreads(
   const { threadIds, changedKeys, mergedThreadIds } = assignThreads(keysByMessage, storedKeys);
 
   await mergeThreads(transaction, accountId, mergedThreadIds);
+  // The account's lock rules out a conflict of new keys, and checking for one slows the insert.
+  const storedHashes = new Set(storedKeys.map((key) => key.key_hash));
+  const updatedKeys = changedKeys.filter((key) => storedHashes.has(key.key_hash));
+  const newKeys = changedKeys.filter((key) => !storedHashes.has(key.key_hash));
   await sql`
-    insert into thread_keys (account_id, key_hash, thread_id, subject_hash)
-    select ${accountId}, key_hash, thread_id, subject_hash from ${toRecordset('thread_keys', changedKeys)}
-    on conflict (account_id, key_hash) do update set subject_hash = excluded.subject_hash
+    with updated as (
+      ${insertThreadKeys(accountId, updatedKeys)}
+      on conflict (account_id, key_hash) do update set subject_hash = excluded.subject_hash
+    )
+    ${insertThreadKeys(accountId, newKeys)}
   `.execute(transaction);
   return threadIds;
 }
