@@ -9,6 +9,7 @@ export async function bundleServer(outputDirectory: string): Promise<void> {
     entryPoints: {
       main: 'server/src/main.ts',
       admin: 'server/src/admin.ts',
+      'imap-worker': 'server/src/providers/imap/threads/imap-worker.ts',
       'mime-worker': 'server/src/mime/mime-worker.ts',
     },
     outdir: outputDirectory,

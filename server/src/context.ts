@@ -8,6 +8,7 @@ import type { Route } from './http/route';
 import type { RecurringJob } from './jobs/job-runner';
 import type { MimeProcessor } from './mime/mime-processor';
 import type { AccountProviders } from './providers/account-providers';
+import type { ImapThreads } from './providers/imap/threads/imap-threads';
 import type { ProviderAdapters } from './providers/provider-adapters';
 import type { Vendors } from './providers/vendor-endpoints';
 import type { Clock } from './runtime/clock';
@@ -28,6 +29,8 @@ export interface ServerParts {
   model: LanguageModel | null;
   vendors: Vendors;
   providers: ProviderAdapters;
+  /** Without them, sync runs its IMAP connections on its own thread. */
+  imapThreads?: ImapThreads;
   mime: MimeProcessor;
   webApp: WebApp;
   /** Base addresses, besides `webApp.url` and `letterdone://`, that a consent may return to. */

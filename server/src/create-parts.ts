@@ -43,5 +43,6 @@ export function createServerParts(settings: Settings, options: PartOptions): Ser
 
 export async function closeServerParts(parts: ServerParts): Promise<void> {
   await parts.mime.close();
+  await parts.imapThreads?.stop();
   await parts.pool.end();
 }

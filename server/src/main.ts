@@ -3,6 +3,7 @@ import { verifySecretKey } from './accounts/verify-secret-key';
 import { closeServerParts, createServerParts } from './create-parts';
 import { createServer } from './create-server';
 import { migrateDatabase } from './db/migrate';
+import { startImapThreads } from './providers/imap/threads/imap-threads';
 import { parseSettings, SettingsError } from './runtime/settings';
 import { startWorkerThread, waitForStopRequest } from './runtime/worker-thread';
 
@@ -24,6 +25,13 @@ async function runServer(): Promise<void> {
   await verifySecretKey(parts);
 
   const workerThread = hasWorkerThread ? await startWorkerThread(new URL(import.meta.url)) : null;
+  if (settings.ROLE === 'worker' && settings.IMAP_THREADS > 0) {
+    parts.imapThreads = await startImapThreads(
+      new URL('./imap-worker.mjs', import.meta.url),
+      settings.IMAP_THREADS,
+      { hostAllowlist: settings.MAIL_HOST_ALLOWLIST },
+    );
+  }
   const server = createServer(parts);
   await server.start();
   const stopRequested = waitForStopRequest();

@@ -8,15 +8,19 @@ export const LOGIN_COMMANDS = ['LOGIN', 'AUTHENTICATE PLAIN'];
 
 const adapter = createImapAdapter({ hostAllowlist: ['127.0.0.1'] });
 
-export function createImapFixture(mailbox: TestMailbox): ProviderFixture {
+export function getImapLogin(mailbox: TestMailbox) {
   const { address, password, imapHost, imapPort, smtpHost, smtpPort } = mailbox.accountInput;
-  const provider = adapter.createProvider({
+  return {
     address,
     username: address,
     password,
     imap: { host: imapHost, port: imapPort, security: 'none' },
     smtp: { host: smtpHost, port: smtpPort, security: 'none' },
-  });
+  };
+}
+
+export function createImapFixture(mailbox: TestMailbox): ProviderFixture {
+  const provider = adapter.createProvider(getImapLogin(mailbox));
 
   return {
     provider,

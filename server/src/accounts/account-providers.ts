@@ -11,7 +11,7 @@ import { decryptCredentials } from './credentials';
 import { createProviderCache } from './provider-cache';
 
 export function createAccountProviders(parts: ServerParts): AccountProviders {
-  const { db, secrets, providers, logger } = parts;
+  const { db, secrets, providers, imapThreads, logger } = parts;
   const cache = createProviderCache(openProvider, logger);
 
   function openProvider(account: MailAccountRow): MailProvider {
@@ -53,7 +53,13 @@ export function createAccountProviders(parts: ServerParts): AccountProviders {
         throw error.toApiError();
       }
     },
-    createProvider: async (accountId) => openProvider(await loadAccount(accountId)),
+    async createProvider(accountId) {
+      const account = await loadAccount(accountId);
+      const credentials = decryptCredentials(secrets, account);
+      return imapThreads && credentials.kind === 'imap'
+        ? imapThreads.createProvider(credentials.login)
+        : openProvider(account);
+    },
     releaseProvider: (accountId) => cache.evict(accountId),
     close: () => cache.evictAll(),
   };

@@ -1,4 +1,4 @@
-import type { MailProvider } from './mail-provider';
+import type { MailProvider, SyncProvider } from './mail-provider';
 
 /** Gives access to the provider of a linked account, using its stored credentials. */
 export interface AccountProviders {
@@ -11,7 +11,7 @@ export interface AccountProviders {
     operation: (provider: MailProvider) => Promise<Result>,
   ): Promise<Result>;
   /** For sync: a provider with its own connections, which the caller closes. */
-  createProvider(accountId: string): Promise<MailProvider>;
+  createProvider(accountId: string): Promise<SyncProvider>;
   /** Closes this process's shared provider of a removed account. */
   releaseProvider(accountId: string): Promise<void>;
   close(): Promise<void>;

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 
 const listSchema = z
@@ -33,6 +34,12 @@ const settingsSchema = z.object({
   METRICS_PORT: z.coerce.number().int().min(1).max(65535).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(5).default(12),
+  IMAP_THREADS: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(16)
+    .default(Math.min(availableParallelism() - 1, 2)),
   TRUSTED_PROXIES: listSchema,
   MAIL_HOST_ALLOWLIST: listSchema,
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),

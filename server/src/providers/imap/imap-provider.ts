@@ -1,4 +1,4 @@
-import type { MailProvider } from '../mail-provider';
+import type { MailProvider, ProviderCapabilities } from '../mail-provider';
 import { openAttachment } from './attachments';
 import { fetchMessage } from './fetch-message';
 import { createFolder, listFolders } from './folders';
@@ -17,6 +17,8 @@ import { deleteDraft, ensureSentCopy, findSentMessage, saveDraft } from './sent-
 import { openSmtpSession } from './smtp-session';
 import { fetchPreviews } from './snippets';
 
+export const IMAP_CAPABILITIES: ProviderCapabilities = { syncScope: 'folder', labels: false };
+
 function requirePath(folderProviderId: string | null): string {
   if (folderProviderId === null) throw new TypeError('folderProviderId must not be null on IMAP');
   return folderProviderId;
@@ -33,7 +35,7 @@ export function createImapProvider(login: ImapLogin, resolveHost: HostResolver):
   let watchController: AbortController | undefined;
 
   return {
-    capabilities: { syncScope: 'folder', labels: false },
+    capabilities: IMAP_CAPABILITIES,
     listFolders: () => connection.run(listFolders),
     createFolder: (name, role) => connection.run((client) => createFolder(client, name, role)),
     listMessages: (path, pageToken) =>
