@@ -5,9 +5,11 @@ import { createServer } from './create-server';
 import { migrateDatabase } from './db/migrate';
 import { startImapThreads } from './providers/imap/threads/imap-threads';
 import { parseSettings, SettingsError } from './runtime/settings';
+import { lowerThreadPriority } from './runtime/thread-priority';
 import { startWorkerThread, waitForStopRequest } from './runtime/worker-thread';
 
 async function runServer(): Promise<void> {
+  lowerThreadPriority();
   const processSettings = parseSettings(process.env);
   // A first sync keeps an event loop busy, so with ROLE=all the worker gets a thread of its own.
   const hasWorkerThread = processSettings.ROLE === 'all';

@@ -1,8 +1,11 @@
 import type { MessageBody } from '@letterdone/core';
 import type { MessagePort } from 'node:worker_threads';
+import { lowerThreadPriority } from '../runtime/thread-priority';
 import { parseBody, parseDraftBody, parseSimplifiedBody, type BodyOptions } from './message-body';
 import { parseMessageParts } from './message-parts';
 import { fitTokenBudget, loadEncoder, type FittedTexts } from './token-budget';
+
+lowerThreadPriority();
 
 /** A Buffer crosses a thread boundary as a plain Uint8Array. */
 export type MimeOperation =

@@ -1,4 +1,5 @@
 import { parentPort, workerData } from 'node:worker_threads';
+import { lowerThreadPriority } from '../../../runtime/thread-priority';
 import { toProviderError } from '../imap-errors';
 import { createImapProvider } from '../imap-provider';
 import { createHostResolver, type MailHostOptions } from '../mail-hosts';
@@ -30,5 +31,6 @@ function serveProvider({ login, port }: ProviderRequest): void {
   });
 }
 
+lowerThreadPriority();
 parentPort?.on('message', serveProvider);
 parentPort?.postMessage('started');
