@@ -79,7 +79,8 @@ export async function listChanges(
   const previous = unpackState(cursor);
   const { state, modifiedUids } = await readState(client, folder, previous, cursor.highestModseq);
   const changes: ProviderChange[] = [];
-  for (const uid of new Set([...getListedUids(previous), ...listAssignedUids(folder, cursor)])) {
+  const newUids = listAssignedUids(folder, cursor).filter((uid) => !isListed(previous, uid));
+  for (const uid of [...getListedUids(previous), ...newUids]) {
     if (!isListed(state, uid)) {
       changes.push({ type: 'removed', providerId: formatProviderId(folder, uid) });
     } else if (modifiedUids.has(uid) && isListed(previous, uid)) {

@@ -38,11 +38,12 @@ export async function insertFolderEntries(
   `.execute(transaction);
 }
 
-/** Call it after changing rows of `messages`. */
+/** Call it after changing rows of `messages`, or pass the statement that changes and returns them. */
 export async function rebuildFolderEntries(
   transaction: DatabaseTransaction,
   accountId: string,
   messageIds: string[],
+  changedRows: RawBuilder<unknown> = sql`select * from messages where id = any(${messageIds})`,
 ): Promise<void> {
   if (messageIds.length === 0) return;
   await sql`
@@ -54,6 +55,5 @@ export async function rebuildFolderEntries(
     from (select folder_id, count(*) from deleted where is_counted group by folder_id) as counts
     where folders.id = counts.folder_id
   `.execute(transaction);
-  const changedRows = sql`select * from messages where id = any(${messageIds})`;
   await insertFolderEntries(transaction, accountId, changedRows);
 }

@@ -114,12 +114,13 @@ export async function saveMessageStates(
     const visibleState = visibleStates.get(state.id);
     return { ...state, folder_ids: visibleState?.folderIds, unread: visibleState?.unread };
   });
-  await sql`
+  const updatedRows = sql`
     update messages set ${PROVIDER_ASSIGNMENTS}, folder_ids = saved.folder_ids, unread = saved.unread
     from ${toRelation(rows, { ...PROVIDER_COLUMN_TYPES, folder_ids: 'uuid[]', unread: 'boolean' })} as saved
     where messages.id = saved.id
-  `.execute(transaction);
-  await rebuildFolderEntries(transaction, accountId, [...visibleStates.keys()]);
+    returning messages.*
+  `;
+  await rebuildFolderEntries(transaction, accountId, [...visibleStates.keys()], updatedRows);
 }
 
 /** For the result of an action, whose effect the lists already show. */
