@@ -23,8 +23,9 @@ export function createPool(
     idleTimeoutMillis: 5 * 60_000,
     maxLifetimeSeconds: 15 * 60,
     connectionTimeoutMillis: 10_000,
-    // Our queries are short, and compiling one costs more than running it.
-    options: '-c jit=off',
+    // Our queries are short index probes: compiling one costs more than running it, and the
+    // default page cost, meant for spinning disks, has them scan a table while it is small.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   // An error event without a listener ends the process, on idle and on borrowed connections.
   const logConnectionError = (error: Error) =>

@@ -5,8 +5,9 @@ import type pg from 'pg';
 const PREPARED_SUFFIX = '/* prepared */';
 
 /**
- * Ends a frequent query, which each connection then parses and plans only once. Its plan must
- * suit any table size, and it must name its columns: a new column fails a prepared `select *`.
+ * Ends a frequent query, which each connection then parses and plans only once. Not for a bulk
+ * statement, since a plan made on a small table lasts until the next ANALYZE. The query must name
+ * its columns: a prepared `select *` fails once a migration has added one.
  */
 export const AS_PREPARED = sql.raw(PREPARED_SUFFIX);
 

@@ -2,6 +2,7 @@ import { ApiError, type AccountFeature, type MessageAction, type User } from '@l
 import { getAccountRow } from '../accounts/account-queries';
 import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../db/database';
+import { AS_PREPARED } from '../db/prepared-statements';
 import type { ActionOperation, MessageActionRow } from '../db/tables/mail-index';
 import { requireAccountFeature } from '../flags/flags';
 import { findMessageStates, saveMessageStates } from '../sync/store/message-states';
@@ -43,6 +44,7 @@ async function isActionStored(db: Database, userId: string, actionId: string): P
     .select('message_actions.id')
     .where('message_actions.id', '=', actionId)
     .where('mail_accounts.user_id', '=', userId)
+    .modifyEnd(AS_PREPARED)
     .executeTakeFirst();
   return action !== undefined;
 }

@@ -1,7 +1,6 @@
 import { ApiError, type FolderRole, type MessageHeader } from '@letterdone/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db/database';
-import { AS_PREPARED } from '../db/prepared-statements';
 import type { FolderRow, MessageRow } from '../db/tables/mail-index';
 import { toAnyOf } from '../sync/store/sql-values';
 
@@ -69,7 +68,6 @@ async function loadFoldersOf(db: Database, rows: HeaderRow[]): Promise<HeaderFol
     .select(['id', 'name', 'role', 'is_label'])
     .where('id', '=', toAnyOf(folderIds))
     .orderBy('name')
-    .modifyEnd(AS_PREPARED)
     .execute();
 }
 

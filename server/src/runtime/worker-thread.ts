@@ -1,14 +1,14 @@
 import { once } from 'node:events';
-import { parentPort, Worker } from 'node:worker_threads';
+import { parentPort, Worker, type ResourceLimits } from 'node:worker_threads';
 
-/** A first sync makes much short-lived garbage, which a larger young generation collects less often. */
-const YOUNG_GENERATION_MB = 96;
+/** Below 2,048 MB, V8 lets a heap at most double between collections, and from there quadruple. */
+export const SYNC_THREAD_LIMITS: ResourceLimits = { maxOldGenerationSizeMb: 2000 };
 
 /** Runs `entryUrl` again with ROLE=worker. An error in the thread ends the process. */
 export async function startWorkerThread(entryUrl: URL): Promise<{ stop(): Promise<void> }> {
   const thread = new Worker(entryUrl, {
     env: { ...process.env, ROLE: 'worker', METRICS_PORT: '' },
-    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
+    resourceLimits: SYNC_THREAD_LIMITS,
   });
   await once(thread, 'message');
   return {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../db/database';
+import { AS_PREPARED } from '../db/prepared-statements';
 import { toAnyOf } from './store/sql-values';
 import type { AccountSync } from './sync-context';
 
@@ -43,7 +44,7 @@ export async function lockOwnedAccount(
   const { rows } = await sql`
     select account_id from mail_accounts join sync_states on account_id = id
     where id = ${accountId} and owner_token = ${ownerToken}
-    for no key update
+    for no key update ${AS_PREPARED}
   `.execute(transaction);
   if (rows.length === 0) throw new OwnershipLostError(`Account ${accountId} is not ours`);
 }

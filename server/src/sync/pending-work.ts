@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { AS_PREPARED } from '../db/prepared-statements';
 import { OwnershipLostError } from './account-state';
 import type { AccountSync } from './sync-context';
 
@@ -19,6 +20,7 @@ export async function getQueuedWork({ db, account }: AccountSync): Promise<Queue
       ) as "hasActions",
       exists (select from index_requests where account_id = ${account.id}) as "hasIndexRequests"
     from sync_states where account_id = ${account.id}
+    ${AS_PREPARED}
   `.execute(db);
   if (!rows[0]) throw new OwnershipLostError(`Account ${account.id} was removed`);
   return rows[0];
@@ -33,6 +35,7 @@ export async function hasBackgroundWork({ db, account }: AccountSync): Promise<b
       or (select max(presence) from ${accountMessages} and presence in ('unconfirmed', 'missing')) is not null
       or (select max(received_at) from ${accountMessages} and presence = 'present' and snippet is null) is not null
       or (select max(received_at) from ${accountMessages} and presence = 'present' and is_stale) is not null
+    ${AS_PREPARED}
   `.execute(db);
   return rows.length > 0;
 }

@@ -17,7 +17,7 @@ const LEADING_PAGES = [
   { size: 50, withSnippets: true },
   { size: 250, withSnippets: true },
 ];
-const BACKFILL_PAGE = { size: 2000, withSnippets: false };
+const BACKFILL_PAGE = { size: 1000, withSnippets: false };
 
 function packUidBatches(uids: number[]): string[] {
   const batches: string[] = [];

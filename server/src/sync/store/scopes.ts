@@ -1,6 +1,7 @@
 import type { FolderRole } from '@letterdone/core';
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../db/database';
+import { AS_PREPARED } from '../../db/prepared-statements';
 import { resetListHorizons } from './horizons';
 import { isInScope } from './presence';
 
@@ -35,7 +36,8 @@ function selectScopes(db: Database) {
     .leftJoin('folders', 'folders.id', 'sync_scopes.folder_id')
     .select(['sync_scopes.id', 'folder_id', 'change_cursor', 'page_token'])
     .select(['listing_done', 'listed_count', 'horizon_at'])
-    .select(['folders.provider_id as folder_provider_id', 'folders.role as folder_role']);
+    .select(['folders.provider_id as folder_provider_id', 'folders.role as folder_role'])
+    .modifyEnd(AS_PREPARED);
 }
 
 /** The inbox comes first. */

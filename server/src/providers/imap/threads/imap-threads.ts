@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { MessageChannel, Worker } from 'node:worker_threads';
+import { SYNC_THREAD_LIMITS } from '../../../runtime/worker-thread';
 import type { SyncProvider } from '../../mail-provider';
 import type { ImapLogin } from '../imap-login';
 import type { MailHostOptions } from '../mail-hosts';
@@ -19,7 +20,7 @@ export async function startImapThreads(
   workerData: Pick<MailHostOptions, 'hostAllowlist'>,
 ): Promise<ImapThreads> {
   const threads = Array.from({ length: threadCount }, () => ({
-    worker: new Worker(workerUrl, { workerData }),
+    worker: new Worker(workerUrl, { workerData, resourceLimits: SYNC_THREAD_LIMITS }),
     providerCount: 0,
   }));
   await Promise.all(threads.map(({ worker }) => once(worker, 'message')));
