@@ -1,5 +1,5 @@
 import type { ServerContext } from '../context';
-import { requestSync } from '../sync/sync-requests';
+import { reportFolderChange } from '../sync/index-requests';
 import { buildSendMessage, type Delivery } from './deliver-send';
 import { runDraftDeletions } from './drafts/draft-deletions';
 import { NO_LEASE, updateLeasedSend } from './send-leases';
@@ -53,5 +53,5 @@ export async function finishSend(context: ServerContext, delivery: Delivery): Pr
     });
     await deleteUnusedUploads(transaction, sentRow.upload_ids);
   });
-  await requestSync(db, sentRow.account_id);
+  await reportFolderChange(db, sentRow.account_id, { role: 'sent' });
 }

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { checkScope } from './check-scope';
-import { includesInbox, listScopes } from './store/scopes';
+import { findScopeOfRole, listScopes } from './store/scopes';
 import type { AccountSync } from './sync-context';
 import { syncFolders } from './sync-folders';
 
 export async function checkInbox(sync: AccountSync): Promise<void> {
-  const scope = (await listScopes(sync.db, sync.account.id)).find(includesInbox);
+  const scope = await findScopeOfRole(sync.db, sync.account.id, 'inbox');
   if (scope) await checkScope(sync, scope.id);
 }
 

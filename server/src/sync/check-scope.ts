@@ -12,7 +12,7 @@ import {
 } from './store/message-states';
 import {
   findScope,
-  includesInbox,
+  includesRole,
   listScopes,
   restartListing,
   saveScopeProgress,
@@ -36,7 +36,7 @@ export async function skipIfRefused(
   try {
     await operation();
   } catch (error) {
-    if (getErrorKind(error) !== 'refused' || includesInbox(scope)) throw error;
+    if (getErrorKind(error) !== 'refused' || includesRole(scope, 'inbox')) throw error;
     sync.refusedScopeIds.add(scope.id);
     sync.logger.warn({ err: error, folderId: scope.folder_id }, 'folder skipped');
   }

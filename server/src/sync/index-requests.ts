@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { Database } from '../db/database';
-import type { IndexRequest } from '../db/tables/mail-index';
+import type { FolderChange, IndexRequest } from '../db/tables/mail-index';
 import { hashValues } from './store/message-identity';
 import { notifyQueuedWork, waitForSyncResult, type SyncRequestState } from './sync-requests';
 
@@ -18,6 +19,19 @@ export async function queueIndexRequest(
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await notifyQueuedWork(db, accountId);
+}
+
+/** Has the worker check one folder, where `requestSync` would check every folder of the account. */
+export function reportFolderChange(
+  db: Database,
+  accountId: string,
+  change: FolderChange,
+): Promise<void> {
+  return queueIndexRequest(db, accountId, {
+    type: 'folderChange',
+    changeId: randomUUID(),
+    ...change,
+  });
 }
 
 /** Queues `request` and waits for the worker. The state is still `pending` after the timeout. */

@@ -1,10 +1,12 @@
-import type { IndexRequest, ListFilter } from '../db/tables/mail-index';
-import { HEADER_BATCH_SIZE, indexUnknownMessages } from './check-scope';
+import type { FolderChange, IndexRequest, ListFilter } from '../db/tables/mail-index';
+import { checkScope, HEADER_BATCH_SIZE, indexUnknownMessages } from './check-scope';
 import { getErrorKind } from './retry-policy';
 import { listFolderRows } from './store/folders';
 import { COMPLETE_HORIZON, findHorizons, saveListHorizon } from './store/horizons';
-import { findMessageStates } from './store/message-states';
+import { findMessageStates, saveMessageStates } from './store/message-states';
+import { findScopeOfRole } from './store/scopes';
 import type { AccountSync } from './sync-context';
+import { syncFolders } from './sync-folders';
 
 /** Moves the horizon of one list back by a page. */
 async function indexOlderMail(
@@ -37,9 +39,29 @@ async function indexOlderMail(
   );
 }
 
+async function indexFolderChange(sync: AccountSync, change: FolderChange): Promise<void> {
+  const { role, deletedProviderId } = change;
+  const accountId = sync.account.id;
+  const scope = await findScopeOfRole(sync.db, accountId, role);
+  // The change has created the folder, which is listed once it is known.
+  if (!scope) return syncFolders(sync);
+  await checkScope(sync, scope.id);
+  if (!deletedProviderId) return;
+
+  // A missing message would be looked for in every other folder.
+  await sync.runTransaction(async (transaction) => {
+    const [state] = await findMessageStates(transaction, accountId, 'provider_id', [
+      deletedProviderId,
+    ]);
+    if (state?.presence !== 'missing') return;
+    await saveMessageStates(transaction, accountId, [{ ...state, presence: 'gone' }]);
+  });
+}
+
 async function serveRequest(sync: AccountSync, request: IndexRequest): Promise<void> {
   try {
     if (request.type === 'messages') await indexUnknownMessages(sync, request.providerIds);
+    else if (request.type === 'folderChange') await indexFolderChange(sync, request);
     else await indexOlderMail(sync, request.folderId, request.filter);
   } catch (error) {
     const kind = getErrorKind(error);

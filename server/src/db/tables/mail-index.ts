@@ -149,8 +149,16 @@ interface ListHorizonTable {
   horizon_at: Date;
 }
 
+/** What the API did at the provider itself, outside the action queue. */
+export interface FolderChange {
+  role: 'drafts' | 'sent';
+  deletedProviderId?: string;
+}
+
 export type IndexRequest =
   | { type: 'messages'; providerIds: string[] }
+  /** `changeId` keeps the request from merging with a check that began before the change. */
+  | ({ type: 'folderChange'; changeId: string } & FolderChange)
   /** `horizonMs` keeps the request for the next page from merging with the one being served. */
   | { type: 'olderMail'; folderId: string; filter: ListFilter; horizonMs: number };
 

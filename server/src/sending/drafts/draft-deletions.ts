@@ -2,7 +2,7 @@ import { ApiError } from '@letterdone/core';
 import type { ServerContext } from '../../context';
 import type { DatabaseTransaction } from '../../db/database';
 import type { DraftRow } from '../../db/tables/sending';
-import { requestSync } from '../../sync/sync-requests';
+import { reportFolderChange } from '../../sync/index-requests';
 
 export type DraftVersion = Pick<DraftRow, 'account_id' | 'provider_id'>;
 
@@ -51,7 +51,7 @@ async function runDraftDeletion(
     .where('account_id', '=', accountId)
     .where('provider_id', '=', providerId)
     .execute();
-  await requestSync(db, accountId);
+  await reportFolderChange(db, accountId, { role: 'drafts', deletedProviderId: providerId });
 }
 
 /** Runs the queued deletions of one account, or of all. A deletion is safe to run twice. */

@@ -5,7 +5,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import type { DraftRow } from '../../db/tables/sending';
-import { requestSync } from '../../sync/sync-requests';
+import { reportFolderChange } from '../../sync/index-requests';
 import { buildMessage, createInternetMessageId } from '../build-message';
 import { decryptContent, encryptContent } from '../stored-content';
 import { validateContent } from '../validate-content';
@@ -46,7 +46,7 @@ async function waitForMessageId(
   accountId: string,
   providerId: string,
 ): Promise<string | null> {
-  await requestSync(db, accountId);
+  await reportFolderChange(db, accountId, { role: 'drafts' });
   for (let pollCount = 0; pollCount < MAX_INDEX_POLL_COUNT; pollCount++) {
     await setTimeout(INDEX_POLL_INTERVAL_MS);
     const message = await db

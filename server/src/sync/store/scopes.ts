@@ -26,8 +26,8 @@ export type ScopeProgress = Pick<
   'change_cursor' | 'page_token' | 'listing_done' | 'listed_count' | 'horizon_at'
 >;
 
-export function includesInbox(scope: SyncScope): boolean {
-  return scope.folder_id === null || scope.folder_role === 'inbox';
+export function includesRole(scope: SyncScope, role: FolderRole): boolean {
+  return scope.folder_id === null || scope.folder_role === role;
 }
 
 function selectScopes(db: Database) {
@@ -47,6 +47,15 @@ export function listScopes(db: Database, accountId: string): Promise<SyncScope[]
     .orderBy(sql`array_position(${SYNC_ORDER}::text[], folders.role)`)
     .orderBy('folders.name')
     .execute();
+}
+
+/** The scope that holds the account's folder of `role`. */
+export async function findScopeOfRole(
+  db: Database,
+  accountId: string,
+  role: FolderRole,
+): Promise<SyncScope | undefined> {
+  return (await listScopes(db, accountId)).find((scope) => includesRole(scope, role));
 }
 
 export function findScope(db: Database, scopeId: string): Promise<SyncScope | undefined> {
