@@ -58,5 +58,5 @@ export async function linkDemoAccounts(
     const { accounts } = await callApi(endpoints.listAccounts, {});
     return accounts.every((account) => !account.syncing);
   };
-  await waitUntil('the first sync of the demo accounts', isSynced, signal);
+  await waitUntil('the first sync of the demo accounts', isSynced, { signal });
 }

@@ -1,18 +1,21 @@
 import { setTimeout } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 100;
-const TIMEOUT_MS = 180_000;
+interface WaitOptions {
+  intervalMs?: number;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
 
 /** Polls `isDone`. `description` completes the timeout message "Timed out waiting for ...". */
 export async function waitUntil(
   description: string,
   isDone: () => Promise<boolean>,
-  signal?: AbortSignal,
+  { intervalMs = 100, timeoutMs = 180_000, signal }: WaitOptions = {},
 ): Promise<void> {
-  const deadline = Date.now() + TIMEOUT_MS;
+  const deadline = Date.now() + timeoutMs;
   while (!(await isDone())) {
     if (Date.now() > deadline) throw new Error(`Timed out waiting for ${description}`);
-    await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
+    await setTimeout(intervalMs, undefined, { signal });
   }
 }
 
@@ -22,5 +25,5 @@ export function waitUntilListening(url: string, signal?: AbortSignal): Promise<v
       () => true,
       () => false,
     );
-  return waitUntil(`a response from ${url}`, isListening, signal);
+  return waitUntil(`a response from ${url}`, isListening, { signal });
 }

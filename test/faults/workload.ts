@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
+import { buildTodoInput } from '../../dev/support/todo-input';
 import type { Cluster } from './cluster';
 import { createRandom, type Random } from './random';
 import { createUser, linkAccount, type User } from './users';
@@ -80,12 +81,9 @@ async function editTodo({ user, accountId, messages, acknowledged }: Workload, r
   const { id: messageId, subject, from, date } = random.pickItem(messages);
   const updatedAt = new Date().toISOString();
   const todo = {
-    priority: 'none',
-    done: false,
-    deleted: false,
+    ...buildTodoInput({}, updatedAt),
     source: 'fromEmail',
     link: { accountId, messageId, subject, from, date },
-    createdAt: updatedAt,
     ...acknowledged.todos[id],
     title: `Edited at ${updatedAt}`,
     updatedAt,

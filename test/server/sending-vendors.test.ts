@@ -50,6 +50,11 @@ describe.each(['google', 'microsoft'])('sending from a %s account', (kind) => {
     expect(await listSyncedMessages('sent')).toMatchObject([{ threadId: original.threadId }]);
   });
 
+  test('the Sent copy is listed without a sync request', async () => {
+    await postSend(client, createSendRequest(account.id));
+    await expect.poll(() => listMessages(client, { folder: 'sent' })).toHaveLength(1);
+  });
+
   test('an attachment above the size of one request arrives byte for byte', async () => {
     const content = randomBytes(5_500_000);
     const upload = await uploadFile(client, 'plan.pdf', content);

@@ -2,6 +2,7 @@ import { ApiError, getNextUpdatedAt } from '@letterdone/core';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { buildTodoInput } from '../../dev/support/todo-input';
 import { UnreachableError } from '../../services/api/backend';
 import { syncTodos } from '../../services/todos/todoSync';
 import { startTestServer } from '../support/test-server';
@@ -48,17 +49,7 @@ function createDevice(session) {
 
   function createTodo(title = 'Buy stamps') {
     const createdAt = new Date(getTime()).toISOString();
-    const todo = {
-      id: randomUUID(),
-      title,
-      priority: 'none',
-      done: false,
-      source: 'manual',
-      createdAt,
-      updatedAt: createdAt,
-      deleted: false,
-      isUnsent: true,
-    };
+    const todo = { ...buildTodoInput({ title }, createdAt), id: randomUUID(), isUnsent: true };
     todoStore.saveRecords([todo]);
     return todo.id;
   }

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
+import { buildTodoInput } from '../../dev/support/todo-input';
 import { grantCredits } from '../../server/src/credits/adjustments';
 import { linkMailbox, listMessages, syncMail } from './mail-account';
 import { requestMailboxGrant } from './mailbox-consent';
@@ -57,15 +58,7 @@ async function addMail({ mailServer, google }, { client, markers, ids }) {
 
 async function addTodos({ server }, { client, markers, ids }) {
   const now = new Date().toISOString();
-  const todo = {
-    title: markers.todoTitle,
-    priority: 'none',
-    done: false,
-    source: 'fromEmail',
-    createdAt: now,
-    updatedAt: now,
-    deleted: false,
-  };
+  const todo = buildTodoInput({ title: markers.todoTitle, source: 'fromEmail' }, now);
   const link = {
     accountId: ids.account,
     messageId: ids.message,
