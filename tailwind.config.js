@@ -16,6 +16,9 @@ module.exports = {
   content: [path.join(__dirname, '{app,components}/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Without these two, a browser resolves about 50 CSS variables for each element that it styles.
+  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: { backgroundOpacity: false, borderOpacity: false, textOpacity: false },
   theme: {
     colors: { transparent: 'transparent', ...mapTokens(colours) },
     // `font-bold` and the like select a family. Phones use only the first family of the list.
