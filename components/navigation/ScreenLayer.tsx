@@ -3,6 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ErrorBoundary } from './ErrorBoundary';
 
+/** `content-visibility` keeps the content's styles, whereas `visibility` recomputes all of them. */
+const COVERED_CLASSES =
+  'flex-1 web:[content-visibility:hidden] web:supports-[not_(content-visibility:hidden)]:invisible';
+
 interface ScreenLayerProps {
   children: ReactNode;
 }
@@ -16,7 +20,7 @@ function ScreenLayer({ children }: ScreenLayerProps) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   return (
-    <View className={isFocused ? 'flex-1' : 'flex-1 web:invisible'}>
+    <View className={isFocused ? 'flex-1' : COVERED_CLASSES}>
       <ErrorBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
         {children}
       </ErrorBoundary>
