@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { MAIL_ROOT_ID } from '../../../utils/mailDocument';
 import { useMailDocument, type MailFrameProps } from './useMailDocument';
 
@@ -17,31 +17,20 @@ function fitFrame(frame: HTMLIFrameElement, { documentElement, body }: Document)
   frame.style.height = `${Math.min(Math.ceil(height), MAX_HEIGHT)}px`;
 }
 
-/** Fits the frame once it is parsed, since its load event waits for every remote image. */
-function observeFrame(frame: HTMLIFrameElement, onClick: (event: MouseEvent) => void): () => void {
-  let observer: ResizeObserver | undefined;
-  let animationFrame = 0;
+/** Unlike `srcdoc`, which navigates the frame, this has the mail ready for the screen's first paint. */
+function writeDocument(frameDocument: Document, html: string): void {
+  frameDocument.open();
+  frameDocument.write(html);
+  frameDocument.close();
+}
 
-  function observeWhenParsed() {
-    const mailRoot = frame.contentDocument?.getElementById(MAIL_ROOT_ID);
-    if (!mailRoot) {
-      animationFrame = requestAnimationFrame(observeWhenParsed);
-      return;
-    }
-    observer = new ResizeObserver(() => fitFrame(frame, mailRoot.ownerDocument));
-    observer.observe(mailRoot);
-    mailRoot.addEventListener('click', onClick);
-    // After a click in the message, its document receives the keys of the app's shortcuts.
-    mailRoot.ownerDocument.addEventListener('keydown', (event) =>
-      frame.dispatchEvent(new KeyboardEvent('keydown', event)),
-    );
-  }
-
-  observeWhenParsed();
-  return () => {
-    cancelAnimationFrame(animationFrame);
-    observer?.disconnect();
-  };
+/** Keeps the frame fitted while its images load and its quotation unfolds. */
+function observeMail(frame: HTMLIFrameElement, mailRoot: HTMLElement): () => void {
+  const fitMail = () => fitFrame(frame, mailRoot.ownerDocument);
+  const observer = new ResizeObserver(fitMail);
+  observer.observe(mailRoot);
+  fitMail();
+  return () => observer.disconnect();
 }
 
 /** Shows HTML mail without scripts. The frame grows to its content, so that the screen scrolls it. */
@@ -55,18 +44,25 @@ export function MailFrame({ label, onOpenLink, ...content }: MailFrameProps) {
     event.preventDefault();
     onOpenLink(link.href);
   });
-  useEffect(
-    () =>
-      frameRef.current ? observeFrame(frameRef.current, (event) => handleClick(event)) : undefined,
-    [],
-  );
+  useLayoutEffect(() => {
+    const frame = frameRef.current;
+    if (!frame?.contentDocument) return;
+    writeDocument(frame.contentDocument, mailDocument);
+    const mailRoot = frame.contentDocument.getElementById(MAIL_ROOT_ID);
+    if (!mailRoot) return;
+    mailRoot.addEventListener('click', (event) => handleClick(event));
+    // After a click in the message, its document receives the keys of the app's shortcuts.
+    mailRoot.ownerDocument.addEventListener('keydown', (event) =>
+      frame.dispatchEvent(new KeyboardEvent('keydown', event)),
+    );
+    return observeMail(frame, mailRoot);
+  }, [mailDocument]);
 
   return (
     <iframe
       ref={frameRef}
       title={label}
       sandbox={SANDBOX}
-      srcDoc={mailDocument}
       height={INITIAL_HEIGHT}
       style={{ width: '100%', border: 0 }}
     />
