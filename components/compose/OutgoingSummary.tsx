@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAccounts } from '../../hooks/useAccounts';
 import { AccountTag } from '../mail/AccountTag';
 import { AppText, Tag, type TagProps } from '../ui';
 
@@ -19,6 +20,7 @@ export function OutgoingSummary({
 }: OutgoingSummaryProps) {
   const { t } = useTranslation('mail');
   const recipients = recipientLabels.join(', ');
+  const accounts = useAccounts().data;
   return (
     <>
       <AppText numberOfLines={1} className="font-medium">
@@ -29,7 +31,7 @@ export function OutgoingSummary({
       </AppText>
       <View className="flex-row flex-wrap items-center justify-between gap-2 pt-1">
         <Tag {...status} />
-        <AccountTag accountId={accountId} />
+        <AccountTag accountId={accountId} accounts={accounts} />
       </View>
     </>
   );

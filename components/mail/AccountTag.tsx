@@ -1,13 +1,14 @@
-import { memo } from 'react';
-import { useAccounts } from '../../hooks/useAccounts';
+import type { MailAccount } from '@letterdone/core';
 import { Tag } from '../ui';
 
 interface AccountTagProps {
   accountId: string;
+  /** From the caller, so that the rows of a list share one query observer. */
+  accounts: MailAccount[] | undefined;
 }
 
-export const AccountTag = memo(function AccountTag({ accountId }: AccountTagProps) {
-  const account = useAccounts().data?.find(({ id }) => id === accountId);
+export function AccountTag({ accountId, accounts }: AccountTagProps) {
+  const account = accounts?.find(({ id }) => id === accountId);
   if (!account) return null;
   return <Tag label={account.displayName} colour={account.colour} className="max-w-[40%]" />;
-});
+}

@@ -21,7 +21,7 @@ interface MessageCardProps extends Omit<PressableProps, 'children'> {
 /** The three lines of a list row. The user's own mail shows its recipients instead of its sender. */
 export function MessageCard({
   message,
-  context: { t, labels, snippetLength, isNarrow },
+  context: { t, accounts, labels, snippetLength, isNarrow },
   isSelected,
   isCurrent,
   className,
@@ -84,7 +84,7 @@ export function MessageCard({
               {messageCount}
             </AppText>
           )}
-          {!isNarrow && <TodoBadge message={message} />}
+          {!isNarrow && <TodoBadge message={message} label={labels.hasTodo} />}
           {message.hasAttachments && <Icon name="attach" size={16} label={labels.hasAttachments} />}
           <AppText className="text-xs text-muted">{formatListDate(message.receivedAt)}</AppText>
         </View>
@@ -95,8 +95,8 @@ export function MessageCard({
           <AppText numberOfLines={1} className="flex-1 text-sm text-muted">
             {truncateText(message.snippet, snippetLength)}
           </AppText>
-          {isNarrow && <TodoBadge message={message} />}
-          <AccountTag accountId={message.accountId} />
+          {isNarrow && <TodoBadge iconOnly message={message} label={labels.hasTodo} />}
+          <AccountTag accountId={message.accountId} accounts={accounts} />
         </View>
         <MessageTags message={message} />
       </View>

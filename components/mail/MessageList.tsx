@@ -14,7 +14,8 @@ import { useRowContext } from './useRowContext';
 
 /** FlashList renders twice this distance beyond the viewport, also on each change of filter. */
 const DRAW_DISTANCE = 120;
-const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+/** In a browser, every second frame: a row that leaves and one that enters then share a render. */
+const SCROLL_EVENT_INTERVAL_MS = Platform.OS === 'web' ? 30 : 1;
 
 export interface MessageListContent extends MessageRowHandlers {
   rows: MessageHeader[];
@@ -26,13 +27,10 @@ export interface MessageListContent extends MessageRowHandlers {
 type MessageListProps = MessageListContent & {
   /** A change of this value scrolls the list to its top. */
   scrollResetKey?: unknown;
+  onScroll?: (firstVisibleIndex: number) => void;
 } & Pick<
     FlashListProps<MessageHeader>,
-    | 'refreshControl'
-    | 'ListHeaderComponent'
-    | 'ListFooterComponent'
-    | 'onViewableItemsChanged'
-    | 'onEndReached'
+    'refreshControl' | 'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached'
   >;
 
 export function MessageList({
@@ -40,6 +38,7 @@ export function MessageList({
   selectedKeys,
   cursorId,
   scrollResetKey,
+  onScroll,
   onOpen,
   onToggle,
   onMakeTodo,
@@ -89,13 +88,16 @@ export function MessageList({
       keyExtractor={getRowKey}
       renderItem={renderRow}
       contentContainerStyle={contentInsets}
-      viewabilityConfig={VIEWABILITY_CONFIG}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       keyboardShouldPersistTaps="handled"
       // In a browser, any change of the scroll offset would take the focus from the search field.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       // At the top, holding the visible rows in place would hide new mail above them.
       maintainVisibleContentPosition={{ disabled: isAtTop }}
-      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < 1)}
+      onScroll={({ nativeEvent }) => {
+        setIsAtTop(nativeEvent.contentOffset.y < 1);
+        if (listRef.current) onScroll?.(listRef.current.getFirstVisibleIndex());
+      }}
       {...listProps}
     />
   );

@@ -1,6 +1,6 @@
 import type { MessageHeader } from '@letterdone/core';
 import { memo } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import type { AccessibilityActionEvent } from 'react-native';
 import { runUndoableAction } from '../../services/mail/mailActionQueue';
 import { colours } from '../ui';
 import { getArchiveToggle } from './archiveToggle';
@@ -55,35 +55,33 @@ export const MessageRow = memo(function MessageRow({
   }
 
   return (
-    <View className="pb-2">
-      <SwipeRow
-        itemKey={message.id}
-        enabled={!isSelecting}
-        rightSwipe={rightSwipe}
-        leftSwipe={leftSwipe}
-      >
-        {(isSwiping) => (
-          <MessageCard
-            message={message}
-            isSelected={isSelected}
-            isCurrent={isCurrent}
-            testID="message-row"
-            context={context}
-            className={isSwiping ? 'active:opacity-100' : 'active:opacity-60'}
-            accessibilityActions={[
-              { name: 'archive', label: rightSwipe.label },
-              { name: 'makeTodo', label: leftSwipe.label },
-              { name: 'select', label: labels.select },
-            ]}
-            onAccessibilityAction={handleAccessibilityAction}
-            onPress={() => {
-              if (isSelecting) onToggle(message);
-              else if (!isSwiping) onOpen(message);
-            }}
-            onLongPress={isSwiping ? undefined : () => onToggle(message)}
-          />
-        )}
-      </SwipeRow>
-    </View>
+    <SwipeRow
+      itemKey={message.id}
+      enabled={!isSelecting}
+      rightSwipe={rightSwipe}
+      leftSwipe={leftSwipe}
+    >
+      {(isSwiping) => (
+        <MessageCard
+          message={message}
+          isSelected={isSelected}
+          isCurrent={isCurrent}
+          testID="message-row"
+          context={context}
+          className={isSwiping ? 'active:opacity-100' : 'active:opacity-60'}
+          accessibilityActions={[
+            { name: 'archive', label: rightSwipe.label },
+            { name: 'makeTodo', label: leftSwipe.label },
+            { name: 'select', label: labels.select },
+          ]}
+          onAccessibilityAction={handleAccessibilityAction}
+          onPress={() => {
+            if (isSelecting) onToggle(message);
+            else if (!isSwiping) onOpen(message);
+          }}
+          onLongPress={isSwiping ? undefined : () => onToggle(message)}
+        />
+      )}
+    </SwipeRow>
   );
 });

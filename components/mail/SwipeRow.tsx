@@ -1,5 +1,14 @@
 import { selectionAsync } from 'expo-haptics';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -25,14 +34,17 @@ export interface SwipeAction {
   onTrigger: () => void;
 }
 
-interface SwipeRowProps {
+interface SwipeItem {
   /** The item's identity. A recycled row does not inherit the swipe of its previous item. */
   itemKey: string;
-  enabled: boolean;
   /** A swipe to the right, which slides the row out. */
   rightSwipe: SwipeAction;
   /** A swipe to the left, after which the row returns. */
   leftSwipe: SwipeAction;
+}
+
+interface SwipeRowProps extends SwipeItem {
+  enabled: boolean;
   /** A mouse drag ends in a click, so the content must ignore presses while `isSwiping`. */
   children: (isSwiping: boolean) => ReactNode;
 }
@@ -41,28 +53,72 @@ function playThresholdHaptic(): void {
   void selectionAsync();
 }
 
+/** Passes a row's content around SwipeSurface, so that recycling does not update its gesture. */
+const SwipeContentContext = createContext<ReactNode>(null);
+
+function SwipeContent() {
+  return use(SwipeContentContext);
+}
+
 /** Unlike ReanimatedSwipeable, this needs no remount to be recycled, and mounts no idle panels. */
-export function SwipeRow({ itemKey, enabled, rightSwipe, leftSwipe, children }: SwipeRowProps) {
+export function SwipeRow({ enabled, children, ...item }: SwipeRowProps) {
+  const [swipedItem, setSwipedItem] = useState<SwipeItem | null>(null);
+  const isSwiping = swipedItem?.itemKey === item.itemKey;
+  const currentItem = useRef(item);
+  const itemAtStart = useRef(item);
+  useLayoutEffect(() => {
+    currentItem.current = item;
+  });
+
+  const startSwipe = useCallback(() => {
+    itemAtStart.current = currentItem.current;
+    setSwipedItem(currentItem.current);
+  }, []);
+
+  const finishSwipe = useCallback((distance: number) => {
+    if (distance >= TRIGGER_DISTANCE) itemAtStart.current.rightSwipe.onTrigger();
+    if (distance <= -TRIGGER_DISTANCE) itemAtStart.current.leftSwipe.onTrigger();
+    setSwipedItem(null);
+  }, []);
+
+  return (
+    <SwipeContentContext value={children(isSwiping)}>
+      <SwipeSurface
+        enabled={enabled}
+        swipedItem={isSwiping ? swipedItem : null}
+        onStart={startSwipe}
+        onFinish={finishSwipe}
+      />
+    </SwipeContentContext>
+  );
+}
+
+interface SwipeSurfaceProps {
+  enabled: boolean;
+  /** Null while the row is at rest. */
+  swipedItem: SwipeItem | null;
+  onStart: () => void;
+  onFinish: (distance: number) => void;
+}
+
+const SwipeSurface = memo(function SwipeSurface({
+  enabled,
+  swipedItem,
+  onStart,
+  onFinish,
+}: SwipeSurfaceProps) {
   const { width: windowWidth } = useWindowDimensions();
-  const [swipedItemKey, setSwipedItemKey] = useState<string | null>(null);
-  const isSwiping = swipedItemKey === itemKey;
+  const isSwiping = swipedItem !== null;
   const offset = useSharedValue(0);
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   useLayoutEffect(() => (isSwiping ? () => offset.set(0) : undefined), [isSwiping, offset]);
 
-  function finishSwipe(distance: number) {
-    if (distance >= TRIGGER_DISTANCE) rightSwipe.onTrigger();
-    if (distance <= -TRIGGER_DISTANCE) leftSwipe.onTrigger();
-    setSwipedItemKey(null);
-  }
-
   const pan = Gesture.Pan()
     .enabled(enabled)
-    .withTestId(`swipe-${itemKey}`)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setSwipedItemKey, itemKey))
+    .onStart(() => scheduleOnRN(onStart))
     .onUpdate(({ translationX }) => {
       const wasPastThreshold = Math.abs(offset.get()) >= TRIGGER_DISTANCE;
       const isPastThreshold = Math.abs(translationX) >= TRIGGER_DISTANCE;
@@ -72,21 +128,21 @@ export function SwipeRow({ itemKey, enabled, rightSwipe, leftSwipe, children }: 
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const distance = isCompleted ? translationX + velocityX * FLING_SECONDS : 0;
       const finalOffset = distance >= TRIGGER_DISTANCE ? windowWidth : 0;
-      offset.set(
-        withTiming(finalOffset, SETTLE_ANIMATION, () => scheduleOnRN(finishSwipe, distance)),
-      );
+      offset.set(withTiming(finalOffset, SETTLE_ANIMATION, () => scheduleOnRN(onFinish, distance)));
     });
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={isSwiping && styles.clipped}>
-        {isSwiping && <SwipePanel action={rightSwipe} direction={1} offset={offset} />}
-        {isSwiping && <SwipePanel action={leftSwipe} direction={-1} offset={offset} />}
-        <Animated.View style={contentStyle}>{children(isSwiping)}</Animated.View>
+      <View collapsable={false} style={[styles.row, isSwiping && styles.clipped]}>
+        {isSwiping && <SwipePanel action={swipedItem.rightSwipe} direction={1} offset={offset} />}
+        {isSwiping && <SwipePanel action={swipedItem.leftSwipe} direction={-1} offset={offset} />}
+        <Animated.View style={contentStyle}>
+          <SwipeContent />
+        </Animated.View>
       </View>
     </GestureDetector>
   );
-}
+});
 
 interface SwipePanelProps {
   action: SwipeAction;
@@ -122,6 +178,7 @@ function SwipePanel({ action, direction, offset }: SwipePanelProps) {
 
 // Animated.View ignores className.
 const styles = StyleSheet.create({
+  row: { marginBottom: 8 },
   clipped: { overflow: 'hidden', borderRadius: 12 },
   panel: {
     position: 'absolute',

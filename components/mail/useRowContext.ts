@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useAccounts } from '../../hooks/useAccounts';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 
 /** Below the average width of a character in a snippet, in pixels. */
@@ -10,12 +11,14 @@ export type RowContext = ReturnType<typeof useRowContext>;
 
 /** What all rows of a list share, so that recycling a row does not compute it again. */
 export function useRowContext() {
-  const { t } = useTranslation('mail');
+  const { t } = useTranslation(['mail', 'todos']);
   const { width } = useWindowDimensions();
   const isNarrow = useIsNarrowWindow();
+  const accounts = useAccounts().data;
   return useMemo(
     () => ({
       t,
+      accounts,
       isNarrow,
       // Text beyond the ellipsis is still shaped, which dominates a row's layout time.
       snippetLength: Math.ceil(width / MIN_CHARACTER_WIDTH),
@@ -24,10 +27,11 @@ export function useRowContext() {
         'action.moveToInbox': t('action.moveToInbox'),
         makeTodo: t('action.makeTodo'),
         select: t('action.select'),
+        hasTodo: t('todos:badge'),
         unread: t('row.unread'),
         hasAttachments: t('row.hasAttachments'),
       },
     }),
-    [t, width, isNarrow],
+    [t, accounts, width, isNarrow],
   );
 }

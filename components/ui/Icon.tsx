@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { colours } from './theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -11,7 +12,12 @@ export interface IconProps {
   label?: string;
 }
 
-export function Icon({ name, size = 22, colour = colours.muted, label }: IconProps) {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  colour = colours.muted,
+  label,
+}: IconProps) {
   return (
     <Ionicons
       name={name}
@@ -22,4 +28,4 @@ export function Icon({ name, size = 22, colour = colours.muted, label }: IconPro
       aria-hidden={!label}
     />
   );
-}
+});

@@ -21,22 +21,21 @@ export function Tile({
   round = false,
   className,
 }: TileProps) {
-  return (
-    <View
-      aria-hidden
-      className={mergeClasses(
-        'h-10 w-10 items-center justify-center bg-raised',
-        round ? 'rounded-full' : 'rounded-lg',
-        className,
-      )}
-    >
-      {icon ? (
+  const boxClasses = ['h-10 w-10 bg-raised', round ? 'rounded-full' : 'rounded-lg', className];
+  if (icon) {
+    return (
+      <View aria-hidden className={mergeClasses('items-center justify-center', boxClasses)}>
         <Icon name={icon} size={20} colour={iconColour} />
-      ) : (
-        <AppText allowFontScaling={false} className="font-semibold text-md">
-          {initials}
-        </AppText>
-      )}
-    </View>
+      </View>
+    );
+  }
+  return (
+    <AppText
+      aria-hidden
+      allowFontScaling={false}
+      className={mergeClasses('text-center font-semibold text-md leading-10', boxClasses)}
+    >
+      {initials}
+    </AppText>
   );
 }

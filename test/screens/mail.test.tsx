@@ -5,8 +5,8 @@ import { selectionAsync } from 'expo-haptics';
 import { shareAsync } from 'expo-sharing';
 import { randomUUID } from 'node:crypto';
 import { Linking, RefreshControl } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { mailActionLoop } from '../../services/mail/mailActionQueue';
 import { mailStatusLoop } from '../../services/mail/mailStatus';
 import { createMemoryServer, renderApp, restartApp, setAirplaneMode } from '../support/app';
@@ -34,9 +34,10 @@ async function openMessage(fields = {}) {
   return message;
 }
 
-async function swipeRow(message, translationX) {
+async function swipeRow(translationX) {
+  const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
   await act(async () =>
-    fireGestureHandler(getByGestureTestId(`swipe-${message.id}`), [
+    fireGestureHandler(gesture, [
       { state: State.BEGAN, translationX: 0 },
       { state: State.ACTIVE, translationX: 0 },
       { translationX },
@@ -122,13 +123,14 @@ describe('Inbox', () => {
 
   test('a swipe to the right archives, with one haptic tick', async () => {
     const message = await renderInbox();
-    await swipeRow(message, 150);
+    await swipeRow(150);
     await waitForServerMessage(message, { folder: 'archive' });
     expect(selectionAsync).toHaveBeenCalledTimes(1);
   });
 
   test('a swipe to the left opens Make to-do', async () => {
-    await swipeRow(await renderInbox(), -150);
+    await renderInbox();
+    await swipeRow(-150);
     expect(await screen.findByDisplayValue('Lease renewal')).toBeOnTheScreen();
   });
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useDeviceDrafts } from '../../../hooks/useDrafts';
 import { useErrorText } from '../../../hooks/useErrorText';
+import { useListPaging } from '../../../hooks/useListPaging';
 import type { MailboxSelection } from '../../../hooks/useMailboxSelection';
 import type { MessageListState } from '../../../hooks/useMessageList';
 import { DeviceDrafts } from '../../compose/DeviceDrafts';
@@ -28,6 +29,7 @@ export function FolderMessages({
   const getErrorText = useErrorText();
   const { folder, accountId } = selection.filter;
   const hasDeviceDrafts = useDeviceDrafts(accountId).length > 0 && folder === 'drafts';
+  const paging = useListPaging(selection.filter, list.pages);
   const refreshControl = (
     <RefreshControl
       refreshing={isRefreshing}
@@ -45,12 +47,8 @@ export function FolderMessages({
         scrollResetKey={selection.filter}
         refreshControl={refreshControl}
         ListHeaderComponent={hasDeviceDrafts ? <DeviceDrafts accountId={accountId} /> : null}
-        ListFooterComponent={
-          list.hasMoreRows ? <ListFooter hasFailed={list.pageError !== null} /> : null
-        }
-        onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
-          if (firstItem) list.setFirstVisibleIndex(firstItem.index ?? 0);
-        }}
+        ListFooterComponent={list.hasMoreRows ? <ListFooter hasFailed={paging.hasFailed} /> : null}
+        onScroll={paging.setFirstVisibleIndex}
       />
     );
   }

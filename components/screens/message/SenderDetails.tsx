@@ -58,7 +58,7 @@ export function SenderDetails({ header }: SenderDetailsProps) {
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={13} />
           </View>
         </View>
-        <AccountTag accountId={header.accountId} />
+        <AccountTag accountId={header.accountId} accounts={accounts} />
       </Pressable>
       {isExpanded && (
         <Panel className="gap-1.5">
