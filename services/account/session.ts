@@ -36,8 +36,8 @@ async function loadSession(session: Session): Promise<void> {
   const currentUserId = useSessionStore.getState().session?.user.id;
   if (currentUserId !== session.user.id) {
     if (currentUserId) unloadSession();
-    await loadUserStores(session.user.id);
-    await restoreQueries();
+    // Together, so that they share one listing of the storage keys.
+    await Promise.all([loadUserStores(session.user.id), restoreQueries()]);
   }
   useSessionStore.setState({ session, hasExpired: false });
 }
