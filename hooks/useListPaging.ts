@@ -39,6 +39,7 @@ export function useListPaging(filter: MessageFilter, pages: ListPage[]) {
   });
 
   return {
+    isPageDue: dueCursor !== null,
     hasFailed: error !== null,
     setFirstVisibleIndex: (firstVisibleIndex: number) =>
       scrollStore.setState({ filter, firstVisibleIndex }),

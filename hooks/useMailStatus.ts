@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { showErrorToast } from '../services/api/errorText';
 import { refreshMail } from '../services/mail/mailStatus';
 import { useMailStatusStore } from '../store/mailStatus';
@@ -30,5 +30,6 @@ export function useMailRefresh() {
     mutationFn: () => refreshMail(backend),
     onError: showErrorToast,
   });
-  return { refresh: () => mutate(), isRefreshing: isPending };
+  const refresh = useCallback(() => mutate(), [mutate]);
+  return { refresh, isRefreshing: isPending };
 }

@@ -26,6 +26,8 @@ interface RecordStoreOptions<Item> {
   isUnsent: (item: Item) => boolean;
   /** For a large store: the session starts before it has loaded. */
   isDeferred?: boolean;
+  /** Orders the loaded records. Sorting them again after a change then takes linear time. */
+  sortItems?: (items: Item[]) => Item[];
 }
 
 /**
@@ -36,6 +38,7 @@ export function createRecordStore<Item extends { id: string }>({
   name,
   isUnsent,
   isDeferred = false,
+  sortItems = (items) => items,
 }: RecordStoreOptions<Item>): RecordStore<Item> {
   const useStore = create<RecordState<Item>>(() => ({ records: new Map(), isLoaded: false }));
   let loading = Promise.resolve();
@@ -67,7 +70,7 @@ export function createRecordStore<Item extends { id: string }>({
   }
 
   async function loadRecords(loadedPrefix: string) {
-    const items = await readValues<Item>(loadedPrefix);
+    const items = sortItems(await readValues<Item>(loadedPrefix));
     if (keyPrefix !== loadedPrefix) return;
     // A record that was saved during the read is newer than its stored version.
     const records = new Map([...items, ...listRecords()].map((item) => [item.id, item]));

@@ -1,4 +1,4 @@
-import type { ErrorCode, MessageHeader, Todo } from '@letterdone/core';
+import { sortTodos, type ErrorCode, type MessageHeader, type Todo } from '@letterdone/core';
 import { create } from 'zustand';
 import { createPreferenceStore } from './createPreferenceStore';
 import { createRecordStore, type RecordState } from './createRecordStore';
@@ -16,6 +16,7 @@ export const todoStore = createRecordStore<DeviceTodo>({
   name: 'todos',
   isUnsent: (todo) => todo.isUnsent === true,
   isDeferred: true,
+  sortItems: sortTodos,
 });
 
 export interface SyncCursor {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../ui';
 import { useOpenCompose } from './useOpenCompose';
@@ -7,7 +8,7 @@ interface ComposeButtonProps {
   accountId?: string;
 }
 
-export function ComposeButton({ accountId }: ComposeButtonProps) {
+export const ComposeButton = memo(function ComposeButton({ accountId }: ComposeButtonProps) {
   const { t } = useTranslation('compose');
   const openCompose = useOpenCompose();
   return (
@@ -18,4 +19,4 @@ export function ComposeButton({ accountId }: ComposeButtonProps) {
       onPress={() => openCompose({ accountId })}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOutbox } from '../../hooks/useOutbox';
@@ -9,7 +10,9 @@ interface OutboxBannerProps {
 }
 
 /** Shows while mail is held up. A prompt send or a scheduled one does not move the list. */
-export function OutboxBanner({ className = 'mx-4 mb-2' }: OutboxBannerProps) {
+export const OutboxBanner = memo(function OutboxBanner({
+  className = 'mx-4 mb-2',
+}: OutboxBannerProps) {
   const { t } = useTranslation('compose', { keyPrefix: 'outbox' });
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -40,4 +43,4 @@ export function OutboxBanner({ className = 'mx-4 mb-2' }: OutboxBannerProps) {
       className={className}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { MessageHeader } from '@letterdone/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../ui';
 import { useOpenCompose } from './useOpenCompose';
@@ -13,7 +14,7 @@ interface ReplyButtonsProps {
   message: MessageHeader;
 }
 
-export function ReplyButtons({ message }: ReplyButtonsProps) {
+export const ReplyButtons = memo(function ReplyButtons({ message }: ReplyButtonsProps) {
   const { t } = useTranslation('compose');
   const openCompose = useOpenCompose();
   return BUTTONS.map(({ mode, icon }) => (
@@ -24,4 +25,4 @@ export function ReplyButtons({ message }: ReplyButtonsProps) {
       onPress={() => openCompose({ mode, messageId: message.id })}
     />
   ));
-}
+});

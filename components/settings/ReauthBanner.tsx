@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../hooks/useAccounts';
 import { Banner } from '../ui';
@@ -10,7 +11,10 @@ interface ReauthBannerProps {
 }
 
 /** Offers a new sign-in for the first account that needs one, and renders nothing otherwise. */
-export function ReauthBanner({ accountId, className }: ReauthBannerProps) {
+export const ReauthBanner = memo(function ReauthBanner({
+  accountId,
+  className,
+}: ReauthBannerProps) {
   const { t } = useTranslation('accounts');
   const { data: accounts } = useAccounts();
   const { startSignIn, isPending, passwordSheet } = useReauthentication();
@@ -37,4 +41,4 @@ export function ReauthBanner({ accountId, className }: ReauthBannerProps) {
       {passwordSheet}
     </>
   );
-}
+});

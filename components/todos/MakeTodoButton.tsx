@@ -1,4 +1,5 @@
 import type { MessageHeader } from '@letterdone/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTodoNavigation } from '../../hooks/useTodoNavigation';
@@ -11,7 +12,7 @@ interface MakeTodoButtonProps {
 }
 
 /** The main action of the Message screen. A mail that has a to-do leads to it instead. */
-export function MakeTodoButton({ message }: MakeTodoButtonProps) {
+export const MakeTodoButton = memo(function MakeTodoButton({ message }: MakeTodoButtonProps) {
   const { t } = useTranslation('todos');
   const { openTodo } = useTodoNavigation();
   const existingTodo = useOpenTodo(message);
@@ -37,4 +38,4 @@ export function MakeTodoButton({ message }: MakeTodoButtonProps) {
       onPress={() => makeTodoFromMessage(message)}
     />
   );
-}
+});

@@ -47,7 +47,11 @@ export function FolderMessages({
         scrollResetKey={selection.filter}
         refreshControl={refreshControl}
         ListHeaderComponent={hasDeviceDrafts ? <DeviceDrafts accountId={accountId} /> : null}
-        ListFooterComponent={list.hasMoreRows ? <ListFooter hasFailed={paging.hasFailed} /> : null}
+        ListFooterComponent={
+          list.hasMoreRows ? (
+            <ListFooter isPageDue={paging.isPageDue} hasFailed={paging.hasFailed} />
+          ) : null
+        }
         onScroll={paging.setFirstVisibleIndex}
       />
     );
@@ -69,17 +73,19 @@ export function FolderMessages({
 }
 
 interface ListFooterProps {
+  isPageDue: boolean;
   hasFailed: boolean;
 }
 
-function ListFooter({ hasFailed }: ListFooterProps) {
+/** Has no spinner far from the viewport, where its animation would still cost time in each frame. */
+function ListFooter({ isPageDue, hasFailed }: ListFooterProps) {
   const { t } = useTranslation('mail');
   return (
     <View className="min-h-14 items-center justify-center">
       {hasFailed ? (
         <AppText className="text-center text-sm text-secondary">{t('olderMailFailed')}</AppText>
       ) : (
-        <Spinner />
+        isPageDue && <Spinner />
       )}
     </View>
   );

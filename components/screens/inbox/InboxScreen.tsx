@@ -1,8 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { useHiddenDraftIds } from '../../../hooks/useDrafts';
 import { useMailboxSelection } from '../../../hooks/useMailboxSelection';
 import { useMailPrefetch } from '../../../hooks/useMailPrefetch';
@@ -14,21 +13,20 @@ import { MailListFrame } from '../../mail/MailListFrame';
 import { OfflineBanner } from '../../mail/OfflineBanner';
 import type { TabParamList } from '../../navigation/routes';
 import { ReauthBanner } from '../../settings/ReauthBanner';
-import { IconButton } from '../../ui';
 import { FilterSheet } from './FilterSheet';
 import { FolderMessages } from './FolderMessages';
 import { FolderSheet } from './FolderSheet';
+import { InboxActions } from './InboxActions';
 import { MailboxChips } from './MailboxChips';
 
 type InboxProps = BottomTabScreenProps<TabParamList, 'Inbox'>;
 
 export function InboxScreen() {
-  const { t } = useTranslation(['mail', 'common']);
-  const navigation = useNavigation();
-  const tabNavigation = useNavigation<InboxProps['navigation']>();
+  const { t } = useTranslation('mail');
+  const navigation = useNavigation<InboxProps['navigation']>();
   const { params = {} } = useRoute<InboxProps['route']>();
   const selection = useMailboxSelection(params, (changes) =>
-    tabNavigation.setParams({ ...changes, message: undefined }),
+    navigation.setParams({ ...changes, message: undefined }),
   );
   const { filter, folder } = selection;
   const list = useMessageList(filter);
@@ -43,6 +41,7 @@ export function InboxScreen() {
   useMailPrefetch(rows, folder === 'inbox');
 
   const title = typeof folder === 'string' ? t(`folder.${folder}`) : folder.name;
+  const openFilters = useCallback(() => setOpenSheet('filters'), []);
   const closeSheet = () => setOpenSheet(null);
 
   function getSubtitle() {
@@ -62,27 +61,11 @@ export function InboxScreen() {
           onPress: () => setOpenSheet('folders'),
         }}
         actions={
-          <>
-            {/* A browser has no pull to refresh. */}
-            {Platform.OS === 'web' && (
-              <IconButton
-                icon="refresh"
-                label={t('common:refresh')}
-                busy={isRefreshing}
-                onPress={refresh}
-              />
-            )}
-            <IconButton
-              icon="search-outline"
-              label={t('common:search')}
-              onPress={() => navigation.navigate('Search')}
-            />
-            <IconButton
-              icon="options-outline"
-              label={t('filter.title')}
-              onPress={() => setOpenSheet('filters')}
-            />
-          </>
+          <InboxActions
+            isRefreshing={isRefreshing}
+            onRefresh={refresh}
+            onOpenFilters={openFilters}
+          />
         }
         belowHeader={
           <>

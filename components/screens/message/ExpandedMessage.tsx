@@ -1,4 +1,5 @@
 import type { MessageHeader } from '@letterdone/core';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AiBar } from '../../ai/AiBar';
 import { ReplyButtons } from '../../compose/ReplyButtons';
@@ -11,7 +12,10 @@ interface ExpandedMessageProps {
   hasReplyButtons: boolean;
 }
 
-export function ExpandedMessage({ header, hasReplyButtons }: ExpandedMessageProps) {
+export const ExpandedMessage = memo(function ExpandedMessage({
+  header,
+  hasReplyButtons,
+}: ExpandedMessageProps) {
   return (
     <>
       <SenderDetails header={header} />
@@ -24,4 +28,4 @@ export function ExpandedMessage({ header, hasReplyButtons }: ExpandedMessageProp
       )}
     </>
   );
-}
+});

@@ -13,7 +13,7 @@ const MAX_HEIGHT = 200_000;
 function fitFrame(frame: HTMLIFrameElement, { documentElement, body }: Document): void {
   const scale = Math.min(frame.clientWidth / body.scrollWidth, 1) || 1;
   const height = Math.max(documentElement.offsetHeight, body.scrollHeight) * scale;
-  documentElement.style.transform = `scale(${scale})`;
+  documentElement.style.transform = scale < 1 ? `scale(${scale})` : '';
   frame.style.height = `${Math.min(Math.ceil(height), MAX_HEIGHT)}px`;
 }
 

@@ -11,6 +11,8 @@ import { TodoRow } from './TodoRow';
 
 /** By default FlashList scrolls along with its first visible row, even when a tick moves that row. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
+/** FlashList's default on phones. A tick moves each mounted row, and a browser's default is 500. */
+const DRAW_DISTANCE = 250;
 
 const getItemKey = (item: TodoListItem) => item.key;
 const getItemType = (item: TodoListItem) => item.type;
@@ -52,6 +54,7 @@ export function TodoList({ items, now, isAllDone, onToggleCompleted }: TodoListP
     <>
       <FlashList
         data={items}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
