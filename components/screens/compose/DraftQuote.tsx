@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useMessageBody } from '../../../hooks/useMessage';
 import type { DraftEditor } from '../../../services/compose/draftEditor';
-import { joinBody } from '../../../utils/draftContent';
 import { AppText, Tag, TextButton } from '../../ui';
+import { DraftTextField } from './DraftTextField';
 
 const MAX_PREVIEW_LENGTH = 5000;
 
@@ -16,12 +16,14 @@ interface DraftQuoteProps {
 export function DraftQuote({ editor }: DraftQuoteProps) {
   const { t } = useTranslation('compose', { keyPrefix: 'quote' });
   const [isExpanded, setIsExpanded] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
   const quote = editor.useEditorState((state) => state.draft.quote);
   const forwardOf = editor.useEditorState((state) => state.draft.forwardOf);
-  if (!quote && !forwardOf) return null;
+  if (!quote && !forwardOf && !isEditing) return null;
 
-  function moveQuoteIntoText() {
-    editor.updateDraft({ text: joinBody({ ...editor.getDraft(), signature: '' }), quote: '' });
+  function removeQuote() {
+    setIsEditing(false);
+    editor.updateDraft({ quote: '' });
   }
 
   return (
@@ -36,17 +38,25 @@ export function DraftQuote({ editor }: DraftQuoteProps) {
       </Pressable>
       {isExpanded && !forwardOf && (
         <View className="-mx-3 flex-row flex-wrap">
-          <TextButton variant="plain" label={t('edit')} onPress={moveQuoteIntoText} />
-          <TextButton
-            variant="plain"
-            label={t('remove')}
-            onPress={() => editor.updateDraft({ quote: '' })}
-          />
+          {!isEditing && (
+            <TextButton variant="plain" label={t('edit')} onPress={() => setIsEditing(true)} />
+          )}
+          <TextButton variant="plain" label={t('remove')} onPress={removeQuote} />
         </View>
       )}
       {isExpanded && (
         <View className="mb-3 gap-3 border-l-2 border-border pl-3">
-          <AppText className="text-md text-muted">{quote}</AppText>
+          {isEditing ? (
+            <DraftTextField
+              editor={editor}
+              field="quote"
+              multiline
+              autoFocus
+              className="text-secondary"
+            />
+          ) : (
+            <AppText className="text-md text-muted">{quote}</AppText>
+          )}
           {forwardOf && <ForwardedText messageId={forwardOf} />}
         </View>
       )}

@@ -4,7 +4,7 @@ import { DraftInput, type DraftInputProps } from './DraftInput';
 
 interface DraftTextFieldProps extends DraftInputProps {
   editor: DraftEditor;
-  field: 'subject' | 'text' | 'signature';
+  field: 'subject' | 'text' | 'signature' | 'quote';
 }
 
 export function DraftTextField({ editor, field, ...inputProps }: DraftTextFieldProps) {
@@ -12,7 +12,7 @@ export function DraftTextField({ editor, field, ...inputProps }: DraftTextFieldP
   const value = editor.useEditorState((state) => state.draft[field]);
   return (
     <DraftInput
-      aria-label={t(`field.${field}`)}
+      aria-label={t(field === 'quote' ? 'quote.reply' : `field.${field}`)}
       value={value}
       onChangeText={(text) => editor.updateDraft({ [field]: text })}
       onFocus={() => editor.commitRecipientTexts()}
