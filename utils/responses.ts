@@ -1,4 +1,4 @@
-import { truncateText, type Message } from '@letterdone/core';
+import { truncateText, type Message, type MessageHeader } from '@letterdone/core';
 import { i18n } from '../locales';
 import type { ResponseMode } from './composeRequest';
 import { formatFullDate, formatTime } from './dates';
@@ -14,6 +14,8 @@ import {
 const MAX_QUOTED_LENGTH = 50_000;
 const REPLY_PREFIX = /^\s*(re|aw|sv|antw|回复|回覆)\s*[:：]/i;
 const FORWARD_PREFIX = /^\s*(fwd?|wg|tr|rv|转发|転送)\s*[:：]/i;
+
+type ReplySource = MessageHeader & Pick<Message, 'cc' | 'replyTo' | 'names'>;
 
 function getSenderFields({ from, fromName, date }: Message) {
   return {
@@ -34,7 +36,7 @@ function quoteMessage(message: Message): string {
 }
 
 /** A reply to a message that the user sent continues to its recipients. */
-function listReplyAddresses(message: Message, accountAddress: string): string[] {
+function listReplyAddresses(message: ReplySource, accountAddress: string): string[] {
   const isFromAccount = message.from.toLowerCase() === accountAddress.toLowerCase();
   if (message.folder === 'sent') return message.to;
   if (message.replyTo.length > 0) return message.replyTo;
@@ -49,7 +51,7 @@ interface UserAddresses {
 }
 
 function getReplyRecipients(
-  message: Message,
+  message: ReplySource,
   includesAll: boolean,
   { accountAddress, ownAddresses }: UserAddresses,
 ): Pick<Draft, 'to' | 'cc'> {
@@ -62,6 +64,18 @@ function getReplyRecipients(
   const cc = removeDuplicateRecipients(otherCc, [...ownAddresses, ...listAddresses(to)]);
   // Mail between the user's own accounts has nobody else to answer.
   return to.length + cc.length > 0 ? { to, cc } : { to: directRecipients, cc };
+}
+
+function createReplyFields(
+  message: ReplySource,
+  includesAll: boolean,
+  userAddresses: UserAddresses,
+): Partial<Draft> {
+  return {
+    ...getReplyRecipients(message, includesAll, userAddresses),
+    subject: REPLY_PREFIX.test(message.subject) ? message.subject : `Re: ${message.subject}`,
+    inReplyTo: message.id,
+  };
 }
 
 function createForwardFields(message: Message): Partial<Draft> {
@@ -87,9 +101,15 @@ export function createResponseFields(
 ): Partial<Draft> {
   if (mode === 'forward') return createForwardFields(message);
   return {
-    ...getReplyRecipients(message, mode === 'replyAll', userAddresses),
-    subject: REPLY_PREFIX.test(message.subject) ? message.subject : `Re: ${message.subject}`,
+    ...createReplyFields(message, mode === 'replyAll', userAddresses),
     quote: quoteMessage(message),
-    inReplyTo: message.id,
   };
+}
+
+/** A reply for a message without its body, and so without a quotation or its Reply-To address. */
+export function createHeaderReplyFields(
+  header: MessageHeader,
+  userAddresses: UserAddresses,
+): Partial<Draft> {
+  return createReplyFields({ ...header, cc: [], replyTo: [], names: {} }, false, userAddresses);
 }

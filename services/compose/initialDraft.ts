@@ -1,21 +1,23 @@
-import type { EditableContent, MailAccount, Message } from '@letterdone/core';
+import type { EditableContent, MailAccount } from '@letterdone/core';
 import { useConnectionStore } from '../../store/connection';
 import { draftRecords } from '../../store/drafts';
-import type { ComposeRequest } from '../../utils/composeRequest';
+import type { ComposeRequest, ResponseMode } from '../../utils/composeRequest';
 import { createDraftFromContent } from '../../utils/draftContent';
 import { createDraft, type Draft } from '../../utils/drafts';
 import { parseMailto } from '../../utils/mailto';
 import { listAddresses } from '../../utils/recipients';
-import { createResponseFields } from '../../utils/responses';
-import type { Backend } from '../api/backend';
+import { createHeaderReplyFields, createResponseFields } from '../../utils/responses';
+import { UnreachableError, type Backend } from '../api/backend';
 import { createBodyQuery } from '../mail/messageBodies';
-import { listCachedHeaders } from '../mail/messageLists';
+import { createHeaderQuery } from '../mail/messageHeaders';
 import { queryClient } from '../api/queryClient';
 
 export interface InitialDraft {
   draft: Draft;
   /** Another client wrote the draft as HTML, and Compose has only its text. */
   formattingRemoved?: boolean;
+  /** A reply was made offline from the header alone. */
+  isOriginalMissing?: boolean;
 }
 
 /** The account with `accountId`, or else the first one that can send. */
@@ -57,10 +59,25 @@ export function getImmediateDraft(
   return { draft: createDraft(selectAccount(accounts, request.accountId), fields) };
 }
 
-async function loadMessage(backend: Backend, id: string): Promise<Message> {
-  const cachedHeader = listCachedHeaders().find((header) => header.id === id);
-  const header = cachedHeader ?? (await backend.getMessageHeader({ params: { id } }));
-  return { ...header, ...(await queryClient.ensureQueryData(createBodyQuery(backend, id))) };
+async function loadResponseDraft(
+  backend: Backend,
+  mode: ResponseMode,
+  messageId: string,
+  accounts: MailAccount[],
+): Promise<InitialDraft> {
+  const header = await queryClient.ensureQueryData(createHeaderQuery(backend, messageId));
+  const account = selectAccount(accounts, header.accountId);
+  const userAddresses = { accountAddress: account.address, ownAddresses: listAddresses(accounts) };
+  try {
+    const body = await queryClient.ensureQueryData(createBodyQuery(backend, messageId));
+    const fields = createResponseFields(mode, { ...header, ...body }, userAddresses);
+    return { draft: createDraft(account, fields) };
+  } catch (error) {
+    // Reply all needs the body's Cc list, and Forward its attachments.
+    if (mode !== 'reply' || !(error instanceof UnreachableError)) throw error;
+    const fields = createHeaderReplyFields(header, userAddresses);
+    return { draft: createDraft(account, fields), isOriginalMissing: true };
+  }
 }
 
 /** The server names only the omitted attachments of a forward, so the others come from the original. */
@@ -108,8 +125,5 @@ export async function loadMessageDraft(
     }));
   }
   if (mode === 'draft') return loadServerDraft(backend, messageId, accounts);
-  const message = await loadMessage(backend, messageId);
-  const account = selectAccount(accounts, message.accountId);
-  const userAddresses = { accountAddress: account.address, ownAddresses: listAddresses(accounts) };
-  return { draft: createDraft(account, createResponseFields(mode, message, userAddresses)) };
+  return loadResponseDraft(backend, mode, messageId, accounts);
 }

@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { AppState } from 'react-native';
+import { UnreachableError } from '../../services/api/backend';
 import { retryOutboxItem } from '../../services/compose/outbox';
 import { outboxLoop } from '../../services/compose/outboxLoop';
 import { outboxItems } from '../../store/outbox';
@@ -98,6 +99,49 @@ test('keeps the signature field when its text is deleted', async () => {
   fireEvent.press(screen.getByText('me@home.example'));
   fireEvent.changeText(await screen.findByDisplayValue('Robin'), '');
   expect(screen.getByLabelText('Signature')).toBeOnTheScreen();
+});
+
+test('keeps the signature above an edited quotation', async () => {
+  server.addMessage({ accountId: account.id });
+  await renderApp(server);
+  fireEvent.press(await screen.findByTestId('message-row'));
+  await pressButton('Reply');
+  await typeText('Message', 'Yes.');
+  await pressButton(/Quoted text/);
+  await pressButton('Edit quote');
+  await typeText('Quoted text', '> Friday?');
+  await sendNow();
+  expect(server.deliveries).toMatchObject([{ body: 'Yes.\n\n-- \nUnit 4\n\n> Friday?' }]);
+});
+
+describe('offline, without the body of a message', () => {
+  let message;
+
+  beforeEach(async () => {
+    message = server.addMessage({ accountId: account.id });
+    jest.spyOn(server.backend, 'getMessage').mockRejectedValue(new UnreachableError());
+    await renderApp(server);
+    const row = await screen.findByTestId('message-row');
+    await setAirplaneMode(true);
+    fireEvent.press(row);
+  });
+
+  test('Reply answers the sender without a quotation', async () => {
+    await pressButton('Reply');
+    expect(await screen.findByText('Replying without a quote')).toBeOnTheScreen();
+    await typeText('Message', 'Yes.');
+    await setAirplaneMode(false);
+    await sendNow();
+    expect(server.deliveries).toMatchObject([
+      { to: [message.from], inReplyTo: message.id, body: 'Yes.\n\n-- \nUnit 4' },
+    ]);
+  });
+
+  test('Reply all opens no draft, because its Cc list is unknown', async () => {
+    await pressButton('Reply all');
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Subject')).toBeNull();
+  });
 });
 
 test('completes a recipient from the contacts, ignoring accents', async () => {

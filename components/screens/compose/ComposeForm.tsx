@@ -81,6 +81,9 @@ export function ComposeForm({ initialDraft, accounts, onClose }: ComposeFormProp
         {initialDraft.formattingRemoved && (
           <Banner title={t('formattingRemoved.title')} message={t('formattingRemoved.message')} />
         )}
+        {initialDraft.isOriginalMissing && (
+          <Banner title={t('originalMissing.title')} message={t('originalMissing.message')} />
+        )}
         <DraftFields editor={editor} account={account} accounts={accounts} />
         <ComposeTools editor={editor} />
         <TextButton
