@@ -1,5 +1,5 @@
 import { ApiError } from '@letterdone/core';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { UnreachableError } from '../../services/api/backend';
 import { createMemoryServer, renderApp, restartApp, setAirplaneMode } from '../support/app';
 
@@ -13,17 +13,17 @@ beforeEach(() => {
 });
 
 async function pressLabel(label) {
-  fireEvent.press(await screen.findByLabelText(label));
+  await fireEventAsync.press(await screen.findByLabelText(label));
 }
 
 async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
+  await fireEventAsync.press(await screen.findByText(text));
 }
 
 async function openMessage(text = LONG_TEXT) {
   server.addMessage({ text });
   await renderApp(server);
-  fireEvent.press(await screen.findByTestId('message-row'));
+  await fireEventAsync.press(await screen.findByTestId('message-row'));
 }
 
 describe('the AI bar', () => {
@@ -46,7 +46,7 @@ describe('the AI bar', () => {
     await screen.findByText('used 2 credits');
     await setAirplaneMode(true);
     await restartApp(server);
-    fireEvent.press(await screen.findByTestId('message-row'));
+    await fireEventAsync.press(await screen.findByTestId('message-row'));
     expect(await screen.findByText('The answer.')).toBeOnTheScreen();
   });
 
@@ -66,7 +66,7 @@ describe('the AI bar', () => {
     server.user.aiLanguage = 'ja';
     await openMessage();
     await pressText('Translate');
-    fireEvent.press((await screen.findAllByText(/^(English|日本語)$/))[0]);
+    await fireEventAsync.press((await screen.findAllByText(/^(English|日本語)$/))[0]);
     expect(await screen.findByText('Translation · 日本語')).toBeOnTheScreen();
   });
 
@@ -100,7 +100,7 @@ describe('the AI bar', () => {
     await pressLabel('AI features');
     await waitFor(() => expect(server.user.aiEnabled).toBe(false));
     await pressLabel('Inbox');
-    fireEvent.press(await screen.findByTestId('message-row'));
+    await fireEventAsync.press(await screen.findByTestId('message-row'));
     await screen.findByText(LONG_TEXT);
     expect(screen.queryByText('Ask AI')).toBeNull();
   });

@@ -12,5 +12,8 @@ beforeEach(async () => {
   for (const entry of [...Paths.cache.list(), ...Paths.document.list()]) entry.delete();
 });
 
+// The library's own clean-up yields first, which lets the app's timers render outside act().
+afterEach(() => require('@testing-library/react-native/pure').cleanupAsync());
+
 // The query client's garbage-collection timers would keep the process alive.
 afterAll(() => clearAppMemory());
