@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { searchIndex } from '../../server/src/messages/search-index';
 import { listTablesContaining } from '../support/database-dump';
 import { getDate, listAllSubjects, startIndexEnvironment } from '../support/index-environment';
 import { listAllPages, syncMail } from '../support/mail-account';
@@ -88,8 +90,16 @@ describe('GET /search', () => {
 describe('the index search', () => {
   const HOUR_MS = 3_600_000;
 
-  const searchIndex = (client, query) =>
+  const searchSubjects = (client, query) =>
     listAllSubjects(client, `${new URLSearchParams({ ...query, scope: 'index' })}`, '/search');
+
+  async function countEntriesRead(transaction) {
+    const { rows } = await sql`
+      select seq_tup_read + idx_tup_fetch as count from pg_stat_xact_user_tables
+      where relname = 'search_entries'
+    `.execute(transaction);
+    return Number(rows[0].count);
+  }
 
   test('equals a filter over the unified list, for any words, time range and page size', async () => {
     const word = fc.constantFrom('alpha', 'beta', 'gamma', 'delta', 'omega');
@@ -121,7 +131,7 @@ describe('the index search', () => {
         .filter(({ receivedAt }) => receivedAt >= after && receivedAt < before)
         .map(({ subject }) => subject)
         .filter((subject) => words.every((word) => subject.includes(word)));
-      expect(await searchIndex(client, { q: words.join(' '), ...filters })).toEqual(
+      expect(await searchSubjects(client, { q: words.join(' '), ...filters })).toEqual(
         expectedSubjects,
       );
     });
@@ -129,14 +139,39 @@ describe('the index search', () => {
   });
 
   test('finds mail of a day whose text exceeds MAX_DAY_TEXT_BYTES', async () => {
-    const fillers = Array(80).fill({ subject: 'filler '.repeat(140), date: getDate(1) });
+    const fillers = Array.from({ length: 80 }, (_item, index) => ({
+      subject: `${index}`.padEnd(900, 'x'),
+      date: getDate(1),
+    }));
     const { client, mailbox } = await createAccount([
       { subject: 'budget 1', date: getDate(1) },
       ...fillers,
     ]);
     await mailbox.append('INBOX', { subject: 'budget 2', date: getDate(1) });
     await syncMail(client);
-    expect(await searchIndex(client, { q: 'budget' })).toEqual(['budget 2', 'budget 1']);
+    expect(await searchSubjects(client, { q: 'budget' })).toEqual(['budget 2', 'budget 1']);
+  });
+
+  test.each([
+    ['on 200 days', (index) => getDate(index + 1)],
+    ['on one day', () => getDate(1)],
+  ])('reads few entries for a page of 5, with 200 matches %s', async (_name, getArrivalTime) => {
+    const text = 'alpha beta gamma';
+    const { account } = await createAccount(
+      Array.from({ length: 200 }, (_item, index) => ({
+        subject: text,
+        date: getArrivalTime(index),
+      })),
+    );
+    const readCount = await server.db.transaction().execute(async (transaction) => {
+      const countBefore = await countEntriesRead(transaction);
+      expect(
+        await searchIndex(transaction, [account.id], { query: { text }, rowCount: 5 }),
+      ).toHaveLength(5);
+      return (await countEntriesRead(transaction)) - countBefore;
+    });
+    expect(readCount).toBeGreaterThanOrEqual(5);
+    expect(readCount).toBeLessThan(20);
   });
 
   test('the purge removes the text of a deleted message, and keeps the rest of its day', async () => {
@@ -149,10 +184,10 @@ describe('the index search', () => {
     server.clock.advance(31 * 24 * HOUR_MS);
     await server.runJob('purge-mail-index');
     expect(await listTablesContaining(server.db, 'expunged')).toEqual([]);
-    expect(await searchIndex(client, { q: 'retained' })).toEqual(['retained']);
+    expect(await searchSubjects(client, { q: 'retained' })).toEqual(['retained']);
   });
 
   test('is empty for a user without accounts', async () => {
-    expect(await searchIndex(await server.signIn(), { q: 'budget' })).toEqual([]);
+    expect(await searchSubjects(await server.signIn(), { q: 'budget' })).toEqual([]);
   });
 });

@@ -30,6 +30,16 @@ import {
 setUpSendingEnvironment();
 
 describe('POST /send', () => {
+  test('lists the copy after a failed check of Sent', async () => {
+    overrides.listChanges = (provider, folder, cursor) => {
+      if (folder !== 'Sent') return provider.listChanges(folder, cursor);
+      delete overrides.listChanges;
+      return rejectAsUnavailable();
+    };
+    await sendMail();
+    await expect.poll(() => listMessages(client, { folder: 'sent' })).toHaveLength(1);
+  });
+
   test('lists the copy in a Sent folder that it had to create, without a sync request', async () => {
     await mailbox.deleteFolder('Sent');
     await syncMail(client);

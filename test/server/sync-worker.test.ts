@@ -309,6 +309,46 @@ describe('provider failures', () => {
   });
 });
 
+test('a listing whose every second fetch fails stores each page that it fetched', async () => {
+  const fetchedTokens = [];
+  let callCount = 0;
+  overrides.listMessages = async (provider, folder, pageToken) => {
+    const page = await provider.listMessages(folder, null);
+    if (folder !== 'INBOX') return page;
+    if (pageToken && callCount++ % 2 === 1) return rejectWith('unavailable')();
+    fetchedTokens.push(pageToken);
+    const index = Number(pageToken);
+    const nextPageToken = index < 3 ? String(index + 1) : null;
+    return { ...page, messages: [page.messages[index]], nextPageToken };
+  };
+  expect((await createAccount([{}, {}, {}, {}])).ids).toHaveLength(4);
+  expect(fetchedTokens).toEqual([null, '1', '2', '3']);
+});
+
+test('an account whose previews keep failing keeps its error status', async () => {
+  const statuses = [];
+  overrides.listMessages = async (provider, ...args) => {
+    const page = await provider.listMessages(...args);
+    return { ...page, messages: page.messages.map((message) => ({ ...message, snippet: null })) };
+  };
+  overrides.fetchPreviews = async () => {
+    statuses.push(await getAccountStatus());
+    throw new Error('Injected');
+  };
+  await createAccount();
+  await expect.poll(() => statuses.length).toBeGreaterThan(3);
+  expect(statuses[3]).toBe('error');
+});
+
+test('a first sync renews statistics that were taken of an empty index', async () => {
+  await sql`analyze messages`.execute(server.db);
+  await createAccount(Array(200).fill({}));
+  const { rows } = await sql`select reltuples from pg_class where relname = 'messages'`.execute(
+    server.db,
+  );
+  expect(rows).toEqual([{ reltuples: 200 }]);
+});
+
 test('an endless backfill lets actions and new mail through', async () => {
   overrides.listMessages = async (provider, folder, pageToken) => {
     const page = pageToken

@@ -8,7 +8,7 @@ import type { ListFilter } from '../db/tables/mail-index';
 import { getUserFolder, isFolderRole } from './folders';
 import { HEADER_COLUMN_LIST, toMessageHeaders, type HeaderRow } from './message-headers';
 import { loadPageWithinHorizons } from './older-mail';
-import { decodePageCursor, encodePageCursor } from './page-cursor';
+import { decodePageCursor, encodePageCursor, type PagePosition } from './page-cursor';
 import { selectThreadSummary } from './threads';
 
 const NEWEST_FIRST = sql`sorted_at desc, message_id desc`;
@@ -52,12 +52,15 @@ function matchesFilters(alias: string, query: ListQuery): RawBuilder<unknown> {
   return sql.join(conditions, sql` and `);
 }
 
-/** The entries of `folderIds` from the cursor on, so a page costs the same at any depth. */
-function selectOrderedEntries(folderIds: string[], query: ListQuery): RawBuilder<unknown> {
+/** The entries of `folderIds` from `position` on, so a page costs the same at any depth. */
+function selectOrderedEntries(
+  folderIds: string[],
+  query: ListQuery,
+  position: PagePosition | undefined,
+): RawBuilder<unknown> {
   const conditions = [matchesFilters('entry', query)];
-  if (query.cursor) {
-    const { sortedAt, messageId } = decodePageCursor(query.cursor);
-    conditions.push(sql`(sorted_at, message_id) < (${sortedAt}, ${messageId})`);
+  if (position) {
+    conditions.push(sql`(sorted_at, message_id) < (${position.sortedAt}, ${position.messageId})`);
   }
   const isListed = sql.join(conditions, sql` and `);
   const folderQueries = folderIds.map(
@@ -82,18 +85,17 @@ async function loadPageRows(
   db: Database,
   folderIds: string[],
   query: ListQuery,
-  rowCount: number,
+  position: PagePosition | undefined,
 ): Promise<HeaderRow[]> {
-  const entries = selectOrderedEntries(folderIds, query);
   if (folderIds.length === 0) return [];
   const isGrouped = query.group === 'thread';
   const threadSummary = selectThreadSummary(folderIds, query.folder === 'snoozed');
   // With a limit that it can read, the planner would plan each call again.
   const { rows } = await sql<HeaderRow>`
     select message.* from (
-      select sorted_at, message_id from ${entries} as entry
+      select sorted_at, message_id from ${selectOrderedEntries(folderIds, query, position)} as entry
       where ${isGrouped ? isNewestOfThread(query) : sql`true`}
-      order by ${NEWEST_FIRST} limit (select ${rowCount}::integer)
+      order by ${NEWEST_FIRST} limit (select ${query.limit + 1}::integer)
     ) as page
     cross join lateral (
       select ${HEADER_COLUMN_LIST} ${isGrouped ? sql`, ${threadSummary} as thread` : sql``}
@@ -115,6 +117,7 @@ export async function listMessages(
   userId: string,
   query: ListQuery,
 ): Promise<MessagePage> {
+  const position = query.cursor ? decodePageCursor(query.cursor) : undefined;
   const folders = await findListedFolders(db, userId, query);
   const lazyFolderIds = folders.filter((folder) => folder.has_horizon).map((folder) => folder.id);
   const folderIds = folders.map((folder) => folder.id);
@@ -124,7 +127,7 @@ export async function listMessages(
     filter: getListFilter(query),
     limit: query.limit,
     isFirstPage: !query.cursor,
-    loadRows: () => loadPageRows(db, folderIds, query, query.limit + 1),
+    loadRows: () => loadPageRows(db, folderIds, query, position),
   });
   const lastRow = hasMore ? rows.at(-1) : undefined;
   return {

@@ -51,8 +51,8 @@ function selectCandidateDays(
   return mergeLazily(accountQueries, sql`starts_at desc`);
 }
 
-function selectMatchingEntries(accountIds: string[], request: SearchRequest): RawBuilder<unknown> {
-  const { query, position } = request;
+/** The matches in the candidate day named `day`, newest first. */
+function selectMatchingEntries({ query, position }: SearchRequest): RawBuilder<unknown> {
   const conditions = [containsWords(query.text)];
   if (query.from) {
     conditions.push(
@@ -65,20 +65,16 @@ function selectMatchingEntries(accountIds: string[], request: SearchRequest): Ra
     conditions.push(sql`(received_at, message_id) < (${position.sortedAt}, ${position.messageId})`);
   }
   const entries = sql`
-    select starts_at, entry.* from ${selectCandidateDays(accountIds, request)} as day
-    cross join lateral (
-      select received_at, message_id from search_entries
-      where account_id = day.account_id and ${joinConditions(conditions)}
-        and received_at >= starts_at and received_at < starts_at + ${ONE_DAY}
-      offset 0
-    ) as entry
+    select received_at, message_id from search_entries
+    where account_id = day.account_id and ${joinConditions(conditions)}
+      and received_at >= day.starts_at and received_at < day.starts_at + ${ONE_DAY}
   `;
-  return orderLazily(entries, sql`starts_at desc, received_at desc, message_id desc`);
+  return orderLazily(entries, sql`received_at desc, message_id desc`);
 }
 
 /**
- * Scans the accounts' search entries, newest first, until it has `rowCount` matches. `offset 0`
- * holds the planner to that order, whatever it estimates for the words.
+ * Reads days, newest first, until it has `rowCount` matches. `with ties` completes the last day in
+ * every account. Only those rows are sorted, so no estimate can make the planner read them all.
  */
 export async function searchIndex(
   db: Database,
@@ -86,17 +82,24 @@ export async function searchIndex(
   request: SearchRequest,
 ): Promise<HeaderRow[]> {
   if (accountIds.length === 0) return [];
+  const { rowCount } = request;
   const { hasAttachment } = request.query;
   const { rows } = await sql<HeaderRow>`
-    select message.* from ${selectMatchingEntries(accountIds, request)} as entry
-    cross join lateral (
-      select ${HEADER_COLUMN_LIST} from messages
-      where id = entry.message_id and ${IS_SEARCHABLE}
-        and ${hasAttachment === undefined ? sql`true` : sql`has_attachments = ${hasAttachment}`}
-      offset 0
-    ) as message
-    order by entry.starts_at desc, entry.received_at desc, entry.message_id desc
-    limit ${request.rowCount}
+    select * from (
+      select day_page.* from ${selectCandidateDays(accountIds, request)} as day
+      cross join lateral (
+        select message.* from ${selectMatchingEntries(request)} as entry
+        cross join lateral (
+          select ${HEADER_COLUMN_LIST} from messages
+          where id = entry.message_id and ${IS_SEARCHABLE}
+            and ${hasAttachment === undefined ? sql`true` : sql`has_attachments = ${hasAttachment}`}
+          offset 0
+        ) as message
+        order by entry.received_at desc, entry.message_id desc limit ${rowCount}
+      ) as day_page
+      order by day.starts_at desc fetch first ${rowCount} rows with ties
+    ) as match
+    order by received_at desc, id desc limit ${rowCount}
   `.execute(db);
   return rows;
 }

@@ -2,6 +2,7 @@ import type { MessageListPage } from '../providers/mail-provider';
 import { prepareMessages, skipIfRefused } from './check-scope';
 import type { FoundMessage } from './store/message-rows';
 import { listScopes, saveScopeProgress, type ScopeProgress, type SyncScope } from './store/scopes';
+import { renewOutgrownStatistics } from './store/statistics';
 import { storeMessages } from './store/store-messages';
 import { isIndexedLazily, type AccountSync } from './sync-context';
 
@@ -66,9 +67,15 @@ export function listScopePages(
   const fetchPage = (pageToken: string | null) =>
     sync.provider.listMessages(scope.folder_provider_id, pageToken);
 
+  /** Thrown once the pages before it are stored, so that a retry starts further on. */
+  let fetchError: Error | undefined;
+
   async function fetchNextPage(progress: ScopeProgress): Promise<MessageListPage | null> {
     if (progress.listing_done || needsFirstPage(scope) || shouldPause()) return null;
-    return fetchPage(progress.page_token);
+    return fetchPage(progress.page_token).catch((error: Error) => {
+      fetchError = error;
+      return null;
+    });
   }
 
   async function preparePage(
@@ -79,11 +86,12 @@ export function listScopePages(
     return { messages, progress };
   }
 
-  function storePage({ messages, progress }: PreparedPage): Promise<void> {
-    return sync.runTransaction(async (transaction) => {
+  async function storePage({ messages, progress }: PreparedPage): Promise<void> {
+    await sync.runTransaction(async (transaction) => {
       await storeMessages(transaction, sync.account.id, messages);
       await saveScopeProgress(transaction, scope.id, progress);
     });
+    await renewOutgrownStatistics(sync.db, progress.listed_count);
   }
 
   return skipIfRefused(sync, scope, async () => {
@@ -98,5 +106,6 @@ export function listScopePages(
         preparedPage && storePage(preparedPage),
       ]);
     }
+    if (fetchError) throw fetchError;
   });
 }

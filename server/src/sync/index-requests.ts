@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Database } from '../db/database';
 import type { FolderChange, IndexRequest } from '../db/tables/mail-index';
 import { hashValues } from './store/message-identity';
@@ -27,11 +26,7 @@ export function reportFolderChange(
   accountId: string,
   change: FolderChange,
 ): Promise<void> {
-  return queueIndexRequest(db, accountId, {
-    type: 'folderChange',
-    changeId: randomUUID(),
-    ...change,
-  });
+  return queueIndexRequest(db, accountId, { type: 'folderChange', ...change });
 }
 
 /** Queues `request` and waits for the worker. The state is still `pending` after the timeout. */

@@ -58,10 +58,12 @@ async function indexFolderChange(sync: AccountSync, change: FolderChange): Promi
   });
 }
 
-async function serveRequest(sync: AccountSync, request: IndexRequest): Promise<void> {
+async function serveRequest(
+  sync: AccountSync,
+  request: Exclude<IndexRequest, FolderChange>,
+): Promise<void> {
   try {
     if (request.type === 'messages') await indexUnknownMessages(sync, request.providerIds);
-    else if (request.type === 'folderChange') await indexFolderChange(sync, request);
     else await indexOlderMail(sync, request.folderId, request.filter);
   } catch (error) {
     const kind = getErrorKind(error);
@@ -82,11 +84,17 @@ export async function serveNextIndexRequest(sync: AccountSync): Promise<boolean>
     .executeTakeFirst();
   if (!queued) return false;
 
-  await serveRequest(sync, queued.request);
-  await sync.db
+  const deletion = sync.db
     .deleteFrom('index_requests')
     .where('account_id', '=', sync.account.id)
-    .where('request_hash', '=', queued.request_hash)
-    .execute();
+    .where('request_hash', '=', queued.request_hash);
+  if (queued.request.type === 'folderChange') {
+    // A change during the check must queue another. A failed cycle leads to a check of all folders.
+    await deletion.execute();
+    await indexFolderChange(sync, queued.request);
+  } else {
+    await serveRequest(sync, queued.request);
+    await deletion.execute();
+  }
   return true;
 }

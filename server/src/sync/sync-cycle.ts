@@ -33,6 +33,7 @@ export class SyncCycle {
   private isWorkQueued = true;
   private isQueueEmpty = false;
   private isSuccessRecorded = false;
+  private hasLastCycleFailed = false;
   private isInboxWatched = false;
   private lastCheckStartedAt = new Date(0);
   /** Consecutive checks of all folders in which the provider refused a folder that it once opened. */
@@ -59,8 +60,11 @@ export class SyncCycle {
   async run(): Promise<boolean> {
     try {
       await this.runActionsAndChecks();
-      return await this.runBackgroundWork();
+      const hasMoreWork = await this.runBackgroundWork();
+      this.hasLastCycleFailed = false;
+      return hasMoreWork;
     } catch (error) {
+      this.hasLastCycleFailed = true;
       this.fullCheckTime = 0;
       throw error;
     }
@@ -150,6 +154,11 @@ export class SyncCycle {
     if (await hasUnlocatedMessages(sync.db, sync.account.id)) this.fullCheckTime = 0;
   }
 
+  private async recordSuccess(): Promise<void> {
+    if (!this.isSuccessRecorded) await recordSyncSuccess(this.sync, this.requestNumber);
+    this.isSuccessRecorded = true;
+  }
+
   private async runBackgroundWork(): Promise<boolean> {
     const { sync } = this;
     const shouldPause = () => this.getIdleTimeMs() <= 0;
@@ -168,9 +177,10 @@ export class SyncCycle {
     }
     if (!this.isQueueEmpty) return true;
 
-    if (!this.isSuccessRecorded) await recordSyncSuccess(sync, this.requestNumber);
-    this.isSuccessRecorded = true;
+    // Success need not wait for the snippets of old mail, unless they may be what has failed.
+    if (!this.hasLastCycleFailed) await this.recordSuccess();
     const hasMorePreviews = await fillPreviews(sync, shouldPause);
+    await this.recordSuccess();
     return hasMorePreviews || shouldPause() || refreshStaleMessages(sync);
   }
 }

@@ -12,8 +12,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     alter table search_days alter search_text set storage external;
 
     insert into search_days
-    select account_id, date_trunc('day', received_at, 'UTC'),
-      case when sum(octet_length(search_text)) <= 65536 then string_agg(search_text, ' ') end
-    from search_entries group by 1, 2;
+    select account_id, starts_at,
+      case when sum(octet_length(word) + 1) <= 65536 then string_agg(word, ' ') end
+    from (
+      select distinct account_id, date_trunc('day', received_at, 'UTC') as starts_at,
+        unnest(string_to_array(replace(search_text, chr(10), ' '), ' ')) as word
+      from search_entries
+    ) as words
+    group by 1, 2;
   `.execute(db);
 }

@@ -119,12 +119,12 @@ interface SearchEntryTable {
   search_text: string;
 }
 
-/** One row holds the text of many entries, so a search passes a day without matches quickly. */
+/** One row holds the words of many entries, so a search passes a day without matches quickly. */
 interface SearchDayTable {
   account_id: string;
   /** Midnight in UTC. */
   starts_at: Date;
-  /** The day's search entries, joined. Null where they are too long: the day is always scanned. */
+  /** The distinct words of the day's entries. Null where they are too long: the day is always scanned. */
   search_text: string | null;
 }
 
@@ -157,8 +157,7 @@ export interface FolderChange {
 
 export type IndexRequest =
   | { type: 'messages'; providerIds: string[] }
-  /** `changeId` keeps the request from merging with a check that began before the change. */
-  | ({ type: 'folderChange'; changeId: string } & FolderChange)
+  | ({ type: 'folderChange' } & FolderChange)
   /** `horizonMs` keeps the request for the next page from merging with the one being served. */
   | { type: 'olderMail'; folderId: string; filter: ListFilter; horizonMs: number };
 

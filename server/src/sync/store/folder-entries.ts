@@ -12,14 +12,17 @@ export async function incrementRevision(
     .execute();
 }
 
-/** Derives the list rows and unread counts of the `messages` rows that `source` returns. */
-export async function insertFolderEntries(
+/**
+ * Executes `statement`, which returns `messages` rows that have no entries, and derives their list
+ * rows and unread counts in the same query.
+ */
+export async function executeWithFolderEntries(
   transaction: DatabaseTransaction,
   accountId: string,
-  source: RawBuilder<unknown>,
+  statement: RawBuilder<unknown>,
 ): Promise<void> {
   await sql`
-    with message as (${source}), inserted as (
+    with message as (${statement}), inserted as (
       insert into folder_entries
         (message_id, folder_id, thread_id, sorted_at, unread, has_attachments, snoozed)
       select message.id, folders.id, thread_id, sorted_at, unread, has_attachments,
@@ -38,14 +41,10 @@ export async function insertFolderEntries(
   `.execute(transaction);
 }
 
-/** Call it after changing rows of `messages`, or pass the statement that changes and returns them. */
-export async function rebuildFolderEntries(
+export async function deleteFolderEntries(
   transaction: DatabaseTransaction,
-  accountId: string,
   messageIds: string[],
-  changedRows: RawBuilder<unknown> = sql`select * from messages where id = any(${messageIds})`,
 ): Promise<void> {
-  if (messageIds.length === 0) return;
   await sql`
     with deleted as (
       delete from folder_entries where message_id = any(${messageIds})
@@ -55,5 +54,16 @@ export async function rebuildFolderEntries(
     from (select folder_id, count(*) from deleted where is_counted group by folder_id) as counts
     where folders.id = counts.folder_id
   `.execute(transaction);
-  await insertFolderEntries(transaction, accountId, changedRows);
+}
+
+/** Call it after changing rows of `messages`. */
+export async function rebuildFolderEntries(
+  transaction: DatabaseTransaction,
+  accountId: string,
+  messageIds: string[],
+): Promise<void> {
+  if (messageIds.length === 0) return;
+  await deleteFolderEntries(transaction, messageIds);
+  const selection = sql`select * from messages where id = any(${messageIds})`;
+  await executeWithFolderEntries(transaction, accountId, selection);
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import type { MessageActionRow, MessageRow } from '../../db/tables/mail-index';
 import { applyOperation, listPendingActions, type MailboxState } from './action-queue';
-import { rebuildFolderEntries } from './folder-entries';
+import { deleteFolderEntries, executeWithFolderEntries } from './folder-entries';
 import { toRelation } from './sql-values';
 
 const STATE_COLUMNS = [
@@ -114,13 +114,14 @@ export async function saveMessageStates(
     const visibleState = visibleStates.get(state.id);
     return { ...state, folder_ids: visibleState?.folderIds, unread: visibleState?.unread };
   });
-  const updatedRows = sql`
+  const update = sql`
     update messages set ${PROVIDER_ASSIGNMENTS}, folder_ids = saved.folder_ids, unread = saved.unread
     from ${toRelation(rows, { ...PROVIDER_COLUMN_TYPES, folder_ids: 'uuid[]', unread: 'boolean' })} as saved
     where messages.id = saved.id
     returning messages.*
   `;
-  await rebuildFolderEntries(transaction, accountId, [...visibleStates.keys()], updatedRows);
+  await deleteFolderEntries(transaction, [...visibleStates.keys()]);
+  await executeWithFolderEntries(transaction, accountId, update);
 }
 
 /** For the result of an action, whose effect the lists already show. */

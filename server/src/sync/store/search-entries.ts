@@ -14,16 +14,26 @@ export interface SearchEntryKey {
   message_id: string;
 }
 
-/** `entries` names a relation with the columns of `search_entries`. Null text stays null. */
+/** Null where `text` is null, or its distinct words exceed MAX_DAY_TEXT_BYTES. */
+function selectDistinctWords(text: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`(
+    select string_agg(word, ' ')
+    from (select distinct unnest(string_to_array(replace(${text}, ${'\n'}, ' '), ' ')) as word) as words
+    having sum(octet_length(word) + 1) <= ${MAX_DAY_TEXT_BYTES}
+  )`;
+}
+
+/** `entries` names a relation with the columns of `search_entries`. */
 function appendToSearchDays(entries: RawBuilder<unknown>): RawBuilder<unknown> {
-  const limitLength = (text: RawBuilder<unknown>) =>
-    sql`case when octet_length(${text}) <= ${MAX_DAY_TEXT_BYTES} then ${text} end`;
   return sql`
     insert into search_days (account_id, starts_at, search_text)
-    select account_id, ${START_OF_ARRIVAL_DAY}, ${limitLength(sql`string_agg(search_text, ' ')`)}
-    from ${entries} group by 1, 2
+    select account_id, starts_at, ${selectDistinctWords(sql`day_text`)}
+    from (
+      select account_id, ${START_OF_ARRIVAL_DAY} as starts_at, string_agg(search_text, ' ') as day_text
+      from ${entries} group by 1, 2
+    ) as day
     on conflict (account_id, starts_at) do update
-      set search_text = ${limitLength(sql`search_days.search_text || ' ' || excluded.search_text`)}
+      set search_text = ${selectDistinctWords(sql`search_days.search_text || ' ' || excluded.search_text`)}
   `;
 }
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../db/database';
 import { storeContacts } from './contacts';
-import { insertFolderEntries } from './folder-entries';
+import { executeWithFolderEntries } from './folder-entries';
 import { findMovedMessage } from './message-identity';
 import { PREVIEW_COLUMN_TYPES, type FoundMessage } from './message-rows';
 import {
@@ -109,14 +109,14 @@ async function insertMessages(
   if (messages.length === 0) return;
   const threadIds = await storeThreads(transaction, accountId, messages);
   const rows = messages.map(({ row }, index) => ({ ...row, thread_id: threadIds[index] }));
-  const insertedRows = sql`
+  const insertion = sql`
     insert into messages (${INSERTED_COLUMNS}, folder_ids, unread, sorted_at, account_id, user_id)
     select ${INSERTED_COLUMNS}, provider_folder_ids, provider_unread, received_at, ${accountId},
       (select user_id from mail_accounts where id = ${accountId})
     from ${toRelation(rows, INSERTED_COLUMN_TYPES)} as found
     returning *
   `;
-  await insertFolderEntries(transaction, accountId, insertedRows);
+  await executeWithFolderEntries(transaction, accountId, insertion);
   await insertSearchEntries(transaction, accountId, messages);
   await storeContacts(transaction, accountId, messages);
 }
