@@ -61,6 +61,11 @@ export async function connectImapClient(client: ImapFlow, signal: AbortSignal): 
   }
 }
 
+/** After a BYE, `usable` stays true until the socket closes, and commands resolve with nothing. */
+export function isConnected(client: ImapFlow): boolean {
+  return client.usable && client.state !== client.states.LOGOUT;
+}
+
 /** IMAP4rev2 includes these extensions, so its servers need not list them (RFC 9051, appendix E). */
 export function hasExtension(client: ImapFlow, name: 'IDLE' | 'MOVE' | 'UIDPLUS'): boolean {
   const { capabilities, enabled } = client;

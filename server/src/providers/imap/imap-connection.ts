@@ -1,6 +1,6 @@
 import type { ImapFlow } from 'imapflow';
 import pLimit from 'p-limit';
-import { connectImapClient, type ImapClientFactory } from './imap-client';
+import { connectImapClient, isConnected, type ImapClientFactory } from './imap-client';
 import { toProviderError } from './imap-errors';
 
 type Operation<Result> = (client: ImapFlow) => Promise<Result>;
@@ -66,11 +66,11 @@ export class ImapConnection {
 
   private async runWithReconnect<Result>(operation: Operation<Result>): Promise<Result> {
     const reusedClient = this.client;
-    if (reusedClient?.usable) {
+    if (reusedClient && isConnected(reusedClient)) {
       try {
         return await this.runExclusively(operation, reusedClient);
       } catch (error) {
-        if (reusedClient.usable) throw error;
+        if (isConnected(reusedClient)) throw error;
       }
     }
     return this.runExclusively(operation, await this.getClient());
@@ -78,7 +78,7 @@ export class ImapConnection {
 
   /** Concurrent operations share one login attempt, since repeated failures can lock a mailbox. */
   private async getClient(): Promise<ImapFlow> {
-    if (this.client?.usable) return this.client;
+    if (this.client && isConnected(this.client)) return this.client;
     this.pendingClient ??= this.connect().finally(() => (this.pendingClient = undefined));
     return this.pendingClient;
   }

@@ -1,5 +1,6 @@
 import type { ImapFlow, ImapFlowError, ResponseEvent } from 'imapflow';
 import { ProviderError, type ProviderErrorKind } from '../provider-error';
+import { isConnected } from './imap-client';
 import { CertificateError, isCertificateFailure } from './mail-hosts';
 
 const DEFAULT_RETRY_AFTER_MS = 30_000;
@@ -50,6 +51,6 @@ export async function runCheckedCommand<Result>(
   const result = await command().finally(() => client.off('response', recordResponseCode));
   if (result) return result;
   throw createProviderError(
-    client.usable ? { responseStatus: 'NO', serverResponseCode } : { code: 'NoConnection' },
+    isConnected(client) ? { responseStatus: 'NO', serverResponseCode } : { code: 'NoConnection' },
   );
 }
