@@ -4,22 +4,36 @@ import {
   type ImapAccountInput,
   type MailAccount,
 } from '@letterdone/core';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { applyRemovedAccount, applySavedAccount } from '../services/account/accountChanges';
+import type { Backend } from '../services/api/backend';
 import { ACCOUNTS_QUERY_KEY } from '../services/api/queryKeys';
 import { useServices } from './useServices';
 
 export type AccountChanges = z.infer<typeof accountChangesSchema>;
+export type AccountLabel = Pick<MailAccount, 'id' | 'displayName' | 'colour'>;
 
-export function useAccounts() {
-  const { backend } = useServices();
-  return useQuery({
+function createAccountsQuery(backend: Backend) {
+  return queryOptions({
     queryKey: ACCOUNTS_QUERY_KEY,
     queryFn: async ({ signal }): Promise<MailAccount[]> =>
       (await backend.listAccounts({ signal })).accounts,
     meta: { persist: true },
   });
+}
+
+export function useAccounts() {
+  return useQuery(createAccountsQuery(useServices().backend));
+}
+
+function selectLabels(accounts: MailAccount[]): AccountLabel[] {
+  return accounts.map(({ id, displayName, colour }) => ({ id, displayName, colour }));
+}
+
+/** The result keeps its identity when a sync changes other fields of the accounts. */
+export function useAccountLabels(): AccountLabel[] | undefined {
+  return useQuery({ ...createAccountsQuery(useServices().backend), select: selectLabels }).data;
 }
 
 export function useLinkAccount() {

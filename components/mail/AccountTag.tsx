@@ -1,10 +1,10 @@
-import type { MailAccount } from '@letterdone/core';
+import type { AccountLabel } from '../../hooks/useAccounts';
 import { Tag } from '../ui';
 
 interface AccountTagProps {
   accountId: string;
   /** From the caller, so that the rows of a list share one query observer. */
-  accounts: MailAccount[] | undefined;
+  accounts: AccountLabel[] | undefined;
 }
 
 export function AccountTag({ accountId, accounts }: AccountTagProps) {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useAccounts } from '../../hooks/useAccounts';
+import { useAccountLabels } from '../../hooks/useAccounts';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 
 /** Below the average width of a character in a snippet, in pixels. */
@@ -14,7 +14,7 @@ export function useRowContext() {
   const { t } = useTranslation(['mail', 'todos']);
   const { width } = useWindowDimensions();
   const isNarrow = useIsNarrowWindow();
-  const accounts = useAccounts().data;
+  const accounts = useAccountLabels();
   return useMemo(
     () => ({
       t,

@@ -126,6 +126,25 @@ describe('Inbox', () => {
     await waitForServerMessage(server, message, { folder: 'archive' });
   });
 
+  test("a change of an account's sync time does not render its rows", async () => {
+    await renderInbox(server);
+    const { onAccessibilityAction } = screen.getByTestId('message-row').props;
+    const { accounts } = await server.backend.listAccounts();
+    server.handlers.listAccounts = () => ({
+      accounts: accounts.map((account) => ({
+        ...account,
+        syncing: true,
+        lastSyncAt: new Date().toISOString(),
+      })),
+    });
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await screen.findByText('Getting your mail…');
+    // Each render of a row creates this handler anew.
+    expect(screen.getByTestId('message-row').props.onAccessibilityAction).toBe(
+      onAccessibilityAction,
+    );
+  });
+
   test('a refetch does not bring back a row whose archiving is pending', async () => {
     await renderInbox(server);
     server.suspendNextCall('applyMessageAction');
