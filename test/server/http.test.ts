@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { sliceJson } from '../../server/src/http/json-slices';
 import { getClientNetwork } from '../../server/src/http/client-network';
 import { createRateLimiter } from '../../server/src/http/rate-limiter';
 import { startTestServer } from '../support/test-server';
@@ -89,3 +90,17 @@ test.each([
 ])('the client at %s is rate-limited as %s', (ip, expected) => {
   expect(getClientNetwork({ ip })).toBe(expected);
 });
+
+test.each([0, 1])(
+  'sliced JSON parses to its input, with surrogate pairs from index %i',
+  (startIndex) => {
+    const body = {
+      id: 1,
+      absent: undefined,
+      html: `${'"'.repeat(startIndex)}${'😀'.repeat(150_000)}\n`,
+      to: [null],
+    };
+    const bytes = Buffer.concat([...sliceJson(body)].map((slice) => Buffer.from(slice)));
+    expect(JSON.parse(bytes.toString())).toEqual(body);
+  },
+);
