@@ -1,6 +1,7 @@
 import { expect, type BrowserContext, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { MailCatcher } from '../../../dev/stand-ins/mail-catcher';
+import { buildTodoInput } from '../../../dev/support/todo-input';
 
 /** Signs in from Welcome. The server allows one client 60 sign-in mails an hour. */
 export async function signInWithCode(page: Page, mailCatcher: MailCatcher, email: string) {
@@ -56,16 +57,7 @@ export async function swipeRow(page: Page, subject: string, distance: number) {
 }
 
 export function addTodo(user, fields) {
-  const createdAt = new Date().toISOString();
-  return user.put(`/todos/${randomUUID()}`, {
-    priority: 'none',
-    done: false,
-    source: 'manual',
-    createdAt,
-    updatedAt: createdAt,
-    deleted: false,
-    ...fields,
-  });
+  return user.put(`/todos/${randomUUID()}`, buildTodoInput(fields));
 }
 
 /** The headless shell reports `Notification.permission` as 'denied' even after a grant. */
