@@ -163,6 +163,7 @@ describe('the index search', () => {
         date: getArrivalTime(index),
       })),
     );
+    await sql`analyze`.execute(server.db);
     const readCount = await server.db.transaction().execute(async (transaction) => {
       const countBefore = await countEntriesRead(transaction);
       expect(

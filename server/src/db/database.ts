@@ -20,7 +20,7 @@ export function createPool(
     connectionString,
     max: maxConnections,
     // A new connection has cold caches and no prepared statements. The lifetime bounds their number.
-    idleTimeoutMillis: 5 * 60_000,
+    idleTimeoutMillis: 60_000,
     maxLifetimeSeconds: 15 * 60,
     connectionTimeoutMillis: 10_000,
     // Our queries are short index probes: compiling one costs more than running it, and the

@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db/database';
 import { mergeLazily, orderLazily } from '../db/ordered-rows';
 import type { ProviderSearchQuery } from '../providers/search-query';
+import { ONE_DAY } from '../sync/store/search-entries';
 import { HEADER_COLUMN_LIST, type HeaderRow } from './message-headers';
 import type { PagePosition } from './page-cursor';
 
@@ -21,8 +22,6 @@ export const IS_SEARCHABLE = sql<boolean>`(
       and starts_with(folder.name || '/', excluded.name || '/')
   )
 )`;
-
-const ONE_DAY = sql`interval '24 hours'`;
 
 function joinConditions(conditions: RawBuilder<unknown>[]): RawBuilder<unknown> {
   return sql.join([sql`true`, ...conditions], sql` and `);

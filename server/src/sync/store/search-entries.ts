@@ -6,6 +6,8 @@ import { toRelation } from './sql-values';
 /** Bounds the text that a new message makes PostgreSQL rewrite. */
 const MAX_DAY_TEXT_BYTES = 65_536;
 
+/** Unlike `1 day`, this does not depend on the session's time zone. */
+export const ONE_DAY = sql`interval '24 hours'`;
 const START_OF_ARRIVAL_DAY = sql`date_trunc('day', received_at, 'UTC')`;
 const KEY_COLUMN_TYPES = { received_at: 'timestamptz', message_id: 'uuid' } as const;
 
@@ -77,7 +79,7 @@ export async function deleteSearchEntries(
     with remaining as (
       select entry.* from ${days} as day
       join search_entries as entry on account_id = ${accountId}
-        and received_at >= starts_at and received_at < starts_at + interval '24 hours'
+        and received_at >= starts_at and received_at < starts_at + ${ONE_DAY}
     )
     ${appendToSearchDays(sql`remaining`)}
   `.execute(transaction);
